@@ -1,0 +1,46 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@exodus',
+  '@gorhom',
+  '@shopify',
+  '@sindresorhus',
+  'd3-',
+  'filename',
+  'fmin',
+  'internmap',
+  'is-any-array',
+  'lucide',
+  'ml-',
+  'mobx',
+  'p-limit',
+  'uuid',
+  'yocto-queue',
+];
+
+const commonConfig = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+  // A lookup on the sandbox's global object is slow enough to dominate the solver's inner loops.
+  sandboxInjectedGlobals: ['Math', 'Float64Array'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...commonConfig,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,scripts,test}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/src/services/device/'],
+    },
+    {
+      ...commonConfig,
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.js'],
+      testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
+    },
+  ],
+};

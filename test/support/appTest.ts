@@ -1,0 +1,23 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+/** Opens the preview, and fails a test that throws in the page or requests another origin. */
+export const test = baseTest.extend({
+  page: async ({ page, context, baseURL }, runTest) => {
+    const externalUrls = [];
+    const pageErrors = [];
+    context.on('request', request => {
+      const url = new URL(request.url());
+      if (url.protocol !== 'data:' && url.origin !== baseURL) externalUrls.push(url.href);
+    });
+    page.on('websocket', socket => externalUrls.push(socket.url()));
+    page.on('pageerror', error => pageErrors.push(error.stack));
+
+    await page.goto('/');
+    await runTest(page);
+
+    expect(externalUrls).toEqual([]);
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };
