@@ -1,0 +1,4 @@
+/** "1 wire", "3 wires". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
