@@ -1,0 +1,76 @@
+import { useContext, useEffect, useState, type ReactElement, type Ref } from 'react';
+import { Keyboard, TextInput, type TextInputProps } from 'react-native';
+import { MIN_TOUCH_TARGET } from '../theme/metrics';
+import { ColorSchemeContext, createStylesHook, useColors } from '../theme/theme';
+import { getMaxFontScale, TEXT_STYLES } from '../theme/typography';
+import { ActivateFieldContext, type KeypadTarget } from './activeField';
+import type { InputElement } from './FieldGroup';
+
+interface BaseInputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: Ref<InputElement>;
+  /** With a target the input uses the app's keypad; without one, the system keyboard. */
+  keypadTarget?: KeypadTarget | null;
+  onFocusChange?: (isFocused: boolean) => void;
+}
+
+/** A themed TextInput that reports its focus to the KeypadHost. */
+export function BaseInput({
+  keypadTarget = null,
+  onFocusChange,
+  style,
+  ...inputProps
+}: BaseInputProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const colorScheme = useContext(ColorSchemeContext);
+  const activateField = useContext(ActivateFieldContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (isFocused) return activateField({ keypadTarget });
+  }, [isFocused, keypadTarget, activateField]);
+
+  // Android's Back hides the system keyboard but leaves the input focused.
+  useEffect(() => {
+    if (!isFocused || keypadTarget !== null) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, [isFocused, keypadTarget]);
+
+  function handleFocusChange(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
+  return (
+    <TextInput
+      autoCorrect={false}
+      autoComplete="off"
+      keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={getMaxFontScale('fieldValue')}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.text}
+      showSoftInputOnFocus={keypadTarget === null}
+      onFocus={() => handleFocusChange(true)}
+      onBlur={() => handleFocusChange(false)}
+      {...inputProps}
+      style={[styles.input, inputProps.value === '' && styles.placeholder, style]}
+    />
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  // No lineHeight: on iOS it shifts the text of a single-line input off centre.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: TEXT_STYLES.fieldValue.fontFamily,
+    fontSize: TEXT_STYLES.fieldValue.fontSize,
+    color: colors.text,
+  },
+  placeholder: { fontFamily: TEXT_STYLES.bodyLarge.fontFamily },
+}));

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FieldGroup } from '../fields/FieldGroup';
+import { MAX_CONTENT_WIDTH } from '../theme/metrics';
+import { createStylesHook } from '../theme/theme';
+
+/** The column of a screen: ScreenHeader, Viewport, ContentPanel and ActionBar. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View style={styles.column}>
+        <FieldGroup>{children}</FieldGroup>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+}));

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../theme/AppText';
+import { CONTROL_GAP } from '../theme/metrics';
+
+export function SectionHeader({ title, detail }: { title: string; detail?: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AppText role="heading" variant="headline">
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {detail}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: CONTROL_GAP,
+  },
+});

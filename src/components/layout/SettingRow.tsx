@@ -1,0 +1,26 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../theme/AppText';
+import { Icon } from '../theme/Icon';
+import { useRowStyles } from './rowStyles';
+
+interface SettingRowProps {
+  label: string;
+  value?: string;
+  onPress: () => void;
+}
+
+/** A row that opens a screen or sheet. */
+export function SettingRow({ label, value, onPress }: SettingRowProps): ReactElement {
+  const styles = useRowStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={[styles.row, styles.tallRow]}>
+      <AppText style={styles.label}>{label}</AppText>
+      <AppText color="textSecondary" align="right" style={styles.value}>
+        {value}
+      </AppText>
+      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+    </Touchable>
+  );
+}

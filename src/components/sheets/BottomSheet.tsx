@@ -1,0 +1,158 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../controls/IconButton';
+import { FieldGroup } from '../fields/FieldGroup';
+import { ActionBar } from '../layout/ActionBar';
+import { ScrollArea } from '../layout/ScrollArea';
+import { TitleBlock } from '../layout/TitleBlock';
+import { useBackHandler } from '../layout/useBackHandler';
+import { useBottomPadding } from '../layout/useBottomPadding';
+import { DURATIONS_MS, MAX_CONTENT_WIDTH, RADII, SCREEN_GUTTER } from '../theme/metrics';
+import { IsOnSurfaceContext } from '../theme/surface';
+import { createStylesHook, useColors } from '../theme/theme';
+import { SheetHostContext } from './SheetHost';
+
+const HANDLE_HEIGHT = 20;
+const TOP_MARGIN = 8;
+const ANIMATION_CONFIG = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) };
+
+interface BottomSheetProps {
+  /** Called on Back, a backdrop tap or a drag down. The parent then unmounts the sheet. */
+  onClose: () => void;
+  title?: string;
+  subtitle?: string;
+  /** Icon buttons beside the title. The default is a Close button. */
+  headerActions?: ReactNode;
+  /** Buttons that stay visible below the scrolling content. */
+  footer?: ReactNode;
+  /** false omits the backdrop, so that the screen above the sheet stays visible and usable. */
+  isModal?: boolean;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const backgroundColor = useColors().scrim;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      style={[props.style, { backgroundColor }]}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+      accessibilityHint=""
+    />
+  );
+}
+
+/**
+ * Opens when it mounts and closes when it unmounts. Its content renders in the SheetHost, so it
+ * receives the app's contexts but not those of the screen.
+ */
+export function BottomSheet({
+  onClose,
+  title,
+  subtitle,
+  headerActions,
+  footer,
+  isModal = true,
+  children,
+}: BottomSheetProps): ReactElement {
+  const styles = useStyles();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const { hostHeight, registerModalSheet } = useContext(SheetHostContext);
+  const maxHeight = hostHeight - useSafeAreaInsets().top - TOP_MARGIN - HANDLE_HEIGHT;
+  const marginHorizontal = Math.max((useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2, 0);
+  const bottomPadding = useBottomPadding();
+
+  useBackHandler(onClose);
+  useEffect(() => (isModal ? registerModalSheet() : undefined), [isModal, registerModalSheet]);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  // The modal also reports the closing animation that follows an unmount, when modalRef is null.
+  function handleDismiss(): void {
+    if (modalRef.current !== null) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      enableContentPanningGesture={false}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={isModal ? Backdrop : undefined}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={{ marginHorizontal }}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetView>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={{ maxHeight, paddingBottom: footer ? 0 : bottomPadding }}
+        >
+          <IsOnSurfaceContext value>
+            {title !== undefined && (
+              <View style={styles.header}>
+                <TitleBlock title={title} subtitle={subtitle} />
+                {headerActions ?? <IconButton icon={X} label="Close" onPress={onClose} />}
+              </View>
+            )}
+            <ScrollArea contentStyle={styles.content}>
+              <FieldGroup>{children}</FieldGroup>
+            </ScrollArea>
+            {footer && <ActionBar>{footer}</ActionBar>}
+          </IsOnSurfaceContext>
+        </View>
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
+
+// The library's own background and handle announce themselves as adjustable controls.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  background: {
+    borderTopLeftRadius: RADII.panel,
+    borderTopRightRadius: RADII.panel,
+    backgroundColor: colors.surface,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleIndicator: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.grid },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SCREEN_GUTTER,
+    paddingRight: 8,
+  },
+  content: { paddingVertical: 4 },
+}));

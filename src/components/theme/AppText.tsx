@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from './colors';
+import { useColors } from './theme';
+import {
+  FONT_FAMILIES,
+  getMaxFontScale,
+  TEXT_STYLES,
+  type FontWeight,
+  type TextVariant,
+} from './typography';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Overrides the weight of `variant`. */
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...textProps}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        style,
+      ]}
+    />
+  );
+}
