@@ -1,13 +1,7 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
@@ -17,12 +11,11 @@ import { ScrollArea } from '../layout/ScrollArea';
 import { TitleBlock } from '../layout/TitleBlock';
 import { useBackHandler } from '../layout/useBackHandler';
 import { useBottomPadding } from '../layout/useBottomPadding';
-import { DURATIONS_MS, MAX_CONTENT_WIDTH, RADII, SCREEN_GUTTER } from '../theme/metrics';
+import { DURATIONS_MS, MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '../theme/metrics';
 import { IsOnSurfaceContext } from '../theme/surface';
-import { createStylesHook, useColors } from '../theme/theme';
 import { SheetHostContext } from './SheetHost';
+import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 
-const HANDLE_HEIGHT = 20;
 const TOP_MARGIN = 8;
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) };
 
@@ -40,20 +33,6 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const backgroundColor = useColors().scrim;
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      style={[props.style, { backgroundColor }]}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
-      accessibilityHint=""
-    />
-  );
-}
-
 /**
  * Opens when it mounts and closes when it unmounts. Its content renders in the SheetHost, so it
  * receives the app's contexts but not those of the screen.
@@ -67,10 +46,9 @@ export function BottomSheet({
   isModal = true,
   children,
 }: BottomSheetProps): ReactElement {
-  const styles = useStyles();
   const modalRef = useRef<BottomSheetModal>(null);
   const { hostHeight, registerModalSheet } = useContext(SheetHostContext);
-  const maxHeight = hostHeight - useSafeAreaInsets().top - TOP_MARGIN - HANDLE_HEIGHT;
+  const maxHeight = hostHeight - useSafeAreaInsets().top - TOP_MARGIN - SHEET_HANDLE_HEIGHT;
   const marginHorizontal = Math.max((useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2, 0);
   const bottomPadding = useBottomPadding();
 
@@ -95,9 +73,9 @@ export function BottomSheet({
       stackBehavior="push"
       enableContentPanningGesture={false}
       animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={isModal ? Backdrop : undefined}
-      backgroundComponent={Background}
-      handleComponent={Handle}
+      backdropComponent={isModal ? SheetBackdrop : undefined}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       style={{ marginHorizontal }}
       onDismiss={handleDismiss}
     >
@@ -126,28 +104,7 @@ export function BottomSheet({
   );
 }
 
-// The library's own background and handle announce themselves as adjustable controls.
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function Handle(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleIndicator} />
-    </View>
-  );
-}
-
-const useStyles = createStylesHook(colors => ({
-  background: {
-    borderTopLeftRadius: RADII.panel,
-    borderTopRightRadius: RADII.panel,
-    backgroundColor: colors.surface,
-  },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  handleIndicator: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.grid },
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -155,4 +112,4 @@ const useStyles = createStylesHook(colors => ({
     paddingRight: 8,
   },
   content: { paddingVertical: 4 },
-}));
+});
