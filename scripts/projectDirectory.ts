@@ -1,0 +1,3 @@
+import { dirname } from 'node:path';
+
+export const PROJECT_DIRECTORY = dirname(__dirname);
