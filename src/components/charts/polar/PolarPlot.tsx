@@ -1,0 +1,124 @@
+import { useId, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import type { CutPlane } from '../../../services/rf/patternScale';
+import { formatDecimal } from '../../../services/units/decimal';
+import type { Size } from '../../layout/useLayoutSize';
+import { SvgLabel } from '../../theme/SvgLabel';
+import { useColors } from '../../theme/theme';
+import { ChartMarker } from '../ChartMarker';
+import { STROKES, useResultColorNames } from '../chartStyle';
+import { GrowthTransition } from '../GrowthTransition';
+import { createPolylinePath, type Point } from '../svgPaths';
+import { PolarGrid } from './PolarGrid';
+import { getPolarLayout, getTracePoints, isHalfCircleCut, placeRingLabels } from './polarLayout';
+
+export interface PolarPlotProps extends Size {
+  plane: CutPlane;
+  /** One gain per degree: 360 values, or 181 for a half circle. */
+  gainsDbi: number[];
+  /** A dashed trace on the same scale. */
+  comparisonGainsDbi?: number[];
+  /** The gain of the outer ring. A trace that exceeds it raises it. */
+  referenceGainDbi?: number;
+  markerAngleDeg?: number;
+  /** Dotted lines from the centre to the trace. */
+  guideAnglesDeg?: number[];
+  /** Grows the traces from the centre when the plot mounts. */
+  isAnimated?: boolean;
+  /** The spoken summary. */
+  label: string;
+}
+
+function createTracePath(points: Point[]): string {
+  return createPolylinePath(points) + (isHalfCircleCut(points) ? '' : 'Z');
+}
+
+/** A pattern cut on the ARRL log scale, centred in `width` × `height`. */
+export function PolarPlot({
+  width,
+  height,
+  plane,
+  gainsDbi,
+  comparisonGainsDbi,
+  referenceGainDbi = -Infinity,
+  markerAngleDeg,
+  guideAnglesDeg = [],
+  isAnimated = false,
+  label,
+}: PolarPlotProps): ReactElement {
+  const colors = useColors();
+  const { trace, patternFill } = useResultColorNames();
+  const gradientId = useId();
+  const isHalfCircle = isHalfCircleCut(gainsDbi) && isHalfCircleCut(comparisonGainsDbi ?? []);
+  const layout = useMemo(
+    () => getPolarLayout({ width, height }, isHalfCircle),
+    [width, height, isHalfCircle],
+  );
+  const { center, radius } = layout;
+
+  const outerRingGainDbi = Math.max(referenceGainDbi, ...gainsDbi, ...(comparisonGainsDbi ?? []));
+  const points = getTracePoints(gainsDbi, outerRingGainDbi, layout);
+  const comparisonPoints = getTracePoints(comparisonGainsDbi ?? [], outerRingGainDbi, layout);
+  const ringLabels = placeRingLabels(layout, [...points, ...comparisonPoints]);
+  const getPointAt = (angleDeg: number): Point =>
+    points[(Math.round(angleDeg) + 360) % 360] ?? center;
+  const guidesPath = guideAnglesDeg
+    .map(angleDeg => createPolylinePath([center, getPointAt(angleDeg)]))
+    .join('');
+
+  return (
+    <View role="img" accessible aria-label={label} style={{ width, height }}>
+      <Svg width={width} height={height}>
+        <PolarGrid layout={layout} plane={plane} />
+        {!isHalfCircle && (
+          <Path
+            d={ringLabels.map(({ x, y }) => `M${x - 10},${y - 6}h20v12h-20Z`).join('')}
+            fill={colors.surface}
+          />
+        )}
+        {ringLabels.map(({ x, y, levelDb }) => (
+          <SvgLabel key={levelDb} x={x} y={y + 4}>
+            {formatDecimal(levelDb, 0)}
+          </SvgLabel>
+        ))}
+        {isHalfCircle && (
+          <SvgLabel x={center.x} y={center.y + 16}>
+            dB
+          </SvgLabel>
+        )}
+      </Svg>
+      <GrowthTransition origin={center} isEnabled={isAnimated}>
+        <Svg width={width} height={height}>
+          <Defs>
+            <RadialGradient
+              id={gradientId}
+              gradientUnits="userSpaceOnUse"
+              cx={center.x}
+              cy={center.y}
+              r={radius}
+            >
+              <Stop offset={0} stopColor={colors[patternFill]} stopOpacity={0.04} />
+              <Stop offset={1} stopColor={colors[patternFill]} stopOpacity={0.38} />
+            </RadialGradient>
+          </Defs>
+          <Path
+            d={createTracePath(points)}
+            {...STROKES.calculated}
+            stroke={colors[trace]}
+            fill={`url(#${gradientId})`}
+          />
+          {comparisonGainsDbi && (
+            <Path
+              d={createTracePath(comparisonPoints)}
+              {...STROKES.comparison}
+              stroke={colors.text}
+            />
+          )}
+          <Path d={guidesPath} {...STROKES.guide} stroke={colors[trace]} />
+          {markerAngleDeg !== undefined && <ChartMarker {...getPointAt(markerAngleDeg)} />}
+        </Svg>
+      </GrowthTransition>
+    </View>
+  );
+}
