@@ -44,7 +44,7 @@ export const QUANTITIES = {
   inductance: createDecimalQuantity('µH', { digitCount: 4 }),
   capacitance: createDecimalQuantity('pF', { digitCount: 4 }),
   voltage: createDecimalQuantity('V', { digitCount: 4 }),
-  power: createDecimalQuantity('W', { digitCount: 3 }),
+  power: createDecimalQuantity('W', { digitCount: 4 }),
   conductivity: createDecimalQuantity('S/m', { digitCount: 4 }),
   angle: createDecimalQuantity('°', { digitCount: 4 }),
   percentage: createDecimalQuantity('%', { digitCount: 4 }),
@@ -52,6 +52,11 @@ export const QUANTITIES = {
   /** Counts and ratios. */
   dimensionless: createDecimalQuantity('', { digitCount: 6 }),
 };
+
+/** A calculated power: three significant digits, down to 1 mW. */
+export function formatPower(powerW: number): FormattedValue {
+  return { number: formatDecimal(powerW, Math.min(getDecimalCount(powerW, 3), 3)), unit: 'W' };
+}
 
 /** A bandwidth or frequency offset: in kHz below 1 MHz. */
 export function formatFrequencySpan(spanMHz: number): FormattedValue {

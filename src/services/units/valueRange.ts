@@ -1,3 +1,4 @@
+import { MAX_FREQUENCY_MHZ, MIN_FREQUENCY_MHZ } from '../model/limits';
 import { formatQuantity, type Quantity } from './quantity';
 
 /** An omitted limit is unbounded. */
@@ -9,6 +10,10 @@ export interface ValueRange {
 }
 
 export const POSITIVE_RANGE: ValueRange = { minimum: 0, excludesMinimum: true };
+export const FREQUENCY_RANGE: ValueRange = {
+  minimum: MIN_FREQUENCY_MHZ,
+  maximum: MAX_FREQUENCY_MHZ,
+};
 
 /** `value` is what a NumberField reports: null when empty and NaN when unparsable. */
 export function isInRange(value: number | null, range: ValueRange): value is number {
