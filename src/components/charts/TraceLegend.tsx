@@ -6,7 +6,7 @@ import { useColors } from '../theme/theme';
 import { STROKES, useResultColorNames } from './chartStyle';
 
 interface TraceLegendProps {
-  stroke: 'calculated' | 'comparison' | 'measured';
+  stroke: 'calculated' | 'secondary' | 'comparison' | 'measured';
   label: string;
 }
 
@@ -20,7 +20,7 @@ export function TraceLegend({ stroke, label }: TraceLegendProps): ReactElement {
         <Path
           d="M2,3H19"
           {...STROKES[stroke]}
-          stroke={colors[stroke === 'calculated' ? trace : 'text']}
+          stroke={colors[stroke === 'calculated' || stroke === 'secondary' ? trace : 'text']}
         />
       </Svg>
       <AppText variant="label" color="textSecondary" numberOfLines={1} style={styles.label}>

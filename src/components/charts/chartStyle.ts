@@ -19,8 +19,6 @@ export const STROKES = {
   grid: { ...LINE, strokeWidth: 0.8 },
 } as const;
 
-export type StrokeName = keyof typeof STROKES;
-
 /** True below a result that was computed before the latest model edit. */
 export const IsStaleContext = createContext(false);
 
