@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Circle } from 'react-native-svg';
+import type { ScreenPoint } from '../../services/model/projection';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { useResultColorNames } from './chartStyle';
-import type { Point } from './svgPaths';
 
-interface ChartMarkerProps extends Point {
+interface ChartMarkerProps extends ScreenPoint {
   /** Defaults to the colour of the calculated trace. */
   color?: ColorName;
   isHollow?: boolean;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors } from '../theme/theme';
 import { STROKES } from './chartStyle';
-import { createRadialLinesPath } from './svgPaths';
+import { createRadialLinesPath } from './radialPaths';
 
 interface CircularProgressProps {
   diameter: number;

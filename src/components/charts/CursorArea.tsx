@@ -7,7 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Point } from './svgPaths';
+import type { ScreenPoint } from '../../services/model/projection';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const HORIZONTAL_DRAG: Record<string, [number, number]> = {
@@ -23,7 +23,7 @@ interface CursorAreaProps {
   /** The spoken values at the cursor. */
   valueText: string;
   /** Receives each tap and drag position, relative to the top left of the children. */
-  onMove: (point: Point) => void;
+  onMove: (point: ScreenPoint) => void;
   /** A screen reader's swipe up or down. */
   onStep: (direction: -1 | 1) => void;
   /** Leaves vertical drags to an enclosing ScrollView. */
@@ -40,7 +40,7 @@ export function CursorArea({
   isInScrollView = false,
   children,
 }: CursorAreaProps): ReactElement {
-  const reportPosition = ({ x, y }: Point): void => {
+  const reportPosition = ({ x, y }: ScreenPoint): void => {
     'worklet';
     scheduleOnRN(onMove, { x, y });
   };

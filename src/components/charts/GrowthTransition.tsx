@@ -8,11 +8,11 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import type { ScreenPoint } from '../../services/model/projection';
 import { DURATIONS_MS } from '../theme/metrics';
-import type { Point } from './svgPaths';
 
 interface GrowthTransitionProps {
-  origin: Point;
+  origin: ScreenPoint;
   isEnabled: boolean;
   children: ReactNode;
 }

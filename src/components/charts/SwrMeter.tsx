@@ -14,7 +14,6 @@ import { DURATIONS_MS } from '../theme/metrics';
 import { SvgLabel } from '../theme/SvgLabel';
 import { useColors } from '../theme/theme';
 import { IsStaleContext } from './chartStyle';
-import { createLinePath } from './svgPaths';
 import { SWR_TICKS } from './swrTicks';
 
 const HEIGHT = 46;
@@ -52,7 +51,7 @@ function MeterScale({ scaleWidth }: { scaleWidth: number }): ReactElement {
   function createTickPath(tickIndex: number): string {
     const x = OVERHANG + (scaleWidth * tickIndex) / INTERVAL_COUNT;
     const length = MAJOR_TICK_INDICES.includes(tickIndex) ? 14 : 8;
-    return createLinePath(x, BASELINE_Y, x, BASELINE_Y - length);
+    return `M${x},${BASELINE_Y}v${-length}`;
   }
 
   return (

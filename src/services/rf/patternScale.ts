@@ -1,9 +1,13 @@
 export type CutPlane = 'azimuth' | 'elevation';
 
-/**
- * The ARRL log scale: radius = 0.89^(−dB / 2). relativeGainDb is 0 at the outer ring, where the
- * radius is 1, and negative inside it.
- */
+/** On the ARRL log scale, the radius shrinks by this factor for every 2 dB. */
+const RADIUS_FACTOR = 0.89;
+
+/** relativeGainDb is 0 at the outer ring, where the radius is 1, and negative inside it. */
 export function convertGainToRadius(relativeGainDb: number): number {
-  return 0.89 ** (-relativeGainDb / 2);
+  return RADIUS_FACTOR ** (-relativeGainDb / 2);
+}
+
+export function convertRadiusToGain(radius: number): number {
+  return (-2 * Math.log(radius)) / Math.log(RADIUS_FACTOR);
 }

@@ -2,14 +2,15 @@ import { range } from 'd3-array';
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { convertGainToRadius, type CutPlane } from '../../../services/rf/patternScale';
+import { createCirclesPath } from '../../geometry/pathData';
 import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { STROKES } from '../chartStyle';
-import { createCirclePath, createRadialLinesPath, getPolarPoint } from '../svgPaths';
+import { createRadialLinesPath, getPolarPoint } from '../radialPaths';
 import { BEZEL_WIDTH, RING_LEVELS_DB, type PolarLayout } from './polarLayout';
 
 function createRingPath({ center, isHalfCircle }: PolarLayout, radius: number): string {
-  if (!isHalfCircle) return createCirclePath(center, radius);
+  if (!isHalfCircle) return createCirclesPath([center], radius);
   return `M${center.x - radius},${center.y}a${radius},${radius} 0 0 1 ${2 * radius},0`;
 }
 

@@ -1,15 +1,17 @@
 import { useId, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import type { ScreenPoint } from '../../../services/model/projection';
+import { getCutIndex } from '../../../services/rf/patternSampling';
 import type { CutPlane } from '../../../services/rf/patternScale';
 import { formatDecimal } from '../../../services/units/decimal';
+import { createPolylinePath } from '../../geometry/pathData';
 import type { Size } from '../../layout/useLayoutSize';
 import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { ChartMarker } from '../ChartMarker';
 import { STROKES, useResultColorNames } from '../chartStyle';
 import { GrowthTransition } from '../GrowthTransition';
-import { createPolylinePath, type Point } from '../svgPaths';
 import { PolarGrid } from './PolarGrid';
 import { getPolarLayout, getTracePoints, isHalfCircleCut, placeRingLabels } from './polarLayout';
 
@@ -30,7 +32,7 @@ export interface PolarPlotProps extends Size {
   label: string;
 }
 
-function createTracePath(points: Point[]): string {
+function createTracePath(points: ScreenPoint[]): string {
   return createPolylinePath(points) + (isHalfCircleCut(points) ? '' : 'Z');
 }
 
@@ -61,8 +63,7 @@ export function PolarPlot({
   const points = getTracePoints(gainsDbi, outerRingGainDbi, layout);
   const comparisonPoints = getTracePoints(comparisonGainsDbi ?? [], outerRingGainDbi, layout);
   const ringLabels = placeRingLabels(layout, [...points, ...comparisonPoints]);
-  const getPointAt = (angleDeg: number): Point =>
-    points[(Math.round(angleDeg) + 360) % 360] ?? center;
+  const getPointAt = (angleDeg: number): ScreenPoint => points[getCutIndex(angleDeg)] ?? center;
   const guidesPath = guideAnglesDeg
     .map(angleDeg => createPolylinePath([center, getPointAt(angleDeg)]))
     .join('');

@@ -1,7 +1,8 @@
 import { least } from 'd3-array';
+import type { ScreenPoint } from '../../../services/model/projection';
 import { convertGainToRadius } from '../../../services/rf/patternScale';
 import type { Size } from '../../layout/useLayoutSize';
-import { getPolarPoint, type Point } from '../svgPaths';
+import { getPolarPoint } from '../radialPaths';
 
 export const RING_LEVELS_DB = [-3, -10, -20];
 export const BEZEL_WIDTH = 10;
@@ -13,13 +14,13 @@ const RING_LABEL_HALF_SIZE = { width: 13, height: 8 };
 const RING_LABEL_ANGLES_DEG = [195, 225, 255, 165, 135, 105, 345, 315, 285];
 
 export interface PolarLayout {
-  center: Point;
+  center: ScreenPoint;
   /** The radius of the 0 dB ring. */
   radius: number;
   isHalfCircle: boolean;
 }
 
-export interface RingLabel extends Point {
+export interface RingLabel extends ScreenPoint {
   levelDb: number;
 }
 
@@ -51,13 +52,13 @@ export function getTracePoints(
   gainsDbi: number[],
   referenceGainDbi: number,
   { center, radius }: PolarLayout,
-): Point[] {
+): ScreenPoint[] {
   return gainsDbi.map((gainDbi, angleDeg) =>
     getPolarPoint(center, radius * convertGainToRadius(gainDbi - referenceGainDbi), angleDeg),
   );
 }
 
-function isWithinLabel(label: Point, point: Point, scale: number): boolean {
+function isWithinLabel(label: ScreenPoint, point: ScreenPoint, scale: number): boolean {
   return (
     Math.abs(point.x - label.x) < scale * RING_LABEL_HALF_SIZE.width &&
     Math.abs(point.y - label.y) < scale * RING_LABEL_HALF_SIZE.height
@@ -65,7 +66,7 @@ function isWithinLabel(label: Point, point: Point, scale: number): boolean {
 }
 
 /** Places the ring labels where the traces cross the fewest, and omits any that would overlap. */
-export function placeRingLabels(layout: PolarLayout, tracePoints: Point[]): RingLabel[] {
+export function placeRingLabels(layout: PolarLayout, tracePoints: ScreenPoint[]): RingLabel[] {
   const { center, radius, isHalfCircle } = layout;
   const origin = isHalfCircle ? { x: center.x, y: center.y + 12 } : center;
   const candidates = (isHalfCircle ? [180] : RING_LABEL_ANGLES_DEG).map(angleDeg =>

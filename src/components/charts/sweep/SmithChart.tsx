@@ -1,18 +1,19 @@
 import { curveCatmullRom, line } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
+import type { ScreenPoint } from '../../../services/model/projection';
 import { BANDWIDTH_SWR } from '../../../services/rf/sweepAnalysis';
 import {
   computeReflectionCoefficient,
   convertSwrToReflectionMagnitude,
 } from '../../../services/rf/swr';
 import { formatSignificant, MINUS_SIGN } from '../../../services/units/decimal';
+import { createCirclesPath } from '../../geometry/pathData';
 import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { ChartMarker } from '../ChartMarker';
 import { STROKES, useResultColorNames } from '../chartStyle';
 import { estimateTextWidth, removeOverlappingLabels } from '../labelLayout';
-import { createCirclePath, type Point } from '../svgPaths';
 
 /** Room for a marker on the outer circle. */
 const MARGIN = 7;
@@ -42,13 +43,13 @@ interface SmithChartProps extends SmithTracesProps {
 export function getSmithPosition(
   impedance: Impedance,
   { diameter, refImpedanceOhm }: SmithLayout,
-): Point {
+): ScreenPoint {
   const { re, im } = computeReflectionCoefficient(impedance, refImpedanceOhm);
   const center = diameter / 2;
   return { x: center + re * (center - MARGIN), y: center - im * (center - MARGIN) };
 }
 
-const generateCurve = line<Point>(
+const generateCurve = line<ScreenPoint>(
   point => point.x,
   point => point.y,
 )
@@ -100,12 +101,12 @@ const SmithGrid = memo(function SmithGrid({
   const radius = center - MARGIN;
   const right = center + radius;
   const discRadius = radius * convertSwrToReflectionMagnitude(BANDWIDTH_SWR);
-  const getGridPosition = (zR: number, zX: number): Point =>
+  const getGridPosition = (zR: number, zX: number): ScreenPoint =>
     getSmithPosition({ zR, zX }, { diameter, refImpedanceOhm: 1 });
 
   const resistanceCircles = GRID_VALUES.map(resistance => {
     const circleRadius = radius / (1 + resistance);
-    return createCirclePath({ x: right - circleRadius, y: center }, circleRadius);
+    return createCirclesPath([{ x: right - circleRadius, y: center }], circleRadius);
   });
   const reactanceArcs = GRID_VALUES.flatMap(value => [value, -value]).map(reactance => {
     const { x, y } = getGridPosition(0, reactance);

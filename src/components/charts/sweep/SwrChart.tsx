@@ -2,6 +2,7 @@ import { max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { memo, useMemo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import type { ScreenPoint } from '../../../services/model/projection';
 import type { Band } from '../../../services/rf/bands';
 import {
   BANDWIDTH_SWR,
@@ -10,11 +11,11 @@ import {
   type SwrPoint,
 } from '../../../services/rf/sweepAnalysis';
 import { convertSwrToReflectionMagnitude } from '../../../services/rf/swr';
+import { createCirclesPath } from '../../geometry/pathData';
 import type { Size } from '../../layout/useLayoutSize';
 import { useColors } from '../../theme/theme';
 import { ChartMarker } from '../ChartMarker';
 import { STROKES, useResultColorNames } from '../chartStyle';
-import { createCirclePath, type Point } from '../svgPaths';
 import { SWR_TICKS } from '../swrTicks';
 import { BandShading } from './BandShading';
 import { FREQUENCY_AXIS_HEIGHT, FrequencyAxis } from './FrequencyAxis';
@@ -120,7 +121,7 @@ const SwrSeries = memo(function SwrSeries({
 }: SwrSeriesProps & { reflectionScale: LinearScale }): ReactElement {
   const colors = useColors();
   const traceColor = colors[useResultColorNames().trace];
-  const getPosition = ({ frequencyMHz, swr }: SwrPoint): Point => ({
+  const getPosition = ({ frequencyMHz, swr }: SwrPoint): ScreenPoint => ({
     x: frequencyScale(frequencyMHz),
     y: reflectionScale(convertSwrToReflectionMagnitude(swr)),
   });
@@ -142,11 +143,7 @@ const SwrSeries = memo(function SwrSeries({
       />
       <Path d={createTracePath(positions)} {...STROKES.calculated} stroke={traceColor} />
       {points.length <= MAX_VISIBLE_POINT_COUNT && (
-        <Path
-          testID="sweep-points"
-          d={positions.map(position => createCirclePath(position, 2.2)).join('')}
-          fill={traceColor}
-        />
+        <Path testID="sweep-points" d={createCirclesPath(positions, 2.2)} fill={traceColor} />
       )}
       {lowest && <Path d={`M${lowest.x},${lowest.y - 9}l-4.5,-7h9Z`} fill={traceColor} />}
       <Path

@@ -4,7 +4,6 @@ import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { TEXT_STYLES } from '../../theme/typography';
 import { STROKES } from '../chartStyle';
-import { createLinePath } from '../svgPaths';
 import { PLOT_LEFT, type LinearScale } from './sweepScales';
 
 interface ValueTick {
@@ -23,11 +22,7 @@ interface ValueGridProps {
 export function ValueGrid({ ticks, valueScale, plotRight }: ValueGridProps): ReactElement {
   const colors = useColors();
   const createLinesPath = (lineTicks: ValueTick[]): string =>
-    lineTicks
-      .map(({ value }) =>
-        createLinePath(PLOT_LEFT, valueScale(value), plotRight, valueScale(value)),
-      )
-      .join('');
+    lineTicks.map(({ value }) => `M${PLOT_LEFT},${valueScale(value)}H${plotRight}`).join('');
   return (
     <>
       <Path d={createLinesPath(ticks)} {...STROKES.grid} stroke={colors.grid} />

@@ -1,8 +1,8 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { curveMonotoneX, line } from 'd3-shape';
+import type { ScreenPoint } from '../../../services/model/projection';
 import type { FrequencyRange } from '../../../services/rf/sweepAnalysis';
 import { SCREEN_GUTTER } from '../../theme/metrics';
-import type { Point } from '../svgPaths';
 
 /** The value labels are to the left of this x. */
 export const PLOT_LEFT = 46;
@@ -20,7 +20,7 @@ export function getPlotRight(frequencyScale: LinearScale): number {
   return frequencyScale.range()[1];
 }
 
-const generateCurve = line<Point>(
+const generateCurve = line<ScreenPoint>(
   point => point.x,
   point => point.y,
 )
@@ -28,6 +28,6 @@ const generateCurve = line<Point>(
   .digits(1);
 
 /** A smooth curve with no extreme between points, so it never suggests an uncalculated minimum. */
-export function createTracePath(points: Point[]): string {
+export function createTracePath(points: ScreenPoint[]): string {
   return generateCurve(points) ?? '';
 }

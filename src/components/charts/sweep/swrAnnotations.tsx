@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
+import type { ScreenPoint } from '../../../services/model/projection';
 import type { SwrBandwidth } from '../../../services/rf/sweepAnalysis';
 import { formatFrequencySpan } from '../../../services/units/quantities';
 import { joinFormattedValue } from '../../../services/units/quantity';
@@ -8,7 +9,6 @@ import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { STROKES } from '../chartStyle';
 import { estimateTextWidth } from '../labelLayout';
-import type { Point } from '../svgPaths';
 import { getPlotRight, PLOT_LEFT, type LinearScale } from './sweepScales';
 
 const FONT_SIZE = 12;
@@ -30,7 +30,7 @@ function AnnotationLabel({
   y,
   text,
   color,
-}: Point & { text: string; color: ColorName }): ReactElement {
+}: ScreenPoint & { text: string; color: ColorName }): ReactElement {
   const colors = useColors();
   const labelProps = { x, y, fontSize: FONT_SIZE, weight: 'semiBold' } as const;
   return (
@@ -72,7 +72,7 @@ export function BandwidthBracket({
   const text = `2:1 · ${isStartOpen || isStopOpen ? 'over ' : ''}${span}`;
 
   // The trace is below the bracket between its ends, and above it outside them.
-  function placeLabel(): Point {
+  function placeLabel(): ScreenPoint {
     const offset = estimateTextWidth(text) / 2 + LABEL_GAP;
     if (right - left > 2 * offset) return { x: right - offset, y: y - 9 };
     const fitsRight = right + 2 * offset < getPlotRight(frequencyScale);
