@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getMatchQuality, type MatchQuality } from '../../services/rf/swr';
+import { formatSwr } from '../../services/units/quantities';
+import { AppText } from '../theme/AppText';
+import type { ColorName } from '../theme/colors';
+import { Icon } from '../theme/Icon';
+import { RADII } from '../theme/metrics';
+import { useColors } from '../theme/theme';
+
+interface Appearance {
+  label: string;
+  icon: LucideIcon;
+  color: ColorName;
+  tint: ColorName;
+}
+
+const APPEARANCES: Record<MatchQuality | 'stale', Appearance> = {
+  good: { label: 'Good match', icon: Check, color: 'success', tint: 'successTint' },
+  fair: { label: 'Fair match', icon: TriangleAlert, color: 'warning', tint: 'warningTint' },
+  poor: { label: 'Poor match', icon: X, color: 'danger', tint: 'dangerTint' },
+  stale: {
+    label: 'Out of date',
+    icon: RefreshCw,
+    color: 'textSecondary',
+    tint: 'controlBackground',
+  },
+};
+
+function getAppearance(swr: number, isStale: boolean): Appearance {
+  return APPEARANCES[isStale ? 'stale' : getMatchQuality(swr)];
+}
+
+/** For screen readers: "SWR 1.12, Good match". */
+export function describeSwr(swr: number, isStale: boolean): string {
+  return `SWR ${formatSwr(swr)}, ${getAppearance(swr, isStale).label}`;
+}
+
+interface SwrBadgeProps {
+  swr: number;
+  isStale?: boolean;
+  /** `quality` shows words such as "Good match", for a badge beside the figure itself. */
+  content?: 'value' | 'quality';
+}
+
+export function SwrBadge({ swr, isStale = false, content = 'value' }: SwrBadgeProps): ReactElement {
+  const { label, icon, color, tint } = getAppearance(swr, isStale);
+  const backgroundColor = useColors()[tint];
+  return (
+    <View
+      accessible
+      aria-label={content === 'value' ? describeSwr(swr, isStale) : label}
+      style={[styles.badge, { backgroundColor }]}
+    >
+      <Icon icon={icon} color={color} size={15} />
+      <AppText variant={content === 'value' ? 'body' : 'label'} weight="semiBold" color={color}>
+        {content === 'value' ? formatSwr(swr) : label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 9,
+    paddingVertical: 4,
+    borderRadius: RADII.badge,
+  },
+});

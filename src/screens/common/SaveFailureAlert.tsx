@@ -1,0 +1,17 @@
+import { observer } from 'mobx-react-lite';
+import { InlineAlert } from '../../components/layout/InlineAlert';
+import { useStores } from '../../services/stores/storesContext';
+
+/** For the `alerts` of an ActionBar. It renders nothing while every project is saved. */
+export const SaveFailureAlert = observer(function SaveFailureAlert() {
+  const { openProjectStore } = useStores();
+  if (!openProjectStore.hasSaveFailed) return null;
+  return (
+    <InlineAlert
+      tone="danger"
+      title="Could not save"
+      message="Your changes last until Wirelobe closes. Free some storage space."
+      action={{ title: 'Try again', onPress: () => openProjectStore.flushSave() }}
+    />
+  );
+});

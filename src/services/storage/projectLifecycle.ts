@@ -1,0 +1,58 @@
+import { v4 as createUuid } from 'uuid';
+import { MAX_NAME_LENGTH } from '../model/limits';
+import type { ParametricModel, Project, ProjectDraft } from '../model/types';
+
+const UNTITLED_NAME = 'Untitled antenna';
+
+function truncateName(name: string, maxLength: number): string {
+  // The cut can split a surrogate pair.
+  return name
+    .slice(0, maxLength)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trimEnd();
+}
+
+/** One non-empty line of at most MAX_NAME_LENGTH characters. */
+function normalizeName(name: string): string {
+  return truncateName(name.replace(/\s+/g, ' ').trim(), MAX_NAME_LENGTH) || UNTITLED_NAME;
+}
+
+/** `name` with `suffix`, followed by 2, 3… while that is one of existingNames. */
+export function createUniqueName(name: string, suffix: string, existingNames: string[]): string {
+  for (let ordinal = 1; ; ordinal++) {
+    const ending = ordinal === 1 ? suffix : `${suffix} ${ordinal}`;
+    const uniqueName = truncateName(name, MAX_NAME_LENGTH - ending.length) + ending;
+    if (!existingNames.includes(uniqueName)) return uniqueName;
+  }
+}
+
+export function pickParametricModel(model: ParametricModel): ParametricModel {
+  const { geometry, environment, templateId, templateParams } = model;
+  return { geometry, environment, templateId, templateParams };
+}
+
+export function createProjectFromDraft(draft: ProjectDraft): Project {
+  const createdAt = new Date().toISOString();
+  return {
+    id: createUuid(),
+    name: normalizeName(draft.name),
+    comment: draft.comment,
+    ...pickParametricModel(draft),
+    createdAt,
+    updatedAt: createdAt,
+    lastResultId: null,
+    measurement: null,
+    completedCutIds: [],
+  };
+}
+
+/** `updatedAt` increases even if the clock has gone back, because a restore compares it. */
+export function applyProjectChanges(project: Project, changes: Partial<Project>): Project {
+  const updatedAtMs = Math.max(Date.now(), Date.parse(project.updatedAt) + 1);
+  return {
+    ...project,
+    ...changes,
+    name: normalizeName(changes.name ?? project.name),
+    updatedAt: new Date(updatedAtMs).toISOString(),
+  };
+}

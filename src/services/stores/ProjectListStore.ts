@@ -1,0 +1,94 @@
+import { action, computed, makeObservable, observable } from 'mobx';
+import { v4 as createUuid } from 'uuid';
+import type { Project } from '../model/types';
+import type { AnalysisResult } from '../solver/resultTypes';
+import { isReadable, type IndexEntry, type ProjectSummary } from '../storage/projectIndex';
+import {
+  applyProjectChanges,
+  createProjectFromDraft,
+  createUniqueName,
+} from '../storage/projectLifecycle';
+import type { ProjectRepository } from '../storage/ProjectRepository';
+import type { WorkingCopyStore } from './WorkingCopyStore';
+
+type LoadStatus = 'loading' | 'loaded' | 'failed';
+
+/** A method that needs a project rejects with ProjectReadError when it cannot be read. */
+export class ProjectListStore {
+  loadStatus: LoadStatus = 'loading';
+
+  constructor(
+    private readonly repository: ProjectRepository,
+    private readonly workingCopies: WorkingCopyStore,
+  ) {
+    makeObservable<this, 'setLoadStatus'>(this, {
+      loadStatus: observable,
+      summaries: computed,
+      setLoadStatus: action,
+    });
+  }
+
+  /** Every project, the unreadable ones included, in no particular order. */
+  get entries(): IndexEntry[] {
+    return this.workingCopies.indexEntries;
+  }
+
+  get summaries(): ProjectSummary[] {
+    return this.entries.filter(isReadable);
+  }
+
+  async loadIndex(): Promise<void> {
+    this.setLoadStatus('loading');
+    try {
+      await this.repository.loadIndex();
+      this.workingCopies.refreshIndexEntries();
+      this.setLoadStatus('loaded');
+    } catch {
+      this.setLoadStatus('failed');
+    }
+  }
+
+  loadProject(id: string): Promise<Project> {
+    return this.workingCopies.loadProject(id);
+  }
+
+  loadResult(projectId: string): Promise<AnalysisResult | null> {
+    return this.workingCopies.loadResult(projectId);
+  }
+
+  /** The stored text, whether or not it is a valid record. */
+  loadRawProject(id: string): Promise<string | null> {
+    return this.repository.readRawProject(id);
+  }
+
+  getUniqueName(name: string, suffix = ''): string {
+    const existingNames = this.summaries.map(summary => summary.name);
+    return createUniqueName(name, suffix, existingNames);
+  }
+
+  async renameProject(id: string, name: string): Promise<void> {
+    this.workingCopies.stageProject(applyProjectChanges(await this.loadProject(id), { name }));
+    await this.workingCopies.flushSave();
+  }
+
+  /** Copies the model and its result. The measurement and the ticked cuts stay with the original. */
+  async duplicateProject(id: string): Promise<void> {
+    const project = await this.loadProject(id);
+    const result = await this.loadResult(id);
+    const name = this.getUniqueName(project.name, ' copy');
+    const copy = createProjectFromDraft({ ...project, name });
+    const resultCopy = result ? { ...result, id: createUuid(), projectId: copy.id } : undefined;
+    this.workingCopies.stageProject({ ...copy, lastResultId: resultCopy?.id ?? null }, resultCopy);
+    await this.workingCopies.flushSave();
+  }
+
+  async deleteProject(id: string): Promise<void> {
+    await this.workingCopies.deleteProject(id);
+    // The freed space can let a failed save succeed.
+    await this.workingCopies.flushSave();
+  }
+
+  private setLoadStatus(loadStatus: LoadStatus): void {
+    this.loadStatus = loadStatus;
+  }
+}
