@@ -29,7 +29,7 @@ export interface MaaSettings {
   autoVoltage: boolean;
   /** The file's material index, which can denote a user-defined MMANA-GAL material. */
   materialIndex: number;
-  /** The file's title at full length; empty when the file has none. */
+  /** The file's title when it is too long to be the project's name; otherwise empty. */
   title: string;
   encoding: TextEncoding;
   /** Lines of the sections that the model ignores, written back on export. */

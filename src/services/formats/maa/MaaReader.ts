@@ -1,0 +1,145 @@
+import { parseFileNumber } from '../fileNumbers';
+import { splitLines, type TextLine } from '../textLines';
+import { MaaError } from './maaError';
+import { MaaRow } from './MaaRow';
+
+export const TAPER_PREFIX = '$$$';
+export const COMMENT_PREFIX = '###';
+
+/**
+ * Sections are identified by position. These English, Russian and Japanese header words serve
+ * only to skip an unknown section that lies between two known ones.
+ */
+const HEADER_PATTERNS = {
+  wires: /^\*+\s*(wires?|провода|ﾜｲﾔ)\s*\*/i,
+  sources: /^\*+\s*(sources?|источ\.|給電点)\s*\*/i,
+  loads: /^\*+\s*(loads?|нагрузка|集中定数)\s*\*/i,
+  segmentation: /^\*+\s*(segmentation|автосегм|自動分割)\s*\*/i,
+  environment: /^\*+\s*(G\/H\/M|計算環境)/i,
+};
+
+type SectionName = keyof typeof HEADER_PATTERNS;
+
+function isHeader({ text }: TextLine): boolean {
+  return text.startsWith('*');
+}
+
+function isKnownHeader({ text }: TextLine): boolean {
+  return Object.values(HEADER_PATTERNS).some(pattern => pattern.test(text));
+}
+
+function isMarker({ text }: TextLine): boolean {
+  return text.startsWith(TAPER_PREFIX) || text.startsWith(COMMENT_PREFIX);
+}
+
+function hasNumber({ text }: TextLine): boolean {
+  return text.split(/[\s,;]+/).some(token => parseFileNumber(token) !== null);
+}
+
+/** A cursor over the non-blank lines of a .maa file. */
+export class MaaReader {
+  /** The lines of the unknown sections that the cursor has passed. */
+  readonly unknownLines: string[] = [];
+  private readonly fileLines: TextLine[];
+  private readonly lines: TextLine[];
+  private lineIndex = 0;
+
+  constructor(text: string) {
+    this.fileLines = splitLines(text.trimEnd());
+    this.lines = this.fileLines
+      .filter(line => /[^\s,]/.test(line.text))
+      .map(line => ({ lineNumber: line.lineNumber, text: line.text.trim() }));
+    if (this.lines.length === 0) throw new MaaError({ code: 'foreignFormat', format: 'empty' });
+  }
+
+  /** The title is the line before a lone `*`. Either of the two can be absent. */
+  readTitle(): string {
+    const [first, second] = this.lines;
+    const isTitle =
+      second?.text === '*'
+        ? first.text !== '*'
+        : !isHeader(first) && parseFileNumber(first.text) === null;
+    if (!isTitle) return '';
+    this.lineIndex = 1;
+    return first.text;
+  }
+
+  /** Reads the next row, skipping lines that start with `*`. */
+  readRow(label: string): MaaRow {
+    const rowIndex = this.findLineIndex(line => !isHeader(line));
+    if (!this.isInBody(rowIndex)) {
+      throw this.createRow(label, Math.max(rowIndex - 1, 0)).createError({
+        code: 'truncated',
+        rowLabel: label,
+      });
+    }
+    this.lineIndex = rowIndex + 1;
+    return this.createRow(label, rowIndex);
+  }
+
+  /** Reads the first row of a section; null when the file omits it and all later sections. */
+  readSectionRow(section: SectionName, label: string): MaaRow | null {
+    const headerIndex = this.findHeaderIndex(section);
+    while (this.isAtUnknownSection(headerIndex)) {
+      const rowIndex = this.findLineIndex(line => !isHeader(line));
+      this.skipUnknownLines(this.findLineIndex(line => isHeader(line) || isMarker(line), rowIndex));
+    }
+    const rowIndex = this.findLineIndex(line => !isHeader(line));
+    const isCutOffAfterHeader = rowIndex === this.lines.length && headerIndex >= 0;
+    return this.isInBody(rowIndex) || isCutOffAfterHeader ? this.readRow(label) : null;
+  }
+
+  /** Skips past the line that starts with `prefix`. Without one, stops at the comment, if any. */
+  skipToMarker(prefix: string): boolean {
+    this.skipUnknownLines(
+      this.findLineIndex(({ text }) => text.startsWith(prefix) || text.startsWith(COMMENT_PREFIX)),
+    );
+    if (!this.lines[this.lineIndex]?.text.startsWith(prefix)) return false;
+    this.lineIndex++;
+    return true;
+  }
+
+  /** The unread lines as written, blank ones included. */
+  getRemainingLines(): string[] {
+    return this.fileLines.slice(this.lines[this.lineIndex - 1].lineNumber).map(line => line.text);
+  }
+
+  private createRow(label: string, lineIndex: number): MaaRow {
+    return new MaaRow(label, this.fileLines[this.lines[lineIndex].lineNumber - 1], this.fileLines);
+  }
+
+  /** Returns the line count when no line matches. */
+  private findLineIndex(isMatch: (line: TextLine) => boolean, startIndex = this.lineIndex): number {
+    let lineIndex = startIndex;
+    while (lineIndex < this.lines.length && !isMatch(this.lines[lineIndex])) lineIndex++;
+    return lineIndex;
+  }
+
+  /** False at a `$$$` or `###` line, and at the end of the file. */
+  private isInBody(lineIndex: number): boolean {
+    return lineIndex < this.lines.length && !isMarker(this.lines[lineIndex]);
+  }
+
+  /** Returns −1 when no unread header before the next marker names the section. */
+  private findHeaderIndex(section: SectionName): number {
+    const pattern = HEADER_PATTERNS[section];
+    const lineIndex = this.findLineIndex(line => isMarker(line) || pattern.test(line.text));
+    return this.isInBody(lineIndex) ? lineIndex : -1;
+  }
+
+  /** Whether an unfamiliar header comes next, with rows that cannot be the expected section's. */
+  private isAtUnknownSection(expectedHeaderIndex: number): boolean {
+    const rowIndex = this.findLineIndex(line => !isHeader(line));
+    const headers = this.lines.slice(this.lineIndex, rowIndex);
+    if (headers.length === 0 || headers.some(isKnownHeader) || !this.isInBody(rowIndex)) {
+      return false;
+    }
+    return expectedHeaderIndex > rowIndex || !hasNumber(this.lines[rowIndex]);
+  }
+
+  private skipUnknownLines(endIndex: number): void {
+    for (; this.lineIndex < endIndex; this.lineIndex++) {
+      this.unknownLines.push(this.lines[this.lineIndex].text);
+    }
+  }
+}

@@ -1,0 +1,128 @@
+import { least, sum } from 'd3-array';
+import { computeConnectivity, isGrounded, type Connectivity } from '../../model/connectivity';
+import { computeMmanaSegmentRuns, getMmanaSegmentation } from '../../model/mmanaSegmentation';
+import type { WireEnd } from '../../model/modelIssue';
+import type { Environment, Wire, WirePosition } from '../../model/types';
+import { getWireLengthM } from '../../model/wireGeometry';
+import { roundToDigits } from '../fileNumbers';
+import { ANCHOR_POSITIONS_PCT, type PulseAnchor, type RelativePosition } from './maaPosition';
+
+/** MMANA-GAL substitutes this for a frequency of 0. */
+const SUBSTITUTE_FREQUENCY_MHZ = 14.15;
+const ANCHORS: PulseAnchor[] = ['b', 'c', 'e'];
+
+/** Equally spaced pulses: those of a wire with indices from firstIndex. */
+interface PulseRun {
+  firstIndex: number;
+  count: number;
+  firstPct: number;
+  stepPct: number;
+}
+
+interface Pulse {
+  pulseIndex: number;
+  positionPct: number;
+}
+
+/**
+ * MMANA's pulse rule. A wire owns the pulses between its segments, and the pulse at an end only
+ * when that end is grounded or touches an earlier wire. Pulse indices count from end 1.
+ */
+export class PulseTable {
+  readonly connectivity: Connectivity;
+  private readonly runsByWire: (PulseRun[] | undefined)[] = [];
+
+  constructor(
+    readonly wires: Wire[],
+    private readonly environment: Environment,
+  ) {
+    this.connectivity = computeConnectivity(wires);
+  }
+
+  ownsEnd({ wireIndex, end }: WireEnd): boolean {
+    const group = this.connectivity.groupsByWire[wireIndex]?.[end - 1];
+    if (!group) return false;
+    return group.ends[0].wireIndex < wireIndex || isGrounded(group.point, this.environment);
+  }
+
+  /** 0 for an insulator and for a missing wire. */
+  countPulses(wireIndex: number): number {
+    return sum(this.getRuns(wireIndex), run => run.count);
+  }
+
+  /** The result is outside 0 … count − 1 when the offset leaves the wire. */
+  getPulseIndex({ wireIndex, anchor, offset }: RelativePosition): number {
+    const count = this.countPulses(wireIndex);
+    return { b: offset, c: Math.floor(count / 2) + offset, e: count - 1 - offset }[anchor];
+  }
+
+  /** Returns null when the wire has no such pulse. */
+  getPositionPct(wireIndex: number, pulseIndex: number): number | null {
+    const run = this.getRuns(wireIndex).find(
+      ({ firstIndex, count }) => pulseIndex >= firstIndex && pulseIndex < firstIndex + count,
+    );
+    return run ? roundToDigits(run.firstPct + (pulseIndex - run.firstIndex) * run.stepPct) : null;
+  }
+
+  findNearestPulse({ wireIndex, positionPct }: WirePosition): Pulse | undefined {
+    const candidates = this.getRuns(wireIndex).map(({ firstIndex, count, firstPct, stepPct }) => {
+      const stepCount = Math.round((positionPct - firstPct) / stepPct);
+      const indexInRun = Math.min(Math.max(stepCount, 0), count - 1);
+      return {
+        pulseIndex: firstIndex + indexInRun,
+        positionPct: roundToDigits(firstPct + indexInRun * stepPct),
+      };
+    });
+    return least(candidates, pulse => Math.abs(pulse.positionPct - positionPct));
+  }
+
+  /** Names the nearest pulse with the smallest offset, which depends least on the mesh. */
+  getRelativePosition(position: WirePosition): RelativePosition {
+    const { wireIndex, positionPct } = position;
+    const pulse = this.findNearestPulse(position);
+    const candidates = ANCHORS.map(anchor => {
+      const origin = { wireIndex, anchor, offset: 0 };
+      const stepCount = pulse ? pulse.pulseIndex - this.getPulseIndex(origin) : 0;
+      return { ...origin, offset: anchor === 'e' ? -stepCount : stepCount };
+    });
+    const getAnchorDistancePct = ({ anchor }: RelativePosition): number =>
+      Math.abs(ANCHOR_POSITIONS_PCT[anchor] - positionPct);
+    return candidates.sort(
+      (first, second) =>
+        Math.abs(first.offset) - Math.abs(second.offset) ||
+        getAnchorDistancePct(first) - getAnchorDistancePct(second),
+    )[0];
+  }
+
+  private getRuns(wireIndex: number): PulseRun[] {
+    if (wireIndex >= this.wires.length) return [];
+    return (this.runsByWire[wireIndex] ??= this.computeRuns(wireIndex));
+  }
+
+  private computeRuns(wireIndex: number): PulseRun[] {
+    const wire = this.wires[wireIndex];
+    const lengthM = getWireLengthM(wire);
+    if (lengthM === 0) return [];
+    const { frequencyMHz } = this.environment;
+    const segmentRuns = computeMmanaSegmentRuns(
+      wire,
+      getMmanaSegmentation(this.environment),
+      frequencyMHz > 0 ? frequencyMHz : SUBSTITUTE_FREQUENCY_MHZ,
+    );
+    const runs: PulseRun[] = [];
+    let firstIndex = 0;
+    segmentRuns.forEach(({ startM, endM, segmentCount }, runIndex) => {
+      const hasStartPulse =
+        startM === 0
+          ? this.ownsEnd({ wireIndex, end: 1 })
+          : segmentRuns[runIndex - 1]?.endM === startM;
+      const hasEndPulse = endM === lengthM && this.ownsEnd({ wireIndex, end: 2 });
+      const stepPct = (100 * (endM - startM)) / lengthM / segmentCount;
+      const firstPct = (100 * startM) / lengthM + (hasStartPulse ? 0 : stepPct);
+      const count = segmentCount - 1 + Number(hasStartPulse) + Number(hasEndPulse);
+      if (count > 0) runs.push({ firstIndex, count, firstPct, stepPct });
+      firstIndex += count;
+    });
+    return runs;
+  }
+}

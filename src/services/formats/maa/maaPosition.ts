@@ -1,0 +1,34 @@
+export type PulseAnchor = 'b' | 'c' | 'e';
+
+/** A pulse counted from the beginning, centre or end of a wire. */
+export interface RelativePosition {
+  wireIndex: number;
+  anchor: PulseAnchor;
+  offset: number;
+}
+
+/** `pulseIndex` counts the pulses of the whole model. */
+export type MaaPosition = RelativePosition | { pulseIndex: number };
+
+export const ANCHOR_POSITIONS_PCT: Record<PulseAnchor, number> = { b: 0, c: 50, e: 100 };
+
+/**
+ * Authors type a Cyrillic "с" for "c". It is often the file's only non-ASCII byte, and can then be
+ * decoded as any non-ASCII character.
+ */
+const RELATIVE_PATTERN = /^w(\d{1,6})([bce]|[\u0080-\uffff])([+-]?\d{1,6})?$/;
+const CYRILLIC_E = '\u0435';
+
+/** Parses `w2c`, `w1b3`, `w1c-1` or a bare pulse number; returns null for any other token. */
+export function parseMaaPosition(token: string): MaaPosition | null {
+  if (/^\d{1,9}$/.test(token)) return { pulseIndex: Number(token) - 1 };
+  const match = RELATIVE_PATTERN.exec(token.toLowerCase().replace(CYRILLIC_E, 'e'));
+  if (!match || Number(match[1]) === 0) return null;
+  const [, wireNumber, letter, offset = '0'] = match;
+  const anchor = letter === 'b' || letter === 'e' ? letter : 'c';
+  return { wireIndex: Number(wireNumber) - 1, anchor, offset: Number(offset) };
+}
+
+export function formatMaaPosition({ wireIndex, anchor, offset }: RelativePosition): string {
+  return `w${wireIndex + 1}${anchor}${offset === 0 ? '' : offset}`;
+}
