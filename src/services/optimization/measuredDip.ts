@@ -10,7 +10,10 @@ const ANALYZER_IMPEDANCE_OHM = 50;
  * A sweep is taken either at the feed point or through the antenna's transformer or balun, where
  * the match is to 50 Ω. The reference that gives the lower SWR tells which.
  */
-function selectRefImpedanceOhm(points: ImpedancePoint[], modelRefImpedanceOhm: number): number {
+export function selectMeasurementRefImpedanceOhm(
+  points: ImpedancePoint[],
+  modelRefImpedanceOhm: number,
+): number {
   const getLowestSwr = (refImpedanceOhm: number): number =>
     points.reduce((swr, point) => Math.min(swr, computeSwr(point, refImpedanceOhm)), Infinity);
   return getLowestSwr(ANALYZER_IMPEDANCE_OHM) < getLowestSwr(modelRefImpedanceOhm)
@@ -23,7 +26,10 @@ export function findMeasuredDip(measurement: Measurement, environment: Environme
   if (measurement.type === 'swrMinimum') {
     return { status: 'found', frequencyMHz: measurement.frequencyMHz };
   }
-  const refImpedanceOhm = selectRefImpedanceOhm(measurement.points, environment.refImpedanceOhm);
+  const refImpedanceOhm = selectMeasurementRefImpedanceOhm(
+    measurement.points,
+    environment.refImpedanceOhm,
+  );
   const frequencyMHz = findSwrDipMHz(measurement.points, refImpedanceOhm, environment.frequencyMHz);
   return frequencyMHz === null ? { status: 'noMinimum' } : { status: 'found', frequencyMHz };
 }
