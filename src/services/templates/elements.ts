@@ -7,8 +7,9 @@ export type Point = [x: number, y: number, z: number];
 /**
  * `wire`: straight, or bent at its points. `curve`: its points approximate a smooth curve.
  * `sheet`: one line of a grid that models sheet metal or mesh, and is not cut from wire.
+ * `feed`: spans the gap that the feed line connects across, and is not cut from wire.
  */
-export type ElementShape = 'wire' | 'curve' | 'sheet';
+export type ElementShape = 'wire' | 'curve' | 'sheet' | 'feed';
 
 /** One continuous conductor. Identical ones, such as radials, share a name. */
 export interface Element {
@@ -19,8 +20,8 @@ export interface Element {
   shape?: ElementShape;
   /** Defaults to the form's wire diameter. */
   diameterMm?: number;
-  /** The segment count of each wire. Defaults to automatic. */
-  segments?: number;
+  /** Gives each wire a fixed segment count. Without it, segmentation is automatic. */
+  maxSegmentLengthM?: number;
   /** `wireIndex` counts from this element's first wire, here and in `loads`. */
   source?: WirePosition;
   loads?: Load[];
@@ -28,6 +29,9 @@ export interface Element {
 
 export const FIRST_WIRE_START: WirePosition = { wireIndex: 0, positionPct: 0 };
 export const FIRST_WIRE_CENTER: WirePosition = { wireIndex: 0, positionPct: 50 };
+
+/** A value of `maxSegmentLengthM`. */
+export const ONE_SEGMENT_PER_WIRE = Infinity;
 
 const NANOMETERS_PER_METER = 1e9;
 
@@ -40,10 +44,14 @@ function roundCoordinate(valueM: number): number {
 }
 
 function createWires(element: Element, wireDiameterMm: number): Wire[] {
-  const { diameterMm = wireDiameterMm, segments = AUTOMATIC_SEGMENTATION } = element;
+  const { diameterMm = wireDiameterMm, maxSegmentLengthM } = element;
   const points = element.points.map(point => point.map(roundCoordinate));
   return points.slice(1).map(([x2, y2, z2], index) => {
     const [x1, y1, z1] = points[index];
+    const segments =
+      maxSegmentLengthM === undefined
+        ? AUTOMATIC_SEGMENTATION
+        : Math.max(Math.ceil(Math.hypot(x2 - x1, y2 - y1, z2 - z1) / maxSegmentLengthM), 1);
     return { x1, y1, z1, x2, y2, z2, radiusMm: diameterMm / 2, segments };
   });
 }

@@ -39,6 +39,9 @@ export interface NumberParameterField<Parameters = AnyParameters> extends BaseFi
   hint?: string;
   /** What an empty field means. Without it, a value is required. */
   emptyText?: string;
+  /** Precede the valid range in the error message, where the limit is not obvious. */
+  belowMinimumText?: string;
+  aboveMaximumText?: string;
   /** The value until the user enters one. */
   getDefault(parameters: Parameters): number | null;
   getRange(parameters: Parameters): ValueRange;

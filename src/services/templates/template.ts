@@ -44,9 +44,13 @@ export interface Feed {
 export interface Template<Parameters = AnyParameters, VariableId extends string = string> {
   id: string;
   name: string;
+  /** Follows the band in a new project's name, as in "40 m inverted V". */
+  shortName: string;
   description: string;
   groupId: TemplateGroupId;
   defaultFrequencyMHz: number;
+  /** Defaults to the solver's limit. */
+  maxFrequencyMHz?: number;
   /** The span of the band chips. Any other frequency can still be typed. */
   bandRangeMHz: [minimum: number, maximum: number];
   /** Used wherever `relativeDiameterRange` allows it. */
@@ -60,10 +64,13 @@ export interface Template<Parameters = AnyParameters, VariableId extends string 
   isApproximate?: boolean;
   /** Whether the reference impedance is set to the solved resistance after trimming. */
   usesResonantResistance?: boolean;
-  /** Inputs besides CommonParameters. */
+  /** Whether `createDrawing` shows the antenna from above, so that its tile can be tilted. */
+  isDrawnFromAbove?: boolean;
+  /**
+   * Inputs besides CommonParameters, resolved in this order after the frequency and before the wire
+   * and the height. A field with the id of a common one replaces it.
+   */
   fields?: ParameterField<Parameters>[];
-  /** Omitted for a wideband design, which has no single resonance to move. */
-  lengthCorrection?: LengthCorrection<NoInfer<VariableId>>;
 
   getFeed(parameters: Parameters): Feed;
   computeVariables(parameters: Parameters): Record<VariableId, VariableDefinition>;
@@ -73,6 +80,13 @@ export interface Template<Parameters = AnyParameters, VariableId extends string 
   createDrawing(values: Record<VariableId, number>, parameters: Parameters): Drawing;
   /** Omitted for a design that must not be trimmed. `frequencyMHz` is the model's. */
   getTrimPlan?(parameters: Parameters, frequencyMHz: number): TrimStep<NoInfer<VariableId>>[];
+  /** Omitted for a wideband design, which has no single resonance to move. */
+  getLengthCorrection?(
+    parameters: Parameters,
+    frequencyMHz: number,
+  ): LengthCorrection<NoInfer<VariableId>>;
+  /** A limit on the wire diameter that depends on `fields`. */
+  getMaxWireDiameterMm?(parameters: Parameters): number;
   /** The length to add to each element when cutting. The model has no boom. */
   getBoomCorrectionM?(parameters: Parameters): number;
 }

@@ -61,7 +61,7 @@ export function getTemplateModel(model: ParametricModel): TemplateModel | null {
       createDesignVariable(id, definition, values[id]),
     ),
     trimPlan: template.getTrimPlan?.(parameters, environment.frequencyMHz) ?? [],
-    lengthCorrection: template.lengthCorrection ?? null,
+    lengthCorrection: template.getLengthCorrection?.(parameters, environment.frequencyMHz) ?? null,
     elements: listNamedElements(template.createElements(values, parameters)),
     drawing: template.createDrawing(values, parameters),
     feedAdvice: template.getFeed(parameters).advice,

@@ -11,6 +11,10 @@ export interface WireScale {
   relativeDiameter: number;
 }
 
+export function getWavelengthMm(frequencyMHz: number): number {
+  return 1000 * getWavelengthM(frequencyMHz);
+}
+
 /**
  * Wu's model of insulation on a conductor of radius a, with outer radius b: for
  * p = (1 − 1/εr)·ln(b/a), a bare wire of radius a·exp(p) with 2e-7·p H/m in series. The bare wire's

@@ -1,0 +1,7 @@
+import { getWavelengthM } from '../model/wavelength';
+import { roundToDigits } from './rounding';
+
+/** Trimming can lower the ends of a sloping wire, so the form keeps every wire this far up. */
+export function getGroundClearanceM(frequencyMHz: number): number {
+  return roundToDigits(0.002 * getWavelengthM(frequencyMHz), 1);
+}
