@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#060D10</color>
+</resources>
