@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { KeyValueStorage } from '../appServices';
 import type { Project } from '../model/types';
 import type { AnalysisResult } from '../solver/resultTypes';
+import { createChunkedStorage } from './chunkedStorage';
 import {
   createIndex,
   getLastResult,
@@ -27,8 +28,11 @@ export class ProjectRepository {
   index: ProjectIndex = new Map();
   private isIndexLoaded = false;
   private readonly runExclusively = pLimit(1);
+  private readonly storage: KeyValueStorage;
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(storage: KeyValueStorage) {
+    this.storage = createChunkedStorage(storage);
+  }
 
   loadIndex(): Promise<void> {
     return this.enqueueOperation(async () => {});
@@ -40,12 +44,11 @@ export class ProjectRepository {
       const outcome = await this.readProjectRecord(id);
       const entry = this.index.get(id);
       // A failed read is no evidence against the entry.
-      if (entry && outcome.status !== 'readFailed') {
-        await this.correctEntry(
-          outcome.status === 'valid'
-            ? summarizeProject(outcome.value, getLastResult(entry))
-            : { id, name: entry.name, failure: outcome.status },
-        );
+      if (!entry || outcome.status === 'readFailed') return outcome;
+      if (outcome.status !== 'valid') {
+        await this.correctEntry({ id, name: entry.name, failure: outcome.status });
+      } else if (!isReadable(entry) || entry.updatedAt !== outcome.value.updatedAt) {
+        await this.correctEntry(summarizeProject(outcome.value, getLastResult(entry)));
       }
       return outcome;
     });

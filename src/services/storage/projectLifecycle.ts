@@ -1,8 +1,12 @@
 import { v4 as createUuid } from 'uuid';
+import { DEFAULT_ENVIRONMENT } from '../model/defaults';
 import { MAX_NAME_LENGTH } from '../model/limits';
 import type { ParametricModel, Project, ProjectDraft } from '../model/types';
+import type { Settings } from './settingsRecord';
 
 const UNTITLED_NAME = 'Untitled antenna';
+/** Keeps a first wire at z = 0 clear of the ground. */
+const BLANK_GROUND_HEIGHT_M = 10;
 
 function truncateName(name: string, maxLength: number): string {
   // The cut can split a surrogate pair.
@@ -29,6 +33,23 @@ export function createUniqueName(name: string, suffix: string, existingNames: st
 export function pickParametricModel(model: ParametricModel): ParametricModel {
   const { geometry, environment, templateId, templateParams } = model;
   return { geometry, environment, templateId, templateParams };
+}
+
+/** A model without wires, in the environment that the settings give to new antennas. */
+export function createBlankDraft(name: string, settings: Settings): ProjectDraft {
+  return {
+    name,
+    comment: '',
+    templateId: null,
+    templateParams: null,
+    geometry: { wires: [], sources: [], loads: [] },
+    environment: {
+      ...DEFAULT_ENVIRONMENT,
+      refImpedanceOhm: settings.defaultRefImpedanceOhm,
+      groundType: settings.defaultGroundType,
+      groundHeightM: settings.defaultGroundType === 'free' ? 0 : BLANK_GROUND_HEIGHT_M,
+    },
+  };
 }
 
 export function createProjectFromDraft(draft: ProjectDraft): Project {

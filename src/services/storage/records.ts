@@ -9,7 +9,10 @@ export const READ_FAILURES = ['missing', 'corrupt', 'newerVersion', 'readFailed'
 
 export type ReadFailure = (typeof READ_FAILURES)[number];
 
-export type ReadOutcome<Value> = { status: 'valid'; value: Value } | { status: ReadFailure };
+type ParseOutcome<Value> =
+  { status: 'valid'; value: Value } | { status: 'corrupt' | 'newerVersion' };
+
+export type ReadOutcome<Value> = ParseOutcome<Value> | { status: 'missing' | 'readFailed' };
 
 /** Any number that `serializeRecord` wrote, including NaN and ±Infinity. */
 export const storedNumber = z.union([
@@ -32,7 +35,7 @@ export function serializeRecord(fields: object): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...fields }, encodeNonFinite);
 }
 
-export function parseRecord<Value>(text: string, schema: z.ZodType<Value>): ReadOutcome<Value> {
+export function parseRecord<Value>(text: string, schema: z.ZodType<Value>): ParseOutcome<Value> {
   let record: unknown;
   try {
     record = JSON.parse(text);

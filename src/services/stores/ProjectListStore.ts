@@ -1,7 +1,9 @@
 import { action, computed, makeObservable, observable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
+import type { OutputFile, PickedFile } from '../appServices';
 import type { Project } from '../model/types';
 import type { AnalysisResult } from '../solver/resultTypes';
+import { createBackupFile, readBackupFile } from '../storage/backupFile';
 import { isReadable, type IndexEntry, type ProjectSummary } from '../storage/projectIndex';
 import {
   applyProjectChanges,
@@ -9,9 +11,16 @@ import {
   createUniqueName,
 } from '../storage/projectLifecycle';
 import type { ProjectRepository } from '../storage/ProjectRepository';
+import { restoreProjects, type RestoreReport } from '../storage/restoreProjects';
 import type { WorkingCopyStore } from './WorkingCopyStore';
 
 type LoadStatus = 'loading' | 'loaded' | 'failed';
+
+export interface Backup {
+  file: OutputFile;
+  projectCount: number;
+  omittedCount: number;
+}
 
 /** A method that needs a project rejects with ProjectReadError when it cannot be read. */
 export class ProjectListStore {
@@ -86,6 +95,28 @@ export class ProjectListStore {
     await this.workingCopies.deleteProject(id);
     // The freed space can let a failed save succeed.
     await this.workingCopies.flushSave();
+  }
+
+  /** The file includes unsaved changes. It omits the projects that cannot be read. */
+  async createBackup(): Promise<Backup> {
+    await this.repository.loadIndex();
+    this.workingCopies.refreshIndexEntries();
+    const outcomes = await Promise.allSettled(this.entries.map(({ id }) => this.loadProject(id)));
+    const projects = outcomes.flatMap(outcome =>
+      outcome.status === 'fulfilled' ? [outcome.value] : [],
+    );
+    return {
+      file: createBackupFile(projects),
+      projectCount: projects.length,
+      omittedCount: outcomes.length - projects.length,
+    };
+  }
+
+  /** Rejects with BackupFileError, and changes nothing, when `file` is not a usable backup. */
+  async restoreBackup(file: PickedFile): Promise<RestoreReport> {
+    const contents = await readBackupFile(file);
+    if (this.loadStatus === 'failed') await this.loadIndex();
+    return restoreProjects(contents, this.workingCopies);
   }
 
   private setLoadStatus(loadStatus: LoadStatus): void {
