@@ -15,10 +15,10 @@ function readPermissions(manifestPath) {
   }));
 }
 
-/** Gradle can select any of a library's manifests, so only its debug source set is excluded. */
+/** A library's Gradle script can select any manifest outside its debug source sets. */
 function findReleaseManifests(sourceDirectory) {
   return readdirSync(sourceDirectory, { recursive: true })
-    .filter(path => /AndroidManifest\w*\.xml$/.test(path) && !/\b(debug|build)\b/.test(path))
+    .filter(path => /AndroidManifest\w*\.xml$/.test(path) && !/^(build|src.debug)/.test(path))
     .map(path => join(sourceDirectory, path));
 }
 
