@@ -19,6 +19,8 @@ export type AnyParameters = CommonParameters & Record<string, ParameterValue>;
 interface BaseField<Parameters> {
   id: keyof Parameters & string;
   label: string;
+  /** Whether it is resolved after the height, instead of before the wire diameter. */
+  dependsOnHeight?: boolean;
   /** A hidden field takes its default value. */
   isVisible?(parameters: Parameters): boolean;
 }
@@ -42,8 +44,8 @@ export interface NumberParameterField<Parameters = AnyParameters> extends BaseFi
   /** Precede the valid range in the error message, where the limit is not obvious. */
   belowMinimumText?: string;
   aboveMaximumText?: string;
-  /** The value until the user enters one. */
-  getDefault(parameters: Parameters): number | null;
+  /** The value until the user enters one. `parameters` has only the fields before this one. */
+  getDefault(parameters: Parameters, enteredValues: Partial<Parameters>): number | null;
   getRange(parameters: Parameters): ValueRange;
 }
 

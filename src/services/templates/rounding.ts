@@ -1,3 +1,8 @@
+export interface Limits {
+  minimum: number;
+  maximum: number;
+}
+
 /**
  * Rounds a positive value to digitCount significant digits. With Math.ceil or Math.floor as
  * `roundInteger`, it moves a limit to the nearest round value inside its range.
@@ -16,7 +21,7 @@ export function roundToDigits(
 /** `value` if it lies in the range; otherwise the nearest value inside with digitCount digits. */
 export function clampToRoundValue(
   value: number,
-  { minimum, maximum }: { minimum: number; maximum: number },
+  { minimum, maximum }: Limits,
   digitCount: number,
 ): number {
   if (value < minimum) return roundToDigits(minimum, digitCount, Math.ceil);

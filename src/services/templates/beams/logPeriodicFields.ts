@@ -43,9 +43,9 @@ function findMaxHighFrequencyMHz(parameters: LogPeriodicParameters): number {
 
 /** Follows whichever of the design frequency and the upper limit the user has entered. */
 function getDefaultLowFrequencyMHz({
-  frequencyMHz,
-  highFrequencyMHz,
-}: LogPeriodicParameters): number {
+  frequencyMHz = NaN,
+  highFrequencyMHz = NaN,
+}: Partial<LogPeriodicParameters>): number {
   const lowFrequencyMHz =
     [
       frequencyMHz / Math.sqrt(DEFAULT_FREQUENCY_RATIO),
@@ -79,7 +79,7 @@ export const LOG_PERIODIC_FIELDS: ParameterField<LogPeriodicParameters>[] = [
     id: 'lowFrequencyMHz',
     label: 'Low frequency',
     quantity: 'frequency',
-    getDefault: getDefaultLowFrequencyMHz,
+    getDefault: (_parameters, enteredValues) => getDefaultLowFrequencyMHz(enteredValues),
     getRange: () => LOW_FREQUENCY_RANGE,
   },
   {

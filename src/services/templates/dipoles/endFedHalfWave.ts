@@ -7,7 +7,8 @@ import { projectFromFront } from '../shapes';
 import { defineLength, defineTemplate } from '../template';
 import { computeDipoleLengthM } from '../wireFormulas';
 
-type Parameters = CommonParameters & { farEndHeightM: number | null };
+/** The far end's height is absent while the form validates the feed point's. */
+type Parameters = CommonParameters & { farEndHeightM?: number | null };
 type VariableId = 'radiatorM' | 'counterpoiseM';
 
 /** The largest difference between the heights of the two ends, in wavelengths. */
@@ -16,7 +17,7 @@ const MAX_RISE = 0.43;
 /** The radiator keeps its length at any slope, and the counterpoise stays horizontal. */
 function createWires(
   { radiatorM, counterpoiseM }: Record<VariableId, number>,
-  { groundHeightM, farEndHeightM }: Parameters,
+  { groundHeightM, farEndHeightM = null }: Parameters,
 ): Element[] {
   const isLevel = groundHeightM === null || farEndHeightM === null;
   const heightDifferenceM = isLevel ? 0 : farEndHeightM - groundHeightM;
@@ -60,7 +61,8 @@ export const endFedHalfWaveTemplate = defineTemplate<Parameters, VariableId>({
       quantity: 'distance',
       emptyText: 'Level',
       aboveMaximumText: 'The wire would not reach.',
-      isVisible: ({ groundHeightM }) => groundHeightM !== null && groundHeightM > 0,
+      dependsOnHeight: true,
+      isVisible: ({ groundHeightM }) => groundHeightM !== null,
       getDefault: () => null,
       getRange({ frequencyMHz, groundHeightM }) {
         const feedHeightM = groundHeightM ?? 0;

@@ -5,7 +5,7 @@ import { CONDUCTOR_MATERIALS } from '../../model/conductorMaterials';
 import { getWavelengthM } from '../../model/wavelength';
 import { FIRST_WIRE_CENTER, type Point } from '../elements';
 import type { CommonParameters } from '../parameterField';
-import { clampToRoundValue } from '../rounding';
+import { clampToRoundValue, type Limits } from '../rounding';
 import { computeEqualAreaRadius } from '../shapes';
 import { defineLength, defineTemplate } from '../template';
 
@@ -19,7 +19,7 @@ function getDiameterRangeM(
   frequencyMHz: number,
   minCircumference: number,
   maxCircumference: number,
-): { minimum: number; maximum: number } {
+): Limits {
   const fullWaveDiameterM = getWavelengthM(frequencyMHz) / Math.PI;
   return {
     minimum: minCircumference * fullWaveDiameterM,

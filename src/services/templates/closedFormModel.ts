@@ -1,0 +1,51 @@
+import { DEFAULT_ENVIRONMENT } from '../model/defaults';
+import type { Environment, GroundType, ParametricModel, TemplateParams } from '../model/types';
+import { getInsulation } from './insulation';
+import type { AnyParameters } from './parameterField';
+import type { Template } from './template';
+import { generateGeometry } from './templateModel';
+
+export function computeClosedFormValues(
+  template: Template,
+  parameters: AnyParameters,
+): TemplateParams['variableValues'] {
+  const definitions = Object.entries(template.computeVariables(parameters));
+  return Object.fromEntries(definitions.map(([id, { value }]) => [id, value]));
+}
+
+/** An entered height always selects a ground, so that it is never ignored. */
+function selectGroundType(groundHeightM: number | null, preferredType: GroundType): GroundType {
+  if (groundHeightM === null) return 'free';
+  return preferredType === 'free' ? 'real' : preferredType;
+}
+
+/**
+ * The untrimmed model. `baseEnvironment` supplies what the form does not: the soil, the conductor,
+ * the solver method, and the reference impedance of a design that coax feeds directly.
+ */
+export function createClosedFormModel(
+  template: Template,
+  parameters: AnyParameters,
+  baseEnvironment: Environment = DEFAULT_ENVIRONMENT,
+): ParametricModel {
+  const { frequencyMHz, groundHeightM } = parameters;
+  const templateParams = {
+    parameters,
+    variableValues: computeClosedFormValues(template, parameters),
+  };
+  return {
+    templateId: template.id,
+    templateParams,
+    geometry: generateGeometry(template, templateParams),
+    environment: {
+      ...baseEnvironment,
+      frequencyMHz,
+      groundType: selectGroundType(groundHeightM, baseEnvironment.groundType),
+      groundHeightM: groundHeightM ?? 0,
+      refImpedanceOhm:
+        template.getFeed(parameters).refImpedanceOhm ?? baseEnvironment.refImpedanceOhm,
+      insulation: getInsulation(parameters),
+      loadsEnabled: true,
+    },
+  };
+}
