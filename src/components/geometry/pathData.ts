@@ -2,7 +2,7 @@ import type { Projection, ScreenPoint } from '../../services/model/projection';
 
 // Every function here is a worklet that returns SVG path data.
 
-/** Path data that draws nothing. A native Path keeps its previous shape when `d` is empty. */
+/** Valid path data that draws nothing. */
 export const EMPTY_PATH = 'M0 0';
 
 function formatPoint(x: number, y: number): string {
@@ -10,9 +10,9 @@ function formatPoint(x: number, y: number): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
-export function createPolylinePath(points: ScreenPoint[]): string {
+export function createSegmentPath(start: ScreenPoint, end: ScreenPoint): string {
   'worklet';
-  return `M${points.map(({ x, y }) => formatPoint(x, y)).join('L')}`;
+  return `M${formatPoint(start.x, start.y)}L${formatPoint(end.x, end.y)}`;
 }
 
 export function createCirclesPath(centers: ScreenPoint[], radius: number): string {

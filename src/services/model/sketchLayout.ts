@@ -85,7 +85,7 @@ function findFaceOnAngles(wires: Wire[], { size, longestSideM }: Bounds): ViewAn
 }
 
 /** The line through the centres of the elements that are spaced along X; null without two. */
-function findBoom(wires: Wire[], { longestSideM }: Bounds): Vector3[] | null {
+export function findBoom(wires: Wire[], { longestSideM }: Bounds): Vector3[] | null {
   const toleranceM = FLATNESS_TOLERANCE * longestSideM;
   const centers = findElements(wires)
     .map(wireIndices => computeBounds(wireIndices.map(wireIndex => wires[wireIndex])))

@@ -1,0 +1,147 @@
+import type { ReactElement } from 'react';
+import Svg from 'react-native-svg';
+import { getEndpoint } from '../../../services/model/connectivity';
+import { getItemName } from '../../../services/model/geometryItem';
+import type { Model } from '../../../services/model/types';
+import { getWireLengthM } from '../../../services/model/wireGeometry';
+import { formatQuantity, type Quantity } from '../../../services/units/quantity';
+import type { Size } from '../../layout/useLayoutSize';
+import { useColors } from '../../theme/theme';
+import { useUnits } from '../../theme/units';
+import {
+  LoadMarkers,
+  ProjectedLines,
+  SourceMarkers,
+  type ProjectedProps,
+} from '../projectedShapes';
+import { GroundGrid, HeightLabel, HeightLinePath } from './groundShapes';
+import {
+  CalloutLabel,
+  CalloutLeader,
+  SelectionHighlight,
+  type SceneSelection,
+} from './selectionShapes';
+import { EndBadge, WireNumbers } from './wireLabels';
+import type { WireScene } from './wireScene';
+
+interface WireDrawingProps extends ProjectedProps, Size {
+  model: Model;
+  scene: WireScene;
+  selection: SceneSelection | null;
+  isEditing: boolean;
+  activeEnd: 1 | 2 | null;
+}
+
+export function WireDrawing(props: WireDrawingProps): ReactElement {
+  return (
+    <>
+      <Shapes {...props} />
+      <Labels {...props} />
+    </>
+  );
+}
+
+function Shapes({
+  projection,
+  scene,
+  selection,
+  isEditing,
+  width,
+  height,
+}: WireDrawingProps): ReactElement {
+  const colors = useColors();
+  const { ground } = scene;
+  return (
+    <Svg width={width} height={height}>
+      {ground && <GroundGrid projection={projection} ground={ground} />}
+      <ProjectedLines
+        projection={projection}
+        coordinates={scene.shadowCoordinates}
+        stroke={colors.grid}
+        strokeWidth={2.6}
+      />
+      {ground?.heightLine && <HeightLinePath projection={projection} line={ground.heightLine} />}
+      <ProjectedLines
+        projection={projection}
+        coordinates={scene.supportCoordinates}
+        stroke={colors.outline}
+        strokeWidth={1}
+        strokeDasharray="6 4"
+      />
+      <ProjectedLines
+        testID="wires"
+        projection={projection}
+        coordinates={scene.wireCoordinates}
+        stroke={colors.geometryAccent}
+        strokeWidth={getWireWidth(scene, selection !== null)}
+      />
+      {selection && <SelectionHighlight projection={projection} selection={selection} />}
+      {selection && !isEditing && (
+        <CalloutLeader
+          projection={projection}
+          selection={selection}
+          width={width}
+          height={height}
+        />
+      )}
+      <LoadMarkers projection={projection} points={scene.loadPoints} />
+      <SourceMarkers projection={projection} points={scene.sourcePoints} />
+    </Svg>
+  );
+}
+
+function Labels({
+  projection,
+  model,
+  scene,
+  selection,
+  isEditing,
+  activeEnd,
+  ...size
+}: WireDrawingProps): ReactElement {
+  const lengthQuantity = useUnits().getLengthQuantity(model.environment.frequencyMHz);
+  const heightLine = scene.ground?.heightLine;
+  return (
+    <>
+      <WireNumbers
+        projection={projection}
+        geometry={model.geometry}
+        center={scene.antennaCenter}
+        omittedWireIndex={selection?.item.type === 'wire' ? selection.item.index : null}
+      />
+      {heightLine && <HeightLabel projection={projection} line={heightLine} />}
+      {selection &&
+        isEditing &&
+        ([1, 2] as const).map(end => (
+          <EndBadge
+            key={end}
+            projection={projection}
+            point={getEndpoint(selection.wire, end)}
+            end={end}
+            isActive={end === activeEnd}
+          />
+        ))}
+      {selection && !isEditing && (
+        <CalloutLabel
+          {...size}
+          projection={projection}
+          selection={selection}
+          text={getCalloutText(selection, lengthQuantity)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Lines get thinner above this wire count, so that a dense grid does not become a solid shape. */
+const MAX_FULL_WIDTH_WIRE_COUNT = 30;
+
+function getWireWidth({ wireCoordinates }: WireScene, hasSelection: boolean): number {
+  const densityFactor = Math.sqrt(MAX_FULL_WIDTH_WIRE_COUNT / (wireCoordinates.length / 6));
+  return Math.max((hasSelection ? 2.2 : 3) * Math.min(densityFactor, 1), 1);
+}
+
+function getCalloutText({ item, wire }: SceneSelection, lengthQuantity: Quantity): string {
+  if (item.type !== 'wire') return getItemName(item);
+  return `${getItemName(item)} · ${formatQuantity(lengthQuantity, getWireLengthM(wire))}`;
+}

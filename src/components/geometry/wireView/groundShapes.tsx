@@ -1,0 +1,101 @@
+import { range } from 'd3-array';
+import type { ReactElement } from 'react';
+import { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
+import {
+  projectPoint,
+  type Projection,
+  type ScreenPoint,
+} from '../../../services/model/projection';
+import { formatQuantity } from '../../../services/units/quantity';
+import { useColors } from '../../theme/theme';
+import { useUnits } from '../../theme/units';
+import { FloatingLabel } from '../FloatingLabel';
+import { createCirclesPath, createSegmentPath, EMPTY_PATH } from '../pathData';
+import { AnimatedPath, ProjectedLines, type ProjectedProps } from '../projectedShapes';
+import { flattenLines, type HeightLine, type SceneGround } from './wireScene';
+
+const CELLS_PER_RADIUS = 11;
+/** Translucent discs of these relative radii overlap, so the grid fades toward its edge. */
+const DISC_RADII = [0.58, 0.74, 0.88, 1];
+/** A height line that appears shorter, in points, is seen from above and is hidden. */
+const MIN_HEIGHT_LINE_LENGTH = 16;
+const BREAK_HALF_GAP = 2.5;
+
+function createGridCoordinates({ center, radiusM }: SceneGround, discRadius: number): Float64Array {
+  const { x, y, z } = center;
+  const cellCount = Math.ceil(CELLS_PER_RADIUS * discRadius) - 1;
+  const lines = range(-cellCount, cellCount + 1).flatMap(cellIndex => {
+    const offsetM = (radiusM * cellIndex) / CELLS_PER_RADIUS;
+    const halfM = Math.sqrt((radiusM * discRadius) ** 2 - offsetM ** 2);
+    return [
+      { x1: x + offsetM, y1: y - halfM, z1: z, x2: x + offsetM, y2: y + halfM, z2: z },
+      { x1: x - halfM, y1: y + offsetM, z1: z, x2: x + halfM, y2: y + offsetM, z2: z },
+    ];
+  });
+  return flattenLines(lines);
+}
+
+export function GroundGrid({
+  projection,
+  ground,
+}: ProjectedProps & { ground: SceneGround }): ReactElement[] {
+  const colors = useColors();
+  return DISC_RADII.map(discRadius => (
+    <ProjectedLines
+      key={discRadius}
+      projection={projection}
+      coordinates={createGridCoordinates(ground, discRadius)}
+      stroke={colors.grid}
+      strokeWidth={0.8}
+      strokeOpacity={0.26}
+    />
+  ));
+}
+
+interface HeightLineProps extends ProjectedProps {
+  line: HeightLine;
+}
+
+function projectMiddle(projection: Projection, line: HeightLine): ScreenPoint | null {
+  'worklet';
+  const length = projection.down.z * (line.bottom.z - line.top.z);
+  return length < MIN_HEIGHT_LINE_LENGTH ? null : projectPoint(projection, line.middle);
+}
+
+function createHeightLinePath(projection: Projection, line: HeightLine): string {
+  'worklet';
+  const middle = projectMiddle(projection, line);
+  if (middle === null) return EMPTY_PATH;
+  const ends = [projectPoint(projection, line.top), projectPoint(projection, line.bottom)];
+  const halves = ends.map(end => {
+    if (!line.isShortened) return createSegmentPath(end, middle);
+    const { x } = middle;
+    const y = middle.y + Math.sign(end.y - middle.y) * BREAK_HALF_GAP;
+    const breakMark = createSegmentPath({ x: x - 5, y: y + 2 }, { x: x + 5, y: y - 2 });
+    return createSegmentPath(end, { x, y }) + breakMark;
+  });
+  return halves.join('') + createCirclesPath(ends, 1.8);
+}
+
+export function HeightLinePath({ projection, line }: HeightLineProps): ReactElement {
+  const color = useColors().textSecondary;
+  const animatedProps = useAnimatedProps(() => ({
+    d: createHeightLinePath(projection.get(), line),
+  }));
+  return (
+    <AnimatedPath animatedProps={animatedProps} fill={color} stroke={color} strokeWidth={1.1} />
+  );
+}
+
+export function HeightLabel({ projection, line }: HeightLineProps): ReactElement {
+  const units = useUnits();
+  const position = useDerivedValue(() => {
+    const middle = projectMiddle(projection.get(), line);
+    return middle && { x: middle.x + 10, y: middle.y };
+  });
+  return (
+    <FloatingLabel position={position} isLeftAligned color="text" backgroundColor="surface">
+      {formatQuantity(units.distance, line.heightM)}
+    </FloatingLabel>
+  );
+}

@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
+import type { GeometryItem } from '../../../services/model/geometryItem';
+import {
+  projectPoint,
+  type Projection,
+  type ScreenPoint,
+} from '../../../services/model/projection';
+import type { Geometry, Wire } from '../../../services/model/types';
+import type { Vector3 } from '../../../services/model/vector';
+import { getEnd1, getEnd2 } from '../../../services/model/wireGeometry';
+import type { Size } from '../../layout/useLayoutSize';
+import { useColors } from '../../theme/theme';
+import { FloatingLabel } from '../FloatingLabel';
+import { createSegmentPath, EMPTY_PATH } from '../pathData';
+import {
+  AnimatedPath,
+  ProjectedLines,
+  ProjectedMarkers,
+  type ProjectedProps,
+} from '../projectedShapes';
+import { measureProjectedWire } from './wireLabels';
+import { findPositionPoint, flattenLines } from './wireScene';
+
+/** The selected item, with its wire and the point that its callout refers to. */
+export interface SceneSelection {
+  item: GeometryItem;
+  wire: Wire;
+  anchor: Vector3;
+}
+
+const HALO_OPACITY = 0.17;
+/** Off centre, where a source usually is. */
+const WIRE_ANCHOR_POSITION_PCT = 38;
+const CALLOUT_DISTANCE = 34;
+const CALLOUT_HALF_WIDTH = 50;
+const CALLOUT_EDGE_MARGIN = 14;
+
+/** null when the item, or its wire, does not exist. */
+export function resolveSelection(geometry: Geometry, item: GeometryItem): SceneSelection | null {
+  const position =
+    item.type === 'wire'
+      ? { wireIndex: item.index, positionPct: WIRE_ANCHOR_POSITION_PCT }
+      : geometry[`${item.type}s`].at(item.index);
+  const anchor = position && findPositionPoint(geometry.wires, position);
+  return position && anchor ? { item, wire: geometry.wires[position.wireIndex], anchor } : null;
+}
+
+interface SelectionProps extends ProjectedProps {
+  selection: SceneSelection;
+}
+
+export function SelectionHighlight({ projection, selection }: SelectionProps): ReactElement {
+  const { geometryAccent, background } = useColors();
+  const { item, wire, anchor } = selection;
+  if (item.type !== 'wire') {
+    return (
+      <ProjectedMarkers
+        projection={projection}
+        points={[anchor]}
+        size={32}
+        fill={geometryAccent}
+        fillOpacity={1.5 * HALO_OPACITY}
+      />
+    );
+  }
+  const lineProps = { projection, coordinates: flattenLines([wire]), stroke: geometryAccent };
+  return (
+    <>
+      <ProjectedLines {...lineProps} strokeWidth={15} strokeOpacity={HALO_OPACITY} />
+      <ProjectedLines {...lineProps} strokeWidth={4.5} />
+      <ProjectedMarkers
+        projection={projection}
+        points={[getEnd1(wire), getEnd2(wire)]}
+        size={9}
+        fill={background}
+        stroke={geometryAccent}
+        strokeWidth={2}
+      />
+    </>
+  );
+}
+
+/** Above the wire where there is room. null while the anchor is outside the drawing. */
+function placeCallout(
+  projection: Projection,
+  { wire, anchor }: SceneSelection,
+  { width, height }: Size,
+): ScreenPoint | null {
+  'worklet';
+  const { x, y } = projectPoint(projection, anchor);
+  if (x < 0 || x > width || y < 0 || y > height) return null;
+  const { normal } = measureProjectedWire(projection, wire);
+  const side = y + normal.y * CALLOUT_DISTANCE < CALLOUT_EDGE_MARGIN ? -1 : 1;
+  return {
+    x: x + side * normal.x * (CALLOUT_DISTANCE + CALLOUT_HALF_WIDTH),
+    y: y + side * normal.y * CALLOUT_DISTANCE,
+  };
+}
+
+type CalloutProps = SelectionProps & Size;
+
+export function CalloutLeader({
+  projection,
+  selection,
+  width,
+  height,
+}: CalloutProps): ReactElement {
+  const colors = useColors();
+  const animatedProps = useAnimatedProps(() => {
+    const callout = placeCallout(projection.get(), selection, { width, height });
+    const anchor = projectPoint(projection.get(), selection.anchor);
+    return { d: callout === null ? EMPTY_PATH : createSegmentPath(anchor, callout) };
+  });
+  return (
+    <AnimatedPath animatedProps={animatedProps} stroke={colors.geometryAccent} strokeWidth={1} />
+  );
+}
+
+export function CalloutLabel({
+  projection,
+  selection,
+  width,
+  height,
+  text,
+}: CalloutProps & { text: string }): ReactElement {
+  const position = useDerivedValue(() =>
+    placeCallout(projection.get(), selection, { width, height }),
+  );
+  return (
+    <FloatingLabel
+      position={position}
+      drawingWidth={width}
+      color="surface"
+      backgroundColor="geometryAccent"
+    >
+      {text}
+    </FloatingLabel>
+  );
+}

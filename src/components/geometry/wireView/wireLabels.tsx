@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+import {
+  projectPoint,
+  type Projection,
+  type ScreenPoint,
+} from '../../../services/model/projection';
+import type { Geometry, WireEndpoints } from '../../../services/model/types';
+import type { Vector3 } from '../../../services/model/vector';
+import { getPointOnWire } from '../../../services/model/wireGeometry';
+import { createStylesHook } from '../../theme/theme';
+import { FloatingLabel } from '../FloatingLabel';
+import type { ProjectedProps } from '../projectedShapes';
+
+/** More numbers than this would cover the drawing. */
+const MAX_NUMBERED_WIRE_COUNT = 12;
+/** In points. */
+const MIN_NUMBERED_LENGTH = 20;
+const NUMBER_OFFSET = 12;
+const END_BADGE_SIZE = 22;
+
+/** The length of a wire on the screen, and its unit normal that points up. */
+export function measureProjectedWire(
+  { right, down }: Projection,
+  wire: WireEndpoints,
+): { length: number; normal: ScreenPoint } {
+  'worklet';
+  const [deltaX, deltaY, deltaZ] = [wire.x2 - wire.x1, wire.y2 - wire.y1, wire.z2 - wire.z1];
+  const x = right.x * deltaX + right.y * deltaY;
+  const y = down.x * deltaX + down.y * deltaY + down.z * deltaZ;
+  const length = Math.hypot(x, y);
+  if (length < 1) return { length, normal: { x: 0, y: -1 } };
+  const signedLength = x < 0 ? -length : length;
+  return { length, normal: { x: y / signedLength, y: -x / signedLength } };
+}
+
+interface WireNumbersProps extends ProjectedProps {
+  geometry: Geometry;
+  /** Each number goes on the side of its wire that faces away from this point. */
+  center: Vector3;
+  omittedWireIndex: number | null;
+}
+
+export function WireNumbers({
+  geometry,
+  omittedWireIndex,
+  ...props
+}: WireNumbersProps): (ReactElement | null)[] {
+  const { wires, sources, loads } = geometry;
+  if (wires.length > MAX_NUMBERED_WIRE_COUNT) return [];
+  return wires.map((wire, wireIndex) => {
+    if (wireIndex === omittedWireIndex) return null;
+    const hasMarker = [...sources, ...loads].some(position => position.wireIndex === wireIndex);
+    const anchor = getPointOnWire(wire, hasMarker ? 72 : 56);
+    return (
+      <WireNumber key={wireIndex} {...props} wire={wire} anchor={anchor} number={wireIndex + 1} />
+    );
+  });
+}
+
+interface WireNumberProps extends ProjectedProps {
+  wire: WireEndpoints;
+  anchor: Vector3;
+  center: Vector3;
+  number: number;
+}
+
+function WireNumber({ projection, wire, anchor, center, number }: WireNumberProps): ReactElement {
+  const position = useDerivedValue(() => {
+    const { length, normal } = measureProjectedWire(projection.get(), wire);
+    if (length < MIN_NUMBERED_LENGTH) return null;
+    const { x, y } = projectPoint(projection.get(), anchor);
+    const origin = projectPoint(projection.get(), center);
+    const facesCenter = normal.x * (x - origin.x) + normal.y * (y - origin.y) < -1;
+    const offset = facesCenter ? -NUMBER_OFFSET : NUMBER_OFFSET;
+    return { x: x + normal.x * offset, y: y + normal.y * offset };
+  });
+  return <FloatingLabel position={position}>{number}</FloatingLabel>;
+}
+
+interface EndBadgeProps extends ProjectedProps {
+  point: Vector3;
+  end: 1 | 2;
+  isActive: boolean;
+}
+
+/** The number of a wire's end. The end that is being edited is filled. */
+export function EndBadge({ projection, point, end, isActive }: EndBadgeProps): ReactElement {
+  const styles = useStyles();
+  const position = useDerivedValue<ScreenPoint | null>(() => projectPoint(projection.get(), point));
+  return (
+    <FloatingLabel
+      position={position}
+      color={isActive ? 'surface' : 'geometryAccent'}
+      backgroundColor={isActive ? 'geometryAccent' : 'background'}
+      style={styles.endBadge}
+    >
+      {end}
+    </FloatingLabel>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  endBadge: {
+    width: END_BADGE_SIZE,
+    height: END_BADGE_SIZE,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    borderRadius: END_BADGE_SIZE / 2,
+    borderWidth: 1.6,
+    borderColor: colors.geometryAccent,
+  },
+}));
