@@ -1,0 +1,129 @@
+import { least } from 'd3-array';
+import { computeBounds } from '../bounds';
+import { getEndpoint, isInsulator } from '../connectivity';
+import { AUTOMATIC_SEGMENTATION, DEFAULT_ENVIRONMENT } from '../defaults';
+import type { WireEnd } from '../modelIssue';
+import type { Model, Wire, WirePosition } from '../types';
+import type { Vector3 } from '../vector';
+import { getWavelengthM } from '../wavelength';
+import { createEndpoints, getEnd1, getEnd2, getPointOnWire, getWireLengthM } from '../wireGeometry';
+import { joinEnds } from './endpointEdits';
+import { mapPositions, updateGeometry } from './itemEdits';
+import { offsetPoint, roundLength } from './rounding';
+import type { Axis } from './transforms';
+import { sliceTubing } from './tubingEdits';
+
+const DEFAULT_RADIUS_MM = 1;
+
+// In wavelengths.
+const DIPOLE_HALF_LENGTH = 0.242;
+const ELEMENT_SPACING = 0.15;
+const EXTENSION_LENGTH = 0.1;
+const DEFAULT_HEIGHT = 0.5;
+
+/** A length with three significant digits, which is easy to read and to type over. */
+function convertWavelengthsToM({ environment }: Model, wavelengthCount: number): number {
+  const wavelengthM = getWavelengthM(environment.frequencyMHz || DEFAULT_ENVIRONMENT.frequencyMHz);
+  return Number((wavelengthM * wavelengthCount).toPrecision(3));
+}
+
+function appendWire(model: Model, wire: Wire): Model {
+  return updateGeometry(model, { wires: [...model.geometry.wires, wire] });
+}
+
+function createWire(end1: Vector3, end2: Vector3, radiusMm = DEFAULT_RADIUS_MM): Wire {
+  return { ...createEndpoints(end1, end2), radiusMm, segments: AUTOMATIC_SEGMENTATION };
+}
+
+/** Appends a half-wave wire along Y, in front of the other wires and clear of the ground. */
+export function addWire(model: Model): Model {
+  const { wires } = model.geometry;
+  const { groundType, groundHeightM } = model.environment;
+  const { center, maximum } = computeBounds(wires);
+  const isClearOfGround = groundType === 'free' || center.z + groundHeightM > 0;
+  const x =
+    wires.length === 0 ? 0 : roundLength(maximum.x + convertWavelengthsToM(model, ELEMENT_SPACING));
+  const y = convertWavelengthsToM(model, DIPOLE_HALF_LENGTH);
+  const z = isClearOfGround
+    ? center.z
+    : convertWavelengthsToM(model, DEFAULT_HEIGHT) - groundHeightM;
+  const radiusMm = wires.filter(wire => !isInsulator(wire)).pop()?.radiusMm;
+  return appendWire(model, createWire({ x, y: -y, z }, { x, y, z }, radiusMm));
+}
+
+/** Appends a wire that starts at `wireEnd` and runs along the axis most nearly across its wire. */
+export function extendWire(model: Model, { wireIndex, end }: WireEnd): Model {
+  const wire = model.geometry.wires[wireIndex];
+  const { size } = computeBounds([wire]);
+  const axis = least(['x', 'y', 'z'] as const, candidate => size[candidate]) ?? 'x';
+  const offset = { x: 0, y: 0, z: 0, [axis]: convertWavelengthsToM(model, EXTENSION_LENGTH) };
+  const start = getEndpoint(wire, end);
+  return appendWire(
+    model,
+    createWire(start, offsetPoint(start, offset), wire.radiusMm || undefined),
+  );
+}
+
+/** Appends `copy` with the loads of the wire that it copies. Sources are not copied. */
+function appendCopy(model: Model, wireIndex: number, copy: Wire): Model {
+  const { wires, loads } = model.geometry;
+  const copiedLoads = loads
+    .filter(load => load.wireIndex === wireIndex)
+    .map(load => ({ ...load, wireIndex: wires.length }));
+  return updateGeometry(appendWire(model, copy), { loads: [...loads, ...copiedLoads] });
+}
+
+export function duplicateWire(model: Model, wireIndex: number): Model {
+  return appendCopy(model, wireIndex, model.geometry.wires[wireIndex]);
+}
+
+/** Appends the wire's mirror image in the plane where `axis` is 0. */
+export function mirrorWire(model: Model, wireIndex: number, axis: Axis): Model {
+  const wire = model.geometry.wires[wireIndex];
+  const reflectPoint = (point: Vector3): Vector3 => ({ ...point, [axis]: 0 - point[axis] });
+  const endpoints = createEndpoints(reflectPoint(getEnd1(wire)), reflectPoint(getEnd2(wire)));
+  return appendCopy(model, wireIndex, { ...wire, ...endpoints });
+}
+
+function sliceWire(wire: Wire, startPct: number, endPct: number): Wire {
+  const lengthM = getWireLengthM(wire);
+  const [start, end] = [startPct, endPct].map(positionPct => getPointOnWire(wire, positionPct));
+  const segmentCount =
+    Math.round((wire.segments * endPct) / 100) - Math.round((wire.segments * startPct) / 100);
+  return {
+    ...sliceTubing(wire, (lengthM * startPct) / 100, (lengthM * endPct) / 100),
+    ...createEndpoints(start, end),
+    segments: wire.segments > 0 ? Math.max(segmentCount, 1) : wire.segments,
+  };
+}
+
+/**
+ * Replaces a wire with two joined wires of the same direction. Every source, load and tubing step
+ * stays at its point. Requires 0 < split.positionPct < 100.
+ */
+export function splitWire(model: Model, split: WirePosition): Model {
+  const splitPct = split.positionPct;
+  const wires = [...model.geometry.wires];
+  const wire = wires[split.wireIndex];
+  wires.splice(split.wireIndex, 1, sliceWire(wire, 0, splitPct), sliceWire(wire, splitPct, 100));
+  return mapPositions(updateGeometry(model, { wires }), ({ wireIndex, positionPct }) => {
+    if (wireIndex < split.wireIndex) return { wireIndex, positionPct };
+    if (wireIndex > split.wireIndex) return { wireIndex: wireIndex + 1, positionPct };
+    return positionPct <= splitPct
+      ? { wireIndex, positionPct: 100 * (positionPct / splitPct) }
+      : {
+          wireIndex: wireIndex + 1,
+          positionPct: 100 * ((positionPct - splitPct) / (100 - splitPct)),
+        };
+  });
+}
+
+/** Makes a T junction: splits another wire at `target`, and joins `wireEnd` to the split. */
+export function joinEndToWire(model: Model, wireEnd: WireEnd, target: WirePosition): Model {
+  const wireIndex = wireEnd.wireIndex + (wireEnd.wireIndex > target.wireIndex ? 1 : 0);
+  return joinEnds(
+    splitWire(model, target),
+    { wireIndex, end: wireEnd.end },
+    { wireIndex: target.wireIndex, end: 2 },
+  );
+}
