@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ScreenPoint } from '../../services/model/projection';
 import { decodeSketch, type Sketch } from '../../services/model/sketch';
-import { createPolylinePath } from '../charts/svgPaths';
 import { SizedView } from '../layout/SizedView';
 import type { Size } from '../layout/useLayoutSize';
 import { useColors } from '../theme/theme';
-import { createCirclesPath } from './pathData';
+import { createCirclesPath, createPolylinePath } from './pathData';
 
 /** The margin on each side, as a fraction of the shorter side. */
 const PADDING_FRACTION = 0.13;

@@ -10,9 +10,9 @@ function formatPoint(x: number, y: number): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
-export function createSegmentPath(start: ScreenPoint, end: ScreenPoint): string {
+export function createPolylinePath(points: ScreenPoint[]): string {
   'worklet';
-  return `M${formatPoint(start.x, start.y)}L${formatPoint(end.x, end.y)}`;
+  return `M${points.map(({ x, y }) => formatPoint(x, y)).join('L') || '0 0'}`;
 }
 
 export function createCirclesPath(centers: ScreenPoint[], radius: number): string {

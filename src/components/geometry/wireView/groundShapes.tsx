@@ -10,7 +10,7 @@ import { formatQuantity } from '../../../services/units/quantity';
 import { useColors } from '../../theme/theme';
 import { useUnits } from '../../theme/units';
 import { FloatingLabel } from '../FloatingLabel';
-import { createCirclesPath, createSegmentPath, EMPTY_PATH } from '../pathData';
+import { createCirclesPath, createPolylinePath, EMPTY_PATH } from '../pathData';
 import { AnimatedPath, ProjectedLines, type ProjectedProps } from '../projectedShapes';
 import { flattenLines, type HeightLine, type SceneGround } from './wireScene';
 
@@ -68,11 +68,14 @@ function createHeightLinePath(projection: Projection, line: HeightLine): string 
   if (middle === null) return EMPTY_PATH;
   const ends = [projectPoint(projection, line.top), projectPoint(projection, line.bottom)];
   const halves = ends.map(end => {
-    if (!line.isShortened) return createSegmentPath(end, middle);
+    if (!line.isShortened) return createPolylinePath([end, middle]);
     const { x } = middle;
     const y = middle.y + Math.sign(end.y - middle.y) * BREAK_HALF_GAP;
-    const breakMark = createSegmentPath({ x: x - 5, y: y + 2 }, { x: x + 5, y: y - 2 });
-    return createSegmentPath(end, { x, y }) + breakMark;
+    const breakMark = createPolylinePath([
+      { x: x - 5, y: y + 2 },
+      { x: x + 5, y: y - 2 },
+    ]);
+    return createPolylinePath([end, { x, y }]) + breakMark;
   });
   return halves.join('') + createCirclesPath(ends, 1.8);
 }

@@ -12,7 +12,7 @@ import { getEnd1, getEnd2 } from '../../../services/model/wireGeometry';
 import type { Size } from '../../layout/useLayoutSize';
 import { useColors } from '../../theme/theme';
 import { FloatingLabel } from '../FloatingLabel';
-import { createSegmentPath, EMPTY_PATH } from '../pathData';
+import { createPolylinePath, EMPTY_PATH } from '../pathData';
 import {
   AnimatedPath,
   ProjectedLines,
@@ -110,7 +110,7 @@ export function CalloutLeader({
   const animatedProps = useAnimatedProps(() => {
     const callout = placeCallout(projection.get(), selection, { width, height });
     const anchor = projectPoint(projection.get(), selection.anchor);
-    return { d: callout === null ? EMPTY_PATH : createSegmentPath(anchor, callout) };
+    return { d: callout === null ? EMPTY_PATH : createPolylinePath([anchor, callout]) };
   });
   return (
     <AnimatedPath animatedProps={animatedProps} stroke={colors.geometryAccent} strokeWidth={1} />

@@ -3,15 +3,13 @@ import { computeBounds } from '../bounds';
 import { getEndpoint, isInsulator } from '../connectivity';
 import { AUTOMATIC_SEGMENTATION, DEFAULT_ENVIRONMENT } from '../defaults';
 import type { WireEnd } from '../modelIssue';
-import type { Model, Wire, WirePosition } from '../types';
+import type { Model, Wire } from '../types';
 import type { Vector3 } from '../vector';
 import { getWavelengthM } from '../wavelength';
-import { createEndpoints, getEnd1, getEnd2, getPointOnWire, getWireLengthM } from '../wireGeometry';
-import { joinEnds } from './endpointEdits';
-import { mapPositions, updateGeometry } from './itemEdits';
+import { createEndpoints, getEnd1, getEnd2 } from '../wireGeometry';
+import { updateGeometry } from './itemEdits';
 import { offsetPoint, roundLength } from './rounding';
 import type { Axis } from './transforms';
-import { sliceTubing } from './tubingEdits';
 
 const DEFAULT_RADIUS_MM = 1;
 
@@ -83,47 +81,4 @@ export function mirrorWire(model: Model, wireIndex: number, axis: Axis): Model {
   const reflectPoint = (point: Vector3): Vector3 => ({ ...point, [axis]: 0 - point[axis] });
   const endpoints = createEndpoints(reflectPoint(getEnd1(wire)), reflectPoint(getEnd2(wire)));
   return appendCopy(model, wireIndex, { ...wire, ...endpoints });
-}
-
-function sliceWire(wire: Wire, startPct: number, endPct: number): Wire {
-  const lengthM = getWireLengthM(wire);
-  const [start, end] = [startPct, endPct].map(positionPct => getPointOnWire(wire, positionPct));
-  const segmentCount =
-    Math.round((wire.segments * endPct) / 100) - Math.round((wire.segments * startPct) / 100);
-  return {
-    ...sliceTubing(wire, (lengthM * startPct) / 100, (lengthM * endPct) / 100),
-    ...createEndpoints(start, end),
-    segments: wire.segments > 0 ? Math.max(segmentCount, 1) : wire.segments,
-  };
-}
-
-/**
- * Replaces a wire with two joined wires of the same direction. Every source, load and tubing step
- * stays at its point. Requires 0 < split.positionPct < 100.
- */
-export function splitWire(model: Model, split: WirePosition): Model {
-  const splitPct = split.positionPct;
-  const wires = [...model.geometry.wires];
-  const wire = wires[split.wireIndex];
-  wires.splice(split.wireIndex, 1, sliceWire(wire, 0, splitPct), sliceWire(wire, splitPct, 100));
-  return mapPositions(updateGeometry(model, { wires }), ({ wireIndex, positionPct }) => {
-    if (wireIndex < split.wireIndex) return { wireIndex, positionPct };
-    if (wireIndex > split.wireIndex) return { wireIndex: wireIndex + 1, positionPct };
-    return positionPct <= splitPct
-      ? { wireIndex, positionPct: 100 * (positionPct / splitPct) }
-      : {
-          wireIndex: wireIndex + 1,
-          positionPct: 100 * ((positionPct - splitPct) / (100 - splitPct)),
-        };
-  });
-}
-
-/** Makes a T junction: splits another wire at `target`, and joins `wireEnd` to the split. */
-export function joinEndToWire(model: Model, wireEnd: WireEnd, target: WirePosition): Model {
-  const wireIndex = wireEnd.wireIndex + (wireEnd.wireIndex > target.wireIndex ? 1 : 0);
-  return joinEnds(
-    splitWire(model, target),
-    { wireIndex, end: wireEnd.end },
-    { wireIndex: target.wireIndex, end: 2 },
-  );
 }
