@@ -39,7 +39,11 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.js'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        './test/setup.js',
+      ],
       testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
     },
   ],
