@@ -16,10 +16,12 @@ import { TemplatePickerScreen } from '../screens/templatePicker/TemplatePickerSc
 import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import { TuneScreen } from '../screens/tune/TuneScreen';
 import type { RouteParams } from '../screens/routes';
+import { useOpenedFiles } from './useOpenedFiles';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function RootNavigator(): ReactElement {
+  useOpenedFiles();
   const transition = useReducedMotion()
     ? ({ animation: 'fade', animationDuration: DURATIONS_MS.reducedMotion } as const)
     : {};
