@@ -23,3 +23,9 @@ export function createTextFile(
 ): OutputFile {
   return { fileName: createFileName(baseName, extension), mimeType, bytes: encodeUtf8(text) };
 }
+
+export interface ModelExport {
+  file: OutputFile;
+  /** The user's text for what the format cannot hold, shown before sharing. */
+  notes: string[];
+}

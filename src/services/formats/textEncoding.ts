@@ -24,14 +24,24 @@ export function encodeUtf8(text: string): Uint8Array {
   return new TextEncoder().encode(text);
 }
 
-/** Uses UTF-8 when `encoding` lacks a character of `text`, and for UTF-16, which MMANA cannot read. */
-export function encodeText(text: string, encoding: TextEncoding): Uint8Array {
-  if (encoding === 'utf-8' || encoding === 'utf-16le') return encodeUtf8(text);
+/** Returns null for a Unicode encoding, and when the code page lacks a character of `text`. */
+function encodeInCodePage(text: string, encoding: TextEncoding): Uint8Array | null {
+  if (encoding === 'utf-8' || encoding === 'utf-16le') return null;
   const encode =
     encoding === 'shift_jis' ? createMultibyteEncoder(encoding) : createSinglebyteEncoder(encoding);
   try {
     return encode(text);
   } catch {
-    return encodeUtf8(text);
+    return null;
   }
+}
+
+/** Uses UTF-8 when `text` does not fit `encoding`, and for UTF-16, which MMANA cannot read. */
+export function encodeText(text: string, encoding: TextEncoding): Uint8Array {
+  return encodeInCodePage(text, encoding) ?? encodeUtf8(text);
+}
+
+/** The encoding in which `encodeText` writes this text back. */
+export function getOutputEncoding({ text, encoding }: DecodedText): TextEncoding {
+  return encodeInCodePage(text, encoding) ? encoding : 'utf-8';
 }

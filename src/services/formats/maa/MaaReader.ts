@@ -1,31 +1,15 @@
 import { parseFileNumber } from '../fileNumbers';
 import { splitLines, type TextLine } from '../textLines';
 import { MaaError } from './maaError';
+import { COMMENT_PREFIX, findHeaderSection, TAPER_PREFIX, type SectionName } from './maaHeaders';
 import { MaaRow } from './MaaRow';
-
-export const TAPER_PREFIX = '$$$';
-export const COMMENT_PREFIX = '###';
-
-/**
- * Sections are identified by position. These English, Russian and Japanese header words serve
- * only to skip an unknown section that lies between two known ones.
- */
-const HEADER_PATTERNS = {
-  wires: /^\*+\s*(wires?|провода|ﾜｲﾔ)\s*\*/i,
-  sources: /^\*+\s*(sources?|источ\.|給電点)\s*\*/i,
-  loads: /^\*+\s*(loads?|нагрузка|集中定数)\s*\*/i,
-  segmentation: /^\*+\s*(segmentation|автосегм|自動分割)\s*\*/i,
-  environment: /^\*+\s*(G\/H\/M|計算環境)/i,
-};
-
-type SectionName = keyof typeof HEADER_PATTERNS;
 
 function isHeader({ text }: TextLine): boolean {
   return text.startsWith('*');
 }
 
 function isKnownHeader({ text }: TextLine): boolean {
-  return Object.values(HEADER_PATTERNS).some(pattern => pattern.test(text));
+  return findHeaderSection(text) !== undefined;
 }
 
 function isMarker({ text }: TextLine): boolean {
@@ -122,8 +106,9 @@ export class MaaReader {
 
   /** Returns −1 when no unread header before the next marker names the section. */
   private findHeaderIndex(section: SectionName): number {
-    const pattern = HEADER_PATTERNS[section];
-    const lineIndex = this.findLineIndex(line => isMarker(line) || pattern.test(line.text));
+    const lineIndex = this.findLineIndex(
+      line => isMarker(line) || findHeaderSection(line.text) === section,
+    );
     return this.isInBody(lineIndex) ? lineIndex : -1;
   }
 

@@ -110,7 +110,7 @@ function createGeometry(file: MaaFile, environment: Environment): Geometry {
  * Throws MaaError when a source or an enabled load names no pulse. frequencyMHz replaces a
  * missing frequency, and affects the positions because MMANA's mesh depends on it.
  */
-export function createDraft(file: MaaFile, frequencyMHz = file.frequencyMHz): ProjectDraft {
+export function createDraft(file: MaaFile, frequencyMHz: number): ProjectDraft {
   const environment = createEnvironment(file, frequencyMHz);
   return {
     name: createProjectName(getTitle(file), file.fileName),

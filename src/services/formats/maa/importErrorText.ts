@@ -5,6 +5,11 @@ import { MaaError, type ForeignFormat, type MaaFault } from './maaError';
 
 const CORRECTION_ADVICE = 'Correct it in the file and try again.';
 
+export const BACKUP_TEXT: FileErrorText = {
+  title: 'This is a Wirelobe backup',
+  message: 'To bring its antennas back, open Settings, tap Restore and choose this file.',
+};
+
 const FOREIGN_FORMAT_TEXTS: Record<ForeignFormat, FileErrorText> = {
   empty: { title: 'This file is empty', message: 'Download or copy the file again.' },
   binary: {
@@ -20,10 +25,7 @@ const FOREIGN_FORMAT_TEXTS: Record<ForeignFormat, FileErrorText> = {
     title: 'This is a measurement',
     message: 'It is a Touchstone .s1p file, which describes no wires.',
   },
-  backup: {
-    title: 'This is a Wirelobe backup',
-    message: 'To bring its antennas back, open Settings and choose Restore.',
-  },
+  backup: BACKUP_TEXT,
   unknown: {
     title: 'This is not a .maa file',
     message: 'It has none of the sections of an MMANA antenna file.',

@@ -1,11 +1,11 @@
 import type { ProjectDraft } from '../../model/types';
-import { decodeText } from '../textEncoding';
+import { decodeText, getOutputEncoding } from '../textEncoding';
 import { createDraft, type MaaFile } from './createDraft';
 import { getImportNotes } from './importNotes';
+import { MaaError } from './maaError';
 import { parseMaa } from './parseMaa';
 
 export interface MaaImport {
-  /** Pass it to `createDraft` to supply a frequency that the file lacks. */
   file: MaaFile;
   /** Has the file's frequency, which can be 0 or otherwise out of range. */
   draft: ProjectDraft;
@@ -19,8 +19,22 @@ export function importMaa(
   fileName: string,
   fallbackFrequencyMHz = 0,
 ): MaaImport {
-  const { text, encoding } = decodeText(bytes);
-  const file = { ...parseMaa(text), fileName, encoding };
+  const decoded = decodeText(bytes);
+  const file = { ...parseMaa(decoded.text), fileName, encoding: getOutputEncoding(decoded) };
   const draft = createDraft(file, file.frequencyMHz || fallbackFrequencyMHz);
   return { file, draft, notes: getImportNotes(file) };
+}
+
+/**
+ * The draft as if the file stated frequencyMHz. When the mesh at that frequency lacks a pulse that
+ * the file names, the sources and loads stay where they are in `draft`.
+ */
+export function supplyFrequency({ file, draft }: MaaImport, frequencyMHz: number): ProjectDraft {
+  if (frequencyMHz === draft.environment.frequencyMHz) return draft;
+  try {
+    return createDraft(file, frequencyMHz);
+  } catch (error) {
+    if (!(error instanceof MaaError)) throw error;
+    return { ...draft, environment: { ...draft.environment, frequencyMHz } };
+  }
 }

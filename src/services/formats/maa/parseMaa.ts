@@ -1,8 +1,9 @@
 import type { Wire } from '../../model/types';
 import { MaaError, type ForeignFormat } from './maaError';
 import { extractExtension, type MaaExtension } from './maaExtension';
+import { COMMENT_PREFIX, TAPER_PREFIX } from './maaHeaders';
 import type { LoadCircuit } from './maaLoads';
-import { COMMENT_PREFIX, MaaReader, TAPER_PREFIX } from './MaaReader';
+import { MaaReader } from './MaaReader';
 import type { MaaStack } from './maaStack';
 import {
   parseLoads,

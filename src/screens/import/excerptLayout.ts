@@ -1,0 +1,44 @@
+import type { FileExcerpt, TextLine } from '../../services/formats/textLines';
+
+/** Enough for any row of a real file. A damaged file can have a line of 1 MB. */
+const MAX_DISPLAY_LENGTH = 100;
+const MAX_VALUE_LENGTH = 40;
+
+interface MarkedLine {
+  wordsBefore: string[];
+  /** Empty when the fault is in the line as a whole. */
+  value: string;
+  wordsAfter: string[];
+}
+
+/** Collapses tabs and spaces, and shortens a long text with an ellipsis. */
+export function formatLineText(text: string, maxLength = MAX_DISPLAY_LENGTH): string {
+  const collapsedText = text.replace(/\s+/g, ' ').trim();
+  return collapsedText.length > maxLength ? `${collapsedText.slice(0, maxLength)}…` : collapsedText;
+}
+
+function splitWords(text: string): string[] {
+  return text.match(/[^\s,]{1,20},?|,/g) ?? [];
+}
+
+export function splitAtValue(text: string, { startIndex, endIndex }: FileExcerpt): MarkedLine {
+  return {
+    wordsBefore: splitWords(
+      text.slice(0, startIndex).replace(/\s+/g, ' ').slice(-MAX_DISPLAY_LENGTH),
+    ),
+    value: formatLineText(text.slice(startIndex, endIndex), MAX_VALUE_LENGTH),
+    wordsAfter: splitWords(formatLineText(text.slice(endIndex))),
+  };
+}
+
+/** The faulty line and up to contextCount others, about two thirds of them before it. */
+export function selectNearestLines(
+  { lines, lineNumber }: FileExcerpt,
+  contextCount: number,
+): TextLine[] {
+  const lineCount = Math.min(Math.max(contextCount, 0) + 1, lines.length);
+  const faultyIndex = lineNumber - lines[0].lineNumber;
+  const preferredIndex = faultyIndex - Math.round(((lineCount - 1) * 2) / 3);
+  const startIndex = Math.min(Math.max(preferredIndex, 0), lines.length - lineCount);
+  return lines.slice(startIndex, startIndex + lineCount);
+}
