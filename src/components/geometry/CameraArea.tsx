@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { ScreenPoint } from '../../services/model/projection';
 import type { Size } from '../layout/useLayoutSize';
 import { panCamera, rotateCamera, zoomCamera } from './cameraState';
-import type { Camera } from './useCamera';
+import { fitCamera, type Camera } from './useCamera';
 
 /** A drag that starts this near the left edge belongs to the iOS back swipe. */
 const BACK_SWIPE_WIDTH = 24;
@@ -33,7 +33,7 @@ interface CameraAreaProps extends Size {
 
 /** Drag rotates, pinch zooms, two fingers pan and a double tap fits. Keep it out of a ScrollView. */
 export function CameraArea({
-  camera: { state, isMoving, fitView },
+  camera: { state, isMoving },
   width,
   height,
   label,
@@ -73,7 +73,7 @@ export function CameraArea({
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_DELAY_MS,
     maxDistance: 3 * TAP_SLOP,
-    onActivate: () => fitView(),
+    onActivate: () => fitCamera({ state, isMoving }),
   });
   const tapGesture = useTapGesture({
     maxDistance: TAP_SLOP,

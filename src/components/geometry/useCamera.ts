@@ -24,30 +24,32 @@ export interface Camera {
   state: SharedValue<CameraState>;
   /** True during a gesture or an animation. */
   isMoving: SharedValue<boolean>;
-  /** A worklet that animates to `angles`, by default the current ones, and fits the subject. */
+  /** Animates to `angles`, by default the current ones, and fits the subject. */
   fitView(angles?: ViewAngles): void;
+}
+
+/** `Camera.fitView` as a worklet. */
+export function fitCamera({ state, isMoving }: Omit<Camera, 'fitView'>, angles?: ViewAngles): void {
+  'worklet';
+  const { azimuthDeg, elevationDeg } = angles ?? state.get();
+  // Adding whole turns makes the camera take the shorter way round.
+  const turnCount = Math.round((state.get().azimuthDeg - azimuthDeg) / 360);
+  const target = createFittedState({ azimuthDeg: azimuthDeg + 360 * turnCount, elevationDeg });
+  isMoving.set(true);
+  state.set(
+    withTiming(target, TIMING_CONFIG, isFinished => {
+      if (isFinished) isMoving.set(false);
+    }),
+  );
 }
 
 export function useCamera(initialAngles: ViewAngles = VIEW_ANGLES.oblique): Camera {
   const state = useSharedValue(createFittedState(initialAngles));
   const isMoving = useSharedValue(false);
-
-  return useMemo(() => {
-    function fitView(angles?: ViewAngles): void {
-      'worklet';
-      const { azimuthDeg, elevationDeg } = angles ?? state.get();
-      // Adding whole turns makes the camera take the shorter way round.
-      const turnCount = Math.round((state.get().azimuthDeg - azimuthDeg) / 360);
-      const target = createFittedState({ azimuthDeg: azimuthDeg + 360 * turnCount, elevationDeg });
-      isMoving.set(true);
-      state.set(
-        withTiming(target, TIMING_CONFIG, isFinished => {
-          if (isFinished) isMoving.set(false);
-        }),
-      );
-    }
-    return { state, isMoving, fitView };
-  }, [state, isMoving]);
+  return useMemo(
+    () => ({ state, isMoving, fitView: angles => fitCamera({ state, isMoving }, angles) }),
+    [state, isMoving],
+  );
 }
 
 /** The projection that shows `subject` in `frame`, updated on the UI thread. */
