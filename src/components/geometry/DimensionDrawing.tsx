@@ -15,8 +15,6 @@ import { FigurePaths } from './FigurePaths';
 
 /** From the middle of a line of capitals and digits down to its baseline. */
 const BASELINE_OFFSET = 0.35 * LABEL_FONT_SIZE;
-/** A drawing with more wires has thinner lines. */
-const MAX_WIRE_COUNT_FOR_BOLD_LINES = 12;
 
 interface DimensionDrawingProps {
   drawing: Drawing;
@@ -41,7 +39,6 @@ export const DimensionDrawing = memo(function DimensionDrawing({
   const spokenTexts = dimensions.flatMap(({ label, line }, index) =>
     line ? [`${label} ${valueTexts[index]}`] : [],
   );
-  const wireWidth = drawing.wires.length > MAX_WIRE_COUNT_FOR_BOLD_LINES ? 1.8 : 3;
   return (
     <SizedView
       accessible
@@ -49,13 +46,7 @@ export const DimensionDrawing = memo(function DimensionDrawing({
       aria-label={['Dimension drawing', ...spokenTexts].join(', ')}
       style={styles.frame}
     >
-      {size => (
-        <DrawingSvg
-          layout={layoutDrawing(drawing, labelTexts, size)}
-          wireWidth={wireWidth}
-          {...size}
-        />
-      )}
+      {size => <DrawingSvg layout={layoutDrawing(drawing, labelTexts, size)} {...size} />}
     </SizedView>
   );
 });
@@ -64,18 +55,13 @@ function getTextProps({ center: [x, y] }: Label): { x: number; y: number; fontSi
   return { x, y: y + BASELINE_OFFSET, fontSize: LABEL_FONT_SIZE };
 }
 
-function DrawingSvg({
-  layout,
-  wireWidth,
-  width,
-  height,
-}: Size & { layout: DrawingLayout; wireWidth: number }): ReactElement {
+function DrawingSvg({ layout, width, height }: Size & { layout: DrawingLayout }): ReactElement {
   const colors = useColors();
   return (
     <Svg width={width} height={height} fill="none">
       <Path d={layout.extensionPath} stroke={colors.grid} />
       <Path d={layout.dimensionPath} stroke={colors.textSecondary} />
-      <FigurePaths layout={layout} wireWidth={wireWidth} markerSize="large" />
+      <FigurePaths layout={layout} variant="drawing" />
       {layout.captions.map((caption, index) => (
         <SvgLabel key={index} weight="regular" {...getTextProps(caption)}>
           {caption.text}

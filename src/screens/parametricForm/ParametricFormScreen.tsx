@@ -1,12 +1,115 @@
-import type { ReactElement } from 'react';
+import Cable from 'lucide-react-native/icons/cable';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { Button } from '../../components/controls/Button';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { ContentPanel } from '../../components/layout/ContentPanel';
+import { InlineAlert } from '../../components/layout/InlineAlert';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import type { ScreenProps } from '../routes';
+import { ScrollArea } from '../../components/layout/ScrollArea';
+import { useDelayedFlag } from '../../components/layout/useDelayedFlag';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { DURATIONS_MS } from '../../components/theme/metrics';
+import { useStores } from '../../services/stores/storesContext';
+import { TemplateFormStore } from '../../services/stores/TemplateFormStore';
+import { getTemplateModel } from '../../services/templates/templateModel';
+import { getTemplate } from '../../services/templates/templateRegistry';
+import type { RouteParams, ScreenProps } from '../routes';
+import { FormViewport } from './FormViewport';
+import { ParameterFields } from './ParameterFields';
+import { useSaveGenerated } from './useSaveGenerated';
 
-export function ParametricFormScreen({ navigation }: ScreenProps<'ParametricForm'>): ReactElement {
+function useFormStore({
+  templateId,
+  editsOpenProject,
+}: RouteParams['ParametricForm']): TemplateFormStore {
+  const { services, settingsStore, openProjectStore } = useStores();
+  const [store] = useState(() => {
+    const reopenedModel = editsOpenProject ? openProjectStore.project : null;
+    return new TemplateFormStore(
+      getTemplate(templateId),
+      services.solver,
+      settingsStore.settings,
+      reopenedModel,
+    );
+  });
+  useEffect(() => store.cancelGeneration, [store]);
+  return store;
+}
+
+export const ParametricFormScreen = observer(function ParametricFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'ParametricForm'>) {
+  const store = useFormStore(route.params);
+  const saveGenerated = useSaveGenerated(store, navigation);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { template, reopenedModel, generation } = store;
+  const isProgressVisible = useDelayedFlag(
+    generation.status === 'running',
+    DURATIONS_MS.progressDelay,
+  );
+  const hasManualEdits = (): boolean =>
+    reopenedModel !== null && getTemplateModel(reopenedModel) === null;
+
+  async function generateAndSave(): Promise<void> {
+    const generated = await store.generateProject();
+    if (generated !== null) saveGenerated(generated);
+  }
+
+  const failureAlert = generation.status === 'failed' && (
+    <InlineAlert
+      tone="danger"
+      title="Could not calculate"
+      message="The antenna could not be trimmed, so nothing was changed."
+      action={{ title: 'Try again', onPress: generateAndSave }}
+    />
+  );
+
   return (
     <Screen>
-      <ScreenHeader title="ParametricForm" onBack={navigation.goBack} />
+      <ScreenHeader
+        title={template.name}
+        subtitle={template.description}
+        onBack={navigation.goBack}
+      />
+      <FormViewport store={store} isProgressVisible={isProgressVisible} />
+      <ContentPanel>
+        <ScrollArea>
+          <ParameterFields store={store} />
+          <InlineAlert icon={Cable} message={template.getFeed(store.lastValidParameters).advice} />
+          {reopenedModel !== null && (
+            <InlineAlert message="Generate replaces this antenna’s dimensions, including any that you tuned. Undo brings them back." />
+          )}
+        </ScrollArea>
+      </ContentPanel>
+      <ActionBar hasDivider alerts={failureAlert}>
+        {isProgressVisible ? (
+          <Button
+            title="Cancel"
+            variant="secondary"
+            flexGrow={1}
+            onPress={store.cancelGeneration}
+          />
+        ) : (
+          <Button
+            title="Generate"
+            flexGrow={1}
+            isDisabled={!store.form.isValid}
+            onPress={() => (hasManualEdits() ? setIsConfirming(true) : generateAndSave())}
+          />
+        )}
+      </ActionBar>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Replace your edits?"
+          message="You have changed this antenna’s wires, sources or loads by hand. Generate replaces them with the template’s."
+          confirmTitle="Replace"
+          onConfirm={generateAndSave}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
-}
+});

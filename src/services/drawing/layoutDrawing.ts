@@ -28,6 +28,8 @@ interface Size {
 /** SVG path data and positions, with the origin at the top left. */
 export interface DrawingLayout {
   wirePath: string;
+  /** Whether the wires are so many that they need thinner lines. */
+  isDense: boolean;
   supportPath: string;
   dimensionPath: string;
   extensionPath: string;
@@ -41,11 +43,12 @@ export interface DrawingLayout {
 type Transform = (point: DrawingPoint) => DrawingPoint;
 
 /** The radius that the layout keeps free round a source or load. */
-export const MARKER_RADIUS = 7.5;
+const MARKER_RADIUS = 7.5;
 
 const SIDES: DrawingSide[] = ['top', 'bottom', 'left', 'right'];
 const MARGIN = 3;
 const CAPTION_GAP = MARKER_RADIUS + 3;
+const MIN_DENSE_WIRE_COUNT = 13;
 const FIT_ITERATION_COUNT = 8;
 
 const formatPolyline = createLineGenerator().digits(1);
@@ -151,6 +154,7 @@ export function layoutDrawing(drawing: Drawing, labelTexts: string[], size: Size
   ];
   return {
     wirePath: formatPath(wires),
+    isDense: wires.length >= MIN_DENSE_WIRE_COUNT,
     supportPath: formatPath(supports.map(support => support.map(transform))),
     dimensionPath: formatPath(strokes),
     extensionPath: formatPath(annotations.flatMap(annotation => annotation.extensionLines)),

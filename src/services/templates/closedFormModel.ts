@@ -1,3 +1,4 @@
+import type { Drawing } from '../drawing/drawing';
 import { DEFAULT_ENVIRONMENT } from '../model/defaults';
 import type { Environment, GroundType, ParametricModel, TemplateParams } from '../model/types';
 import { getInsulation } from './insulation';
@@ -11,6 +12,10 @@ export function computeClosedFormValues(
 ): TemplateParams['variableValues'] {
   const definitions = Object.entries(template.computeVariables(parameters));
   return Object.fromEntries(definitions.map(([id, { value }]) => [id, value]));
+}
+
+export function createClosedFormDrawing(template: Template, parameters: AnyParameters): Drawing {
+  return template.createDrawing(computeClosedFormValues(template, parameters), parameters);
 }
 
 /** An entered height always selects a ground, so that it is never ignored. */

@@ -20,6 +20,7 @@ export interface GeneratedProject {
   draft: ProjectDraft;
   /** null when the draft has the closed-form dimensions. */
   trim: Pick<ResonateOutput, 'changes' | 'impedance'> | null;
+  feedAdvice: string;
 }
 
 /** In the conditions for which the formulas were made, a smaller gain keeps their dimensions. */
@@ -52,10 +53,11 @@ export async function generateProject(
   const { frequencyMHz } = parameters;
   const details = { name: createProjectName(template, frequencyMHz, iaruRegion), comment: '' };
   const model = createClosedFormModel(template, parameters, baseEnvironment);
+  const feedAdvice = template.getFeed(parameters).advice;
   const trimPlan = template.getTrimPlan?.(parameters, frequencyMHz) ?? [];
   if (trimPlan.length > 0) {
     const trim = await solver.submitJob('resonateModel', { model }, signal, onProgress);
-    if (isTrimNeeded(trim)) return { draft: { ...trim.model, ...details }, trim };
+    if (isTrimNeeded(trim)) return { draft: { ...trim.model, ...details }, trim, feedAdvice };
   }
-  return { draft: { ...model, ...details }, trim: null };
+  return { draft: { ...model, ...details }, trim: null, feedAdvice };
 }

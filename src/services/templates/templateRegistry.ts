@@ -59,3 +59,9 @@ export const TEMPLATES: Template[] = [
 export function findTemplate(templateId: string | null): Template | undefined {
   return TEMPLATES.find(template => template.id === templateId);
 }
+
+export function getTemplate(templateId: string): Template {
+  const template = findTemplate(templateId);
+  if (template === undefined) throw new Error(`Unknown template: templateId=${templateId}`);
+  return template;
+}
