@@ -38,3 +38,10 @@ export function listVariableChanges(
 export function selectVariables(variables: DesignVariable[], ids: string[]): DesignVariable[] {
   return variables.filter(variable => ids.includes(variable.id));
 }
+
+export function assignValues(
+  variables: DesignVariable[],
+  values: VariableValues,
+): DesignVariable[] {
+  return variables.map(variable => ({ ...variable, value: values[variable.id] ?? variable.value }));
+}

@@ -16,16 +16,10 @@ function createGeometrySpace(model: ParametricModel): DesignSpace {
   };
 }
 
-/** Omits a project's other fields, which a job would copy and an edit would overwrite. */
-export function extractModel(project: ParametricModel): ParametricModel {
-  const { geometry, environment, templateId, templateParams } = project;
-  return { geometry, environment, templateId, templateParams };
-}
-
 /**
  * The template's own variables while the geometry is as generated, and otherwise variables derived
  * from the geometry. Height and frequency follow either.
  */
 export function createDesignSpace(model: ParametricModel): DesignSpace {
-  return addEnvironmentVariables(createGeometrySpace(extractModel(model)), model);
+  return addEnvironmentVariables(createGeometrySpace(model), model);
 }

@@ -2,7 +2,7 @@ import type { ParametricModel } from '../model/types';
 import type { JobControl } from '../solver/jobControl';
 import type { CutAnalysis } from '../solver/resultTypes';
 import { createDesignAnalyzer } from './designAnalyzer';
-import { selectVariables, type VariableValues } from './designSpace';
+import { assignValues, selectVariables, type VariableValues } from './designSpace';
 import { createDesignSpace } from './designVariables';
 import { findConnectedElements } from './derived/connectedElements';
 import { computeCost, minimizeResiduals } from './minimizeResiduals';
@@ -101,10 +101,7 @@ export function optimizeModel(
     control.reportProgress(optimization);
   }
 
-  const variables = selectVariables(space.variables, input.variableIds).map(variable => ({
-    ...variable,
-    value: startValues[variable.id] ?? variable.value,
-  }));
+  const variables = selectVariables(assignValues(space.variables, startValues), input.variableIds);
   minimizeResiduals({
     space: createIndependentSpace(variables, frequencyMHz),
     computeResiduals,

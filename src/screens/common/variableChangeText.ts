@@ -1,0 +1,31 @@
+import type { VariableChange } from '../../services/optimization/designSpace';
+import { getVariableQuantity } from '../../services/optimization/variableUnits';
+import { formatSignificant } from '../../services/units/decimal';
+import type { Units } from '../../services/units/quantities';
+import { formatQuantity } from '../../services/units/quantity';
+
+/** More variables than this change only when all are scaled by one factor. */
+const MAX_LISTED_CHANGE_COUNT = 2;
+
+/** The magnitude of a change, for example "1.9%". */
+export function formatRelativeChange({ variable, value }: VariableChange): string {
+  return `${formatSignificant(100 * Math.abs(value / variable.value - 1), 2)}%`;
+}
+
+/** One sentence, for example "Total length: 10.900 m → 10.240 m." */
+export function describeTrimChanges(
+  changes: VariableChange[],
+  units: Units,
+  frequencyMHz: number,
+): string {
+  if (changes.length > MAX_LISTED_CHANGE_COUNT) {
+    const direction = changes[0].value > changes[0].variable.value ? 'larger' : 'smaller';
+    return `Every dimension is ${formatRelativeChange(changes[0])} ${direction}.`;
+  }
+  return changes
+    .map(({ variable, value }) => {
+      const quantity = getVariableQuantity(variable, units, frequencyMHz);
+      return `${variable.label}: ${formatQuantity(quantity, variable.value)} → ${formatQuantity(quantity, value)}.`;
+    })
+    .join(' ');
+}
