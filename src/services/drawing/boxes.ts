@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { DrawingPoint } from './drawing';
 
 /** A rectangle in layout coordinates, where y runs downward. */
@@ -16,11 +17,24 @@ export interface Label {
 
 export const LABEL_FONT_SIZE = 12;
 export const LABEL_HEIGHT = 14;
-/** The advance of a digit in IBM Plex Sans, which is above the mean of its other glyphs. */
-const CHARACTER_WIDTH = 0.6 * LABEL_FONT_SIZE;
+/** Glyph advances of IBM Plex Sans in em, rounded up. The default is that of a digit. */
+const CHARACTER_WIDTHS_EM: Record<string, number> = {
+  ' ': 0.25,
+  '.': 0.3,
+  '′': 0.3,
+  '″': 0.5,
+  '/': 0.45,
+  m: 0.9,
+};
+const DEFAULT_CHARACTER_WIDTH_EM = 0.6;
+const CAPITAL_WIDTH_EM = 0.8;
 
 export function getLabelWidth(text: string): number {
-  return Math.max(text.length, 1.4) * CHARACTER_WIDTH;
+  const widthEm = sum(
+    text,
+    character => CHARACTER_WIDTHS_EM[character] ?? DEFAULT_CHARACTER_WIDTH_EM,
+  );
+  return Math.max(widthEm, CAPITAL_WIDTH_EM) * LABEL_FONT_SIZE;
 }
 
 export function createBox([x, y]: DrawingPoint, width: number, height: number): Box {

@@ -66,6 +66,8 @@ export interface Template<Parameters = AnyParameters, VariableId extends string 
   usesResonantResistance?: boolean;
   /** Whether `createDrawing` shows the antenna from above, so that its tile can be tilted. */
   isDrawnFromAbove?: boolean;
+  /** Form entries that make its tile easier to recognize than the defaults do. */
+  sketchValues?: Record<string, number>;
   /**
    * Inputs besides CommonParameters, resolved in this order after the frequency and before the wire
    * and the height. A field with the id of a common one replaces it.

@@ -23,6 +23,7 @@ export const logPeriodicTemplate = defineTemplate<LogPeriodicParameters, keyof L
   relativeDiameterRange: [1e-5, 1e-2],
   heightReference: 'the booms',
   isDrawnFromAbove: true,
+  sketchValues: { tau: 0.83, sigma: 0.12 },
   fields: LOG_PERIODIC_FIELDS,
 
   getMaxWireDiameterMm: ({ highFrequencyMHz }) => 0.01 * getWavelengthMm(highFrequencyMHz),

@@ -1,5 +1,6 @@
 import { drawLength, listLength } from '../../drawing/dimensions';
 import type { Dimension, Drawing, Polyline } from '../../drawing/drawing';
+import { getMidpoint } from '../../drawing/outlines';
 import { FIRST_WIRE_CENTER, type Element } from '../elements';
 import type { LengthCorrection } from '../template';
 import { computeBoomCorrectionM, type BoomParameters } from './boom';
@@ -41,9 +42,11 @@ export function createShortYagiDrawing(
   parameters: BoomParameters,
 ): Drawing {
   const correctionM = computeBoomCorrectionM(parameters);
+  // A foreshortened boom lets the elements use the width of the screen.
+  const boomScale = (0.32 * elements[0].lengthM) / elements[elements.length - 1].positionM;
   const wires = elements.map(({ lengthM, positionM }): Polyline => [
-    [-lengthM / 2, positionM],
-    [lengthM / 2, positionM],
+    [-lengthM / 2, boomScale * positionM],
+    [lengthM / 2, boomScale * positionM],
   ]);
   const drivenPositionM = elements[DRIVEN_INDEX].positionM;
   const lengths = elements.map(({ name, lengthM }, index) =>
@@ -59,8 +62,13 @@ export function createShortYagiDrawing(
     .filter((_spacing, index) => index !== DRIVEN_INDEX);
   return {
     wires,
-    sources: [[0, drivenPositionM]],
-    supports: [elements.map(({ positionM }) => [0, positionM])],
+    sources: [getMidpoint(wires[DRIVEN_INDEX])],
+    supports: [wires.map(getMidpoint)],
+    captions: elements.map(({ name, positionM }, index) => ({
+      text: name,
+      point: [((index === 0 ? 1 : -1) * elements[0].lengthM) / 4, boomScale * positionM],
+      side: index === 0 ? 'top' : 'bottom',
+    })),
     dimensions: [...lengths, ...spacings, ...listBoomCorrection(correctionM)],
   };
 }

@@ -1,4 +1,4 @@
-import { drawLength } from '../../drawing/dimensions';
+import { drawLength, listLength } from '../../drawing/dimensions';
 import { interpolateTable } from '../designCurves';
 import { FIRST_WIRE_CENTER, type Element, type Point } from '../elements';
 import { BALUN_FEED } from '../feeds';
@@ -84,7 +84,7 @@ export const bowtieTemplate = defineTemplate<Parameters, VariableId>({
 
   createDrawing(values) {
     const wings = createWings(values).map(projectFromFront);
-    const [[leftApex, , leftBottom], [rightApex, rightTop, rightBottom]] = wings;
+    const [[, , leftBottom], [rightApex, rightTop, rightBottom]] = wings;
     const sideM = Math.hypot(rightTop[0] - rightApex[0], rightTop[1]);
     return {
       wires: wings,
@@ -93,7 +93,7 @@ export const bowtieTemplate = defineTemplate<Parameters, VariableId>({
         drawLength('Span', values.spanM, 'bottom', [leftBottom, rightBottom]),
         drawLength('Sloping side', sideM, 'aligned', [rightApex, rightTop]),
         drawLength('End', 2 * rightTop[1], 'right', [rightTop, rightBottom]),
-        drawLength('Feed gap', values.gapM, 'bottom', [leftApex, rightApex]),
+        listLength('Feed gap', values.gapM),
       ],
     };
   },

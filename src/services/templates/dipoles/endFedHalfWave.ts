@@ -53,6 +53,7 @@ export const endFedHalfWaveTemplate = defineTemplate<Parameters, VariableId>({
   relativeDiameterRange: [1e-6, 1e-3],
   heightReference: 'the feed point',
   offersInsulation: true,
+  sketchValues: { groundHeightM: 3, farEndHeightM: 9 },
   fields: [
     {
       type: 'number',

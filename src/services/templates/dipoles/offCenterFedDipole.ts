@@ -22,6 +22,7 @@ export const offCenterFedDipoleTemplate = defineTemplate<Parameters, 'shortLegM'
   relativeDiameterRange: [1e-6, 2e-3],
   heightReference: 'the wire',
   offersInsulation: true,
+  sketchValues: { feedPositionPct: 28 },
   fields: [
     {
       type: 'number',

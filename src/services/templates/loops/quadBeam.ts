@@ -66,6 +66,10 @@ function createQuadDrawing(loops: Loop[]): Drawing {
   const wires = loops.map((loop, index): Polyline =>
     createSquare(loop, index).points.map(([x, y, z]) => [x + 0.45 * y, z + 0.25 * y]),
   );
+  const spreaders = wires.flatMap(corners => [
+    [corners[0], corners[2]],
+    [corners[1], corners[3]],
+  ]);
   const lastIndex = loops.length - 1;
   const sides = loops.map(({ name, perimeterM }, index) => {
     const [nearBottom, farBottom, farTop, nearTop] = wires[index];
@@ -83,7 +87,7 @@ function createQuadDrawing(loops: Loop[]): Drawing {
   return {
     wires,
     sources: [getMidpoint(wires[DRIVEN_INDEX])],
-    supports: [loops.map(({ positionM }) => [positionM, 0])],
+    supports: [loops.map(({ positionM }) => [positionM, 0]), ...spreaders],
     dimensions: [
       ...sides,
       ...spacings,

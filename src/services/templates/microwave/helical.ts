@@ -68,6 +68,7 @@ export const helicalTemplate = defineTemplate<Parameters, keyof Values>({
   defaultWireDiameterMm: 3,
   relativeDiameterRange: [1e-3, 0.0145],
   heightReference: 'the axis',
+  sketchValues: { turnCount: 6 },
   fields: [
     {
       type: 'number',
@@ -129,13 +130,20 @@ export const helicalTemplate = defineTemplate<Parameters, keyof Values>({
   },
 
   createDrawing({ diameterM, turnSpacingM, stubM, reflectorM }, { turnCount }) {
-    // The reflector is drawn small and the stub long, which leaves room for the turns.
+    // An oblique view, with the reflector drawn small to leave room for the turns.
+    const nearEdge: Polyline = [
+      [-0.35 * diameterM, -1.1 * diameterM],
+      [-0.35 * diameterM, 0.8 * diameterM],
+    ];
     const reflector: Polyline = [
-      [0, -diameterM],
-      [0, diameterM],
+      ...nearEdge,
+      ...nearEdge.map(([x, y]): DrawingPoint => [-x, -y]),
+      nearEdge[0],
     ];
     const getPoint = (turns: number): DrawingPoint => [
-      0.3 * diameterM + turns * turnSpacingM + 0.2 * diameterM * Math.sin(2 * Math.PI * turns),
+      0.5 * diameterM +
+        0.65 * turns * turnSpacingM +
+        0.24 * diameterM * Math.sin(2 * Math.PI * turns),
       (-diameterM / 2) * Math.cos(2 * Math.PI * turns),
     ];
     const feedPoint: DrawingPoint = [0, -diameterM / 2];
@@ -159,7 +167,7 @@ export const helicalTemplate = defineTemplate<Parameters, keyof Values>({
           'bottom',
           [0, turnCount].map(getPoint),
         ),
-        drawLength('Reflector side', reflectorM, 'left', reflector),
+        drawLength('Reflector side', reflectorM, 'left', nearEdge),
         listLength('Feed stub', stubM),
         listLength('Total wire', stubM + turnCount * Math.hypot(Math.PI * diameterM, turnSpacingM)),
       ],

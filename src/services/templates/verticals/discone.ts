@@ -37,6 +37,7 @@ export const disconeTemplate = defineTemplate<Parameters, VariableId>({
   defaultWireDiameterMm: 4,
   relativeDiameterRange: [1e-4, 2e-3],
   heightReference: 'the disc',
+  sketchValues: { rodCount: 8 },
   fields: [
     {
       type: 'number',
@@ -68,12 +69,13 @@ export const disconeTemplate = defineTemplate<Parameters, VariableId>({
   },
 
   createDrawing(values, parameters) {
-    const rods = createRods(values, parameters);
+    // The gap is widened to show the source.
+    const rods = createRods({ ...values, gapM: 0.14 * values.coneRodM }, parameters);
     const cone = rods.cone.map(projectFromSide);
     const disc = rods.disc.map(projectFromSide);
     const [hub, [baseRadiusM, baseZM]] = cone[0];
     return {
-      wires: [...cone, ...disc],
+      wires: [...cone, ...disc, [hub, [0, 0]]],
       sources: [hub],
       dimensions: [
         drawLength('Cone rod', values.coneRodM, 'aligned', [[-baseRadiusM, baseZM], hub]),

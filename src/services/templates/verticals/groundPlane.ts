@@ -9,6 +9,8 @@ type Parameters = CommonParameters & { radialCount: number; droopDeg: number };
 type VariableId = 'radiatorM' | 'radialM' | 'droopDeg';
 
 const DROOP_RANGE = { minimum: 0, maximum: 60 };
+/** With less droop, the far radials rise into a dimension line that runs along a radial. */
+const MIN_DROOP_FOR_ALIGNED_LINE_DEG = 20;
 
 /** The radiator is last, because a .maa source at a junction belongs to the later wire. */
 function createRods(
@@ -92,7 +94,12 @@ export const groundPlaneTemplate = defineTemplate<Parameters, VariableId>({
       sources: [[0, 0]],
       dimensions: [
         drawLength('Radiator', values.radiatorM, 'left', wires[wires.length - 1]),
-        drawLength('Each radial', values.radialM, 'aligned', wires[0]),
+        drawLength(
+          'Each radial',
+          values.radialM,
+          values.droopDeg < MIN_DROOP_FOR_ALIGNED_LINE_DEG ? 'bottom' : 'aligned',
+          wires[0],
+        ),
         { label: 'Radial droop', kind: 'angle', value: values.droopDeg },
       ],
     };
