@@ -12,7 +12,6 @@ interface ResultSummary {
 /** What a list shows of a project, so that launch reads no project record. */
 export interface ProjectSummary extends Pick<Project, 'id' | 'name' | 'templateId' | 'updatedAt'> {
   frequencyMHz: number;
-  wireCount: number;
   sketch: Sketch;
   modelHash: string;
   lastResult: ResultSummary | null;
@@ -35,7 +34,6 @@ const summarySchema: z.ZodType<ProjectSummary> = z.object({
   templateId: z.string().nullable(),
   updatedAt: z.iso.datetime(),
   frequencyMHz: storedNumber,
-  wireCount: z.number(),
   sketch: z.string(),
   modelHash: z.string(),
   lastResult: z.object({ swr: storedNumber, modelHash: z.string() }).nullable(),
@@ -68,14 +66,13 @@ export function summarizeResult(result: ResultSummary | null): ResultSummary | n
 }
 
 export function summarizeProject(project: Project, result: ResultSummary | null): ProjectSummary {
-  const { id, name, templateId, updatedAt, geometry, environment } = project;
+  const { id, name, templateId, updatedAt, environment } = project;
   return {
     id,
     name,
     templateId,
     updatedAt,
     frequencyMHz: environment.frequencyMHz,
-    wireCount: geometry.wires.length,
     sketch: createSketch(project),
     modelHash: getModelHash(project),
     lastResult: summarizeResult(result),

@@ -27,6 +27,8 @@ export class OpenProjectStore {
   private undoSteps: HistoryStep[] = [];
   private redoSteps: HistoryStep[] = [];
   private lastEdit: { description: string; mergeKey?: string } | null = null;
+  /** A slow read must not replace a project that was opened or created after it started. */
+  private requestedProjectId: string | null = null;
 
   constructor(private readonly workingCopies: WorkingCopyStore) {
     makeObservable<this, 'undoSteps' | 'redoSteps' | 'lastEdit'>(this, {
@@ -80,14 +82,17 @@ export class OpenProjectStore {
 
   /** Rejects with ProjectReadError, and keeps the current project, when `id` cannot be read. */
   async openProject(id: string): Promise<void> {
+    this.requestedProjectId = id;
     const project = await this.workingCopies.loadProject(id);
     const result = await this.workingCopies.loadResult(id);
+    if (this.requestedProjectId !== id) return;
     runInAction(() => this.replaceProject(project, result));
   }
 
   /** The project is open on return. The promise resolves after the first save attempt. */
   createProject(draft: ProjectDraft): Promise<void> {
     const project = createProjectFromDraft(draft);
+    this.requestedProjectId = project.id;
     this.replaceProject(project, null);
     this.workingCopies.stageProject(project);
     return this.flushSave();
@@ -110,8 +115,10 @@ export class OpenProjectStore {
       const step = { description, model: previousModel };
       this.undoSteps = [...this.undoSteps, step].slice(-MAX_UNDO_STEP_COUNT);
     }
+    const cancelsMergedEdits = dequal(model, this.undoSteps.at(-1)?.model);
+    if (cancelsMergedEdits) this.undoSteps = this.undoSteps.slice(0, -1);
+    this.lastEdit = cancelsMergedEdits ? null : { description, mergeKey };
     this.redoSteps = [];
-    this.lastEdit = { description, mergeKey };
     this.stageChanges(model);
   }
 

@@ -10,6 +10,7 @@ import {
   createProjectFromDraft,
   createUniqueName,
 } from '../storage/projectLifecycle';
+import { ProjectReadError } from '../storage/projectReadError';
 import type { ProjectRepository } from '../storage/ProjectRepository';
 import { restoreProjects, type RestoreReport } from '../storage/restoreProjects';
 import type { WorkingCopyStore } from './WorkingCopyStore';
@@ -32,6 +33,7 @@ export class ProjectListStore {
   ) {
     makeObservable<this, 'setLoadStatus'>(this, {
       loadStatus: observable,
+      projectCount: computed,
       summaries: computed,
       setLoadStatus: action,
     });
@@ -40,6 +42,10 @@ export class ProjectListStore {
   /** Every project, the unreadable ones included, in no particular order. */
   get entries(): IndexEntry[] {
     return this.workingCopies.indexEntries;
+  }
+
+  get projectCount(): number {
+    return this.entries.length;
   }
 
   get summaries(): ProjectSummary[] {
@@ -66,8 +72,10 @@ export class ProjectListStore {
   }
 
   /** The stored text, whether or not it is a valid record. */
-  loadRawProject(id: string): Promise<string | null> {
-    return this.repository.readRawProject(id);
+  async loadRawProject(id: string): Promise<string> {
+    const text = await this.repository.readRawProject(id);
+    if (text === null) throw new ProjectReadError(id, 'missing');
+    return text;
   }
 
   getUniqueName(name: string, suffix = ''): string {

@@ -4,6 +4,7 @@ import { CalculationStore } from './CalculationStore';
 import { ImportStore } from './ImportStore';
 import { OpenProjectStore } from './OpenProjectStore';
 import { ProjectListStore } from './ProjectListStore';
+import { ResonanceStore } from './ResonanceStore';
 import { SettingsStore } from './SettingsStore';
 import { WorkingCopyStore } from './WorkingCopyStore';
 
@@ -13,6 +14,7 @@ export interface Stores {
   projectListStore: ProjectListStore;
   openProjectStore: OpenProjectStore;
   calculationStore: CalculationStore;
+  resonanceStore: ResonanceStore;
   importStore: ImportStore;
 }
 
@@ -20,12 +22,14 @@ export function createStores(services: AppServices): Stores {
   const repository = new ProjectRepository(services.storage);
   const workingCopies = new WorkingCopyStore(repository);
   const openProjectStore = new OpenProjectStore(workingCopies);
+  const calculationStore = new CalculationStore(services.solver, openProjectStore);
   return {
     services,
     settingsStore: new SettingsStore(services.storage),
     projectListStore: new ProjectListStore(repository, workingCopies),
     openProjectStore,
-    calculationStore: new CalculationStore(services.solver, openProjectStore),
+    calculationStore,
+    resonanceStore: new ResonanceStore(services.solver, openProjectStore, calculationStore),
     importStore: new ImportStore(services.filePicker),
   };
 }
