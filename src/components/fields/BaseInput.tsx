@@ -1,5 +1,6 @@
 import { useContext, useEffect, useState, type ReactElement, type Ref } from 'react';
-import { Keyboard, TextInput, type TextInputProps } from 'react-native';
+import { Keyboard, Platform, TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { MIN_TOUCH_TARGET } from '../theme/metrics';
 import { ColorSchemeContext, createStylesHook, useColors } from '../theme/theme';
 import { getMaxFontScale, TEXT_STYLES } from '../theme/typography';
@@ -30,9 +31,14 @@ export function BaseInput({
     if (isFocused) return activateField({ keypadTarget });
   }, [isFocused, keypadTarget, activateField]);
 
-  // Android's Back hides the system keyboard but leaves the input focused.
   useEffect(() => {
-    if (!isFocused || keypadTarget !== null) return;
+    if (!isFocused || Platform.OS !== 'android') return;
+    if (keypadTarget !== null) {
+      // Android leaves the previous field's keyboard open despite showSoftInputOnFocus.
+      void KeyboardController.dismiss({ keepFocus: true });
+      return;
+    }
+    // Android's Back hides the system keyboard but leaves the input focused.
     const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
     return () => subscription.remove();
   }, [isFocused, keypadTarget]);

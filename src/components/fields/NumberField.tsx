@@ -7,6 +7,7 @@ import { BaseInput } from './BaseInput';
 import { FieldFrame, type FieldTextProps } from './FieldFrame';
 import { FieldGroupContext, focusAdjacentInput, type InputElement } from './FieldGroup';
 import { deleteBackward, replaceSelection, replaceText, type EditableText } from './textEditing';
+import { useTextSelection } from './useTextSelection';
 
 export interface NumberFieldProps extends FieldTextProps {
   /** In stored units. null is an empty field, and NaN is text that does not parse. */
@@ -43,7 +44,7 @@ export function NumberField({
   const groupInputs = useContext(FieldGroupContext);
   const [isFocused, setIsFocused] = useState(false);
   const [draft, setDraft] = useState<Draft | null>(null);
-  const [selection, setSelection] = useState({ start: 0, end: 0 });
+  const { selection, setSelection, selectionProps } = useTextSelection();
   const text = getEditingText(value, draft, quantity);
 
   function editDraft(applyEdit: (current: EditableText) => EditableText): void {
@@ -98,8 +99,8 @@ export function NumberField({
         selectTextOnFocus
         selection={isFocused ? selection : undefined}
         onChangeText={text => editDraft(current => replaceText(current, text))}
-        onSelectionChange={event => setSelection(event.nativeEvent.selection)}
         onFocusChange={handleFocusChange}
+        {...selectionProps}
       />
       <AppText variant="caption" color="textSecondary" aria-hidden>
         {unit}

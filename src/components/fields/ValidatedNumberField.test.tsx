@@ -62,3 +62,22 @@ test('unparsable text stays in the field after blur', async () => {
   await fireEvent(getInput(), 'blur');
   expect(getInput()).toHaveDisplayValue('1.2.3');
 });
+
+function reportSelection(start, end) {
+  return fireEvent(getInput(), 'selectionChange', { nativeEvent: { selection: { start, end } } });
+}
+
+test('the selection that the platform reports for the rounded text at focus is ignored', async () => {
+  await renderFocusedField();
+  await reportSelection(0, '14.212'.length);
+  await pressKeys('7');
+  expect(getInput()).toHaveDisplayValue('7');
+});
+
+test('a touch in the focused field moves the caret', async () => {
+  await renderFocusedField();
+  await fireEvent(getInput(), 'startShouldSetResponderCapture');
+  await reportSelection(2, 2);
+  await pressKeys('5');
+  expect(getInput()).toHaveDisplayValue('145.21234');
+});
