@@ -6,7 +6,8 @@ const ES_MODULE_PACKAGES = [
   '@shopify',
   '@sindresorhus',
   'd3-',
-  'filename',
+  'filename-reserved-regex',
+  'filenamify',
   'fmin',
   'internmap',
   'is-any-array',
@@ -19,6 +20,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const commonConfig = {
+  resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
   // A lookup on the sandbox's global object is slow enough to dominate the solver's inner loops.
@@ -38,7 +40,6 @@ module.exports = {
       ...commonConfig,
       displayName: 'native',
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
