@@ -18,3 +18,7 @@ export function getItemName({ type, index }: GeometryItem): string {
 export function listItems(geometry: Geometry, type: ItemType): (Wire | Source | Load)[] {
   return geometry[`${type}s`];
 }
+
+export function isSameItem(first: GeometryItem | null, second: GeometryItem): boolean {
+  return first?.index === second.index && first.type === second.type;
+}
