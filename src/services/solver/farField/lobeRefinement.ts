@@ -1,0 +1,99 @@
+import { computeNorm } from '../../model/vector';
+import { type FarField, RAD_PER_DEG } from './farField';
+import type { Lobe } from './lobe';
+
+/** Up to this electrical radius, a peak is within 0.05 dB of the nearest whole degree. */
+const WHOLE_DEGREE_RADIUS_RAD = 12;
+
+/** Steps in elevation and azimuth. The diagonal ones come last, because they rarely succeed. */
+const ELEVATION_STEPS = [0, 0, 1, -1, 1, 1, -1, -1];
+const AZIMUTH_STEPS = [1, -1, 0, 0, 1, -1, 1, -1];
+/** A step must gain more than rounding error, or it would drift along a ring. */
+const MIN_IMPROVEMENT = 1 + 1e-9;
+
+/** Directions are multiples of 1°, or of 0.1° or less where lobes are only a few degrees wide. */
+function countStepsPerDegree({ extentRad, heightRad, isElevated }: FarField): number {
+  const radiusRad = computeNorm(extentRad) + (isElevated ? heightRad : 0);
+  return 10 ** Math.max(Math.ceil(Math.log10(radiusRad / WHOLE_DEGREE_RADIUS_RAD)), 0);
+}
+
+export interface ClimbOptions {
+  initialStepDeg: number;
+  coherence: number;
+  isElevationFixed?: boolean;
+}
+
+/** Hill climbing: moves to any higher neighbour, and halves the step when there is none. */
+export function climbLobe(
+  farField: FarField,
+  start: Lobe,
+  { initialStepDeg, coherence, isElevationFixed }: ClimbOptions,
+): Lobe {
+  const scale = countStepsPerDegree(farField);
+  const fullTurn = 360 * scale;
+  const maxElevation = 90 * scale;
+  const minElevation = farField.hasGround ? 0 : -maxElevation;
+  const neighborCount = isElevationFixed ? 2 : AZIMUTH_STEPS.length;
+  let elevation = Math.round(start.elevationDeg * scale) + 0;
+  let azimuth = Math.round(start.azimuthDeg * scale) % fullTurn;
+  let eirpW = farField.computeEirpW(elevation / scale, azimuth / scale, coherence);
+  let step = 2 ** Math.max(Math.floor(Math.log2(initialStepDeg * scale)), 0);
+  for (let neighbor = 0, failureCount = 0; step >= 1;) {
+    // Meridians converge toward a pole, and at the pole every neighbour is on a different one.
+    const isAtPole = Math.abs(elevation) === maxElevation;
+    const azimuthStep = Math.min(
+      Math.round(step / Math.cos((elevation / scale) * RAD_PER_DEG)),
+      fullTurn / 8,
+    );
+    const elevationSteps = isAtPole ? -Math.sign(elevation) : ELEVATION_STEPS[neighbor];
+    const azimuthSteps = isAtPole ? neighbor : AZIMUTH_STEPS[neighbor];
+    const nextElevation = Math.min(
+      Math.max(elevation + elevationSteps * step, minElevation),
+      maxElevation,
+    );
+    const nextAzimuth = (azimuth + azimuthSteps * azimuthStep + fullTurn) % fullTurn;
+    const nextEirpW = farField.computeEirpW(nextElevation / scale, nextAzimuth / scale, coherence);
+    if (nextEirpW > eirpW * MIN_IMPROVEMENT) {
+      elevation = nextElevation;
+      azimuth = nextAzimuth;
+      eirpW = nextEirpW;
+      failureCount = 0;
+      continue;
+    }
+    neighbor = (neighbor + 1) % neighborCount;
+    if (++failureCount === neighborCount) {
+      step /= 2;
+      failureCount = 0;
+    }
+  }
+  return { elevationDeg: elevation / scale, azimuthDeg: azimuth / scale, eirpW };
+}
+
+const SAMPLES_PER_FRINGE = 6;
+
+/**
+ * The interference maxima on each side of a maximum of an elevated antenna's envelope. They repeat
+ * whenever sin(elevation) changes by π / kh.
+ */
+function findAdjacentFringes(farField: FarField, { elevationDeg, azimuthDeg }: Lobe): Lobe[] {
+  const sineStep = Math.PI / farField.heightRad / SAMPLES_PER_FRINGE;
+  return [-1, 1].map(side => {
+    let best = { elevationDeg, azimuthDeg, eirpW: 0 };
+    for (let index = 0; index < SAMPLES_PER_FRINGE; index++) {
+      const sine = Math.sin(elevationDeg * RAD_PER_DEG) + side * (index + 0.5) * sineStep;
+      const sampleDeg = Math.asin(Math.min(Math.max(sine, 0), 1)) / RAD_PER_DEG;
+      const eirpW = farField.computeEirpW(sampleDeg, azimuthDeg);
+      if (eirpW > best.eirpW) best = { elevationDeg: sampleDeg, azimuthDeg, eirpW };
+    }
+    return climbLobe(farField, best, { initialStepDeg: sineStep / RAD_PER_DEG, coherence: 1 });
+  });
+}
+
+/** The peak of the lobe that `surveyLobes` sampled at `sample`. */
+export function refineLobe(farField: FarField, sample: Lobe): Lobe {
+  const initialStepDeg = Math.min(1 / computeNorm(farField.extentRad) / RAD_PER_DEG, 8);
+  if (!farField.isElevated) return climbLobe(farField, sample, { initialStepDeg, coherence: 1 });
+  const envelopePeak = climbLobe(farField, sample, { initialStepDeg, coherence: 0 });
+  const [lower, upper] = findAdjacentFringes(farField, envelopePeak);
+  return lower.eirpW >= upper.eirpW ? lower : upper;
+}

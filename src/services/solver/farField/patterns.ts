@@ -1,0 +1,96 @@
+import type { ProgressCallback } from '../progress';
+import { type GainsByPolarization, SPHERE_STEP_DEG } from '../resultTypes';
+import type { FarField, Ray } from './farField';
+import { convertGainToDbi } from './gain';
+
+const DIRECTIONS_PER_PROGRESS_REPORT = 12;
+
+/** Samples a far field into arrays of gain in dBi. */
+export class PatternSampler {
+  constructor(
+    private readonly farField: FarField,
+    readonly inputPowerW: number,
+    /** When false, only `total` is filled. */
+    private readonly hasComponents: boolean,
+  ) {}
+
+  /** Azimuths 0…359°. */
+  sampleAzimuthCut(elevationDeg: number, onProgress: ProgressCallback): GainsByPolarization {
+    const { farField } = this;
+    const gains = this.createGains(360);
+    const isOppositeInCut = farField.hasGround || elevationDeg === 0;
+    const count = isOppositeInCut ? 180 : 360;
+    for (let azimuthDeg = 0; azimuthDeg < count; azimuthDeg++) {
+      if (azimuthDeg % DIRECTIONS_PER_PROGRESS_REPORT === 0) onProgress(azimuthDeg / count);
+      farField.traceRays(elevationDeg, azimuthDeg);
+      this.writeGains(gains, azimuthDeg, farField.forward);
+      if (isOppositeInCut) this.writeGains(gains, azimuthDeg + 180, farField.opposite);
+    }
+    return gains;
+  }
+
+  /** From the horizon at azimuthDeg over the zenith: 181 values over ground, 360 in free space. */
+  sampleElevationCut(azimuthDeg: number, onProgress: ProgressCallback): GainsByPolarization {
+    const { farField } = this;
+    const gains = this.createGains(farField.hasGround ? 181 : 360);
+    const count = farField.hasGround ? 91 : 180;
+    for (let angleDeg = 0; angleDeg < count; angleDeg++) {
+      if (angleDeg % DIRECTIONS_PER_PROGRESS_REPORT === 0) onProgress(angleDeg / count);
+      farField.traceRays(angleDeg, azimuthDeg);
+      this.writeGains(gains, angleDeg, farField.forward);
+      this.writeGains(
+        gains,
+        farField.hasGround ? 180 - angleDeg : 180 + angleDeg,
+        farField.opposite,
+      );
+    }
+    return gains;
+  }
+
+  /** The grid of `Analysis.sphere`. */
+  sampleSphere(onProgress: ProgressCallback): GainsByPolarization {
+    const { farField } = this;
+    const columnCount = 360 / SPHERE_STEP_DEG;
+    const rowCount = (farField.hasGround ? 90 : 180) / SPHERE_STEP_DEG + 1;
+    const gains = this.createGains(rowCount * columnCount);
+    for (let row = 0; row < rowCount; row++) {
+      const oppositeRow = farField.hasGround ? row : rowCount - 1 - row;
+      for (let column = 0; column < columnCount / 2; column++) {
+        if (column % DIRECTIONS_PER_PROGRESS_REPORT === 0) onProgress(row / rowCount);
+        farField.traceRays(90 - row * SPHERE_STEP_DEG, column * SPHERE_STEP_DEG);
+        this.writeGains(gains, row * columnCount + column, farField.forward);
+        this.writeGains(gains, (oppositeRow + 0.5) * columnCount + column, farField.opposite);
+      }
+    }
+    return gains;
+  }
+
+  private createGains(count: number): GainsByPolarization {
+    const createArray = (): number[] => new Array<number>(this.hasComponents ? count : 0).fill(0);
+    return {
+      total: new Array<number>(count).fill(0),
+      horizontal: createArray(),
+      vertical: createArray(),
+      rightHand: createArray(),
+      leftHand: createArray(),
+    };
+  }
+
+  /** The right-hand component is (E_θ + jE_φ)/√2, in the IEEE sense with time convention exp(+jωt). */
+  private writeGains(gains: GainsByPolarization, index: number, { direct, reflected }: Ray): void {
+    const scale = this.farField.eirpScale / this.inputPowerW;
+    const verticalRe = direct.verticalRe + reflected.verticalRe;
+    const verticalIm = direct.verticalIm + reflected.verticalIm;
+    const horizontalRe = direct.horizontalRe + reflected.horizontalRe;
+    const horizontalIm = direct.horizontalIm + reflected.horizontalIm;
+    const vertical = scale * (verticalRe * verticalRe + verticalIm * verticalIm);
+    const horizontal = scale * (horizontalRe * horizontalRe + horizontalIm * horizontalIm);
+    gains.total[index] = convertGainToDbi(vertical + horizontal);
+    if (!this.hasComponents) return;
+    const handedness = scale * (verticalIm * horizontalRe - verticalRe * horizontalIm);
+    gains.vertical[index] = convertGainToDbi(vertical);
+    gains.horizontal[index] = convertGainToDbi(horizontal);
+    gains.rightHand[index] = convertGainToDbi((vertical + horizontal) / 2 + handedness);
+    gains.leftHand[index] = convertGainToDbi((vertical + horizontal) / 2 - handedness);
+  }
+}

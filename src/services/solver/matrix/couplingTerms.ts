@@ -1,0 +1,59 @@
+import type { Environment } from '../../model/types';
+import { computeImageFactor, computeSoilPermittivity } from '../ground/soil';
+import { createSommerfeldTerm } from '../ground/sommerfeldCoupling';
+import { createImageSegments, type Mesh } from '../mesh/mesh';
+import type { ProgressCallback } from '../progress';
+import type { CouplingTerm } from './coupling';
+import { createGalerkinTerm, SegmentPairs } from './galerkinCoupling';
+import { createPointMatchingTerm } from './pointMatchingCoupling';
+
+/**
+ * Whether the soil acts on the currents. It does not in MININEC3, nor when a wire touches the ground,
+ * because a thin-wire model has no defined connection to lossy earth.
+ */
+export function usesSommerfeldGround({ vertices }: Mesh, environment: Environment): boolean {
+  return (
+    environment.groundType === 'real' &&
+    environment.solverMethod === 'galerkin' &&
+    !vertices.some(vertex => vertex.isGrounded)
+  );
+}
+
+/** Returns the terms whose sum is the mutual impedance at one wavenumber. */
+export type CouplingTermFactory = (
+  wavenumber: number,
+  onProgress: ProgressCallback,
+) => CouplingTerm[];
+
+export function createCouplingTermFactory(
+  mesh: Mesh,
+  environment: Environment,
+): CouplingTermFactory {
+  const { segments } = mesh;
+  const hasGround = environment.groundType !== 'free';
+  const images = hasGround ? createImageSegments(mesh) : [];
+
+  if (environment.solverMethod === 'pointMatching') {
+    return wavenumber => {
+      const direct = createPointMatchingTerm(segments, segments, wavenumber, 1);
+      if (!hasGround) return [direct];
+      return [direct, createPointMatchingTerm(segments, images, wavenumber, -1)];
+    };
+  }
+
+  const directPairs = new SegmentPairs(segments, segments);
+  const imagePairs = new SegmentPairs(segments, images);
+  return (wavenumber, onProgress) => {
+    const direct = createGalerkinTerm(directPairs, wavenumber, { re: 1, im: 0 });
+    if (!hasGround) return [direct];
+    if (!usesSommerfeldGround(mesh, environment)) {
+      return [direct, createGalerkinTerm(imagePairs, wavenumber, { re: -1, im: 0 })];
+    }
+    const permittivity = computeSoilPermittivity(environment, wavenumber);
+    return [
+      direct,
+      createGalerkinTerm(imagePairs, wavenumber, computeImageFactor(permittivity).neg()),
+      createSommerfeldTerm(segments, wavenumber, permittivity, onProgress),
+    ];
+  };
+}
