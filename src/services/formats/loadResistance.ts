@@ -1,12 +1,8 @@
 import type { RlcLoad } from '../model/types';
+import { computeLoadImpedance } from '../rf/loadImpedance';
 
-/** `r` plus the |X| / Q that the quality factor adds at frequencyMHz, in Ω. */
-export function computeTotalResistanceOhm(
-  { r, l, c, qualityFactor }: Pick<RlcLoad, 'r' | 'l' | 'c' | 'qualityFactor'>,
-  frequencyMHz: number,
-): number {
-  if (qualityFactor === 0 || (l === 0 && c === 0)) return r;
-  const omegaRadPerUs = 2 * Math.PI * frequencyMHz;
-  const reactanceOhm = l === 0 ? 1e6 / (omegaRadPerUs * c) : omegaRadPerUs * l;
-  return r + reactanceOhm / qualityFactor;
+/** `r` plus the |X| / Q that the quality factor adds at frequencyMHz. */
+export function computeTotalResistanceOhm(load: RlcLoad, frequencyMHz: number): number {
+  if (load.qualityFactor === 0) return load.r;
+  return computeLoadImpedance({ ...load, topology: 'series' }, frequencyMHz).re;
 }

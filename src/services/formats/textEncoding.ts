@@ -4,7 +4,7 @@ import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import { analyse } from 'chardet';
 import { TEXT_ENCODINGS, type TextEncoding } from '../model/maaSettings';
 
-export interface DecodedText {
+interface DecodedText {
   text: string;
   encoding: TextEncoding;
 }
@@ -41,7 +41,8 @@ export function encodeText(text: string, encoding: TextEncoding): Uint8Array {
   return encodeInCodePage(text, encoding) ?? encodeUtf8(text);
 }
 
-/** The encoding in which `encodeText` writes this text back. */
-export function getOutputEncoding({ text, encoding }: DecodedText): TextEncoding {
-  return encodeInCodePage(text, encoding) ? encoding : 'utf-8';
+/** The encoding of the bytes that `encodeText` returns. Plain ASCII counts as UTF-8. */
+export function getOutputEncoding(text: string, encoding: TextEncoding): TextEncoding {
+  const isAscii = !/[\u0080-\uffff]/.test(text);
+  return isAscii || !encodeInCodePage(text, encoding) ? 'utf-8' : encoding;
 }

@@ -1,9 +1,11 @@
+import type { TextEncoding } from '../../model/maaSettings';
 import type { ProjectDraft } from '../../model/types';
 import { decodeText, getOutputEncoding } from '../textEncoding';
 import { createDraft, type MaaFile } from './createDraft';
 import { getImportNotes } from './importNotes';
 import { MaaError } from './maaError';
-import { parseMaa } from './parseMaa';
+import { getHeaders } from './maaHeaders';
+import { parseMaa, type MaaDocument } from './parseMaa';
 
 export interface MaaImport {
   file: MaaFile;
@@ -13,14 +15,21 @@ export interface MaaImport {
   notes: string[];
 }
 
+function getExportEncoding(content: MaaDocument, encoding: TextEncoding): TextEncoding {
+  const { title, comment, unknownLines } = content;
+  const exportedText = [title, comment, ...unknownLines, getHeaders(encoding).wires].join('\n');
+  return getOutputEncoding(exportedText, encoding);
+}
+
 /** Throws MaaError. fallbackFrequencyMHz replaces a frequency of 0. */
 export function importMaa(
   bytes: Uint8Array,
   fileName: string,
   fallbackFrequencyMHz = 0,
 ): MaaImport {
-  const decoded = decodeText(bytes);
-  const file = { ...parseMaa(decoded.text), fileName, encoding: getOutputEncoding(decoded) };
+  const { text, encoding } = decodeText(bytes);
+  const content = parseMaa(text);
+  const file = { ...content, fileName, encoding: getExportEncoding(content, encoding) };
   const draft = createDraft(file, file.frequencyMHz || fallbackFrequencyMHz);
   return { file, draft, notes: getImportNotes(file) };
 }

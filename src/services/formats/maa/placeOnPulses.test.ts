@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import {
+  FULL_FEATURED_MAA_TEXT,
+  importMaaText,
+  importSections,
+} from '../../../../test/support/maaFiles';
+import { computeDistance } from '../../model/vector';
+import { getPointOnWire } from '../../model/wireGeometry';
+import { exportMaa } from './exportMaa';
+import { importMaa } from './importMaa';
+import { placeOnPulses } from './placeOnPulses';
+
+const DIPOLE = '0, -5, 0, 0, 5, 0, 0.001, -1';
+const [RADIATOR, FIRST_RADIAL, SECOND_RADIAL] = ['0, 0, 5', '5, 0, 0', '-5, 0, 0'].map(
+  end2 => `0, 0, 0, ${end2}, 0.001, -1`,
+);
+
+function createSource(wireIndex, positionPct) {
+  return { wireIndex, positionPct, voltage: 1, phaseDeg: 0 };
+}
+
+function createLoad(wireIndex, positionPct) {
+  return { wireIndex, positionPct, type: 'RX', r: 10, x: 100 };
+}
+
+function placeOnWires(wires, sources, loads = []) {
+  const { geometry, environment } = importSections({ wires, sources: [] });
+  return placeOnPulses({ geometry: { ...geometry, sources, loads }, environment });
+}
+
+test('a centre source needs no split', () => {
+  expect(placeOnWires([DIPOLE], [createSource(0, 50)]).splitCount).toBe(0);
+});
+
+test('a source between two pulses splits its wire there', () => {
+  expect(placeOnWires([DIPOLE], [createSource(0, 37.5)]).geometry).toMatchObject({
+    wires: [
+      { y1: -5, y2: -1.25 },
+      { y1: -1.25, y2: 5 },
+    ],
+    sources: [{ wireIndex: 1, positionPct: 0 }],
+  });
+});
+
+test('a symmetric pair of loads leaves the centre section whole', () => {
+  const loads = [createLoad(0, 21), createLoad(0, 79)];
+  expect(placeOnWires([DIPOLE], [createSource(0, 50)], loads).splitCount).toBe(2);
+});
+
+test('two positions a rounding error apart share one split', () => {
+  expect(
+    placeOnWires([DIPOLE], [createSource(0, 37.5 - 1e-9)], [createLoad(0, 37.5)]).splitCount,
+  ).toBe(1);
+});
+
+describe('a source on the earliest wire of a junction', () => {
+  test('moves to the other wire of two', () => {
+    const { geometry } = placeOnWires(
+      ['0, 0, 5, 0, 0, 0, 0.001, -1', FIRST_RADIAL],
+      [createSource(0, 100)],
+    );
+    expect(geometry.sources).toEqual([createSource(1, 0)]);
+  });
+
+  test('is reversed when the other wire points the opposite way', () => {
+    const { geometry } = placeOnWires([RADIATOR, FIRST_RADIAL], [createSource(0, 0)]);
+    expect(geometry.sources).toEqual([{ ...createSource(1, 0), phaseDeg: 180 }]);
+  });
+
+  test('stays on its wire, which moves last, when three wires meet', () => {
+    const { geometry } = placeOnWires(
+      [RADIATOR, FIRST_RADIAL, SECOND_RADIAL],
+      [createSource(0, 0)],
+    );
+    expect(geometry).toMatchObject({
+      wires: [{ x2: 5 }, { x2: -5 }, { z2: 5 }],
+      sources: [createSource(2, 0)],
+    });
+  });
+
+  test('does not displace a load at the same junction', () => {
+    const placement = placeOnWires(
+      [RADIATOR, FIRST_RADIAL, SECOND_RADIAL],
+      [createSource(0, 0)],
+      [createLoad(1, 0)],
+    );
+    expect(placement.isInset).toBe(false);
+  });
+
+  test('keeps its pulse when every other wire there has a load', () => {
+    const loads = [createLoad(1, 0), createLoad(2, 0)];
+    expect(
+      placeOnWires([RADIATOR, FIRST_RADIAL, SECOND_RADIAL], [createSource(0, 0)], loads),
+    ).toMatchObject({
+      geometry: { sources: [{ positionPct: 0 }] },
+      isInset: true,
+    });
+  });
+});
+
+test('sources and loads are within 1 mm of their points after export at any frequency', () => {
+  const { draft: original } = importMaaText(FULL_FEATURED_MAA_TEXT);
+  const position = fc.tuple(fc.nat(2), fc.double({ min: 0, max: 99, noNaN: true }));
+  const getPoints = ({ wires, sources, loads }) =>
+    [...sources, ...loads].map(({ wireIndex, positionPct }) =>
+      getPointOnWire(wires[wireIndex], positionPct),
+    );
+  const frequency = fc.double({ min: 1, max: 60, noNaN: true });
+  const property = fc.property(position, position, frequency, (source, load, frequencyMHz) => {
+    const geometry = {
+      ...original.geometry,
+      sources: [createSource(...source)],
+      loads: [createLoad(...load)],
+    };
+    const { file } = exportMaa({
+      ...original,
+      geometry,
+      environment: { ...original.environment, frequencyMHz },
+    });
+    const expectedPoints = getPoints(geometry);
+    getPoints(importMaa(file.bytes, file.fileName).draft.geometry).forEach((point, index) => {
+      expect(computeDistance(point, expectedPoints[index])).toBeLessThan(0.001);
+    });
+  });
+  fc.assert(property, { seed: 1, numRuns: 200 });
+});

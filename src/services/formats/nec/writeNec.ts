@@ -1,0 +1,105 @@
+import { sum } from 'd3-array';
+import type { Model, ProjectDraft, Source } from '../../model/types';
+import { getWavelengthM } from '../../model/wavelength';
+import { getWireLengthM } from '../../model/wireGeometry';
+import { formatCard, formatCommentCards } from './necCard';
+import {
+  formatGroundCards,
+  formatPatternCard,
+  selectNecGround,
+  type NecPattern,
+} from './necGround';
+import { formatLoadCards } from './necLoads';
+import { createNecMesh, findNecSegment, type NecWire } from './necMesh';
+import { getNecNotes } from './necNotes';
+
+interface NecSweep {
+  startMHz: number;
+  stopMHz: number;
+  pointCount: number;
+}
+
+export interface NecOptions {
+  /** At the highest frequency of the deck. */
+  segmentsPerWavelength?: number;
+  /** Replaces the model's frequency. NEC-2 repeats only the first pattern at every frequency. */
+  sweep?: NecSweep;
+  /** One RP card each. With none, the deck computes only the currents. */
+  patterns?: NecPattern[];
+}
+
+export interface NecDeck {
+  text: string;
+  segmentCount: number;
+  /** The user's text for what NEC-2 cannot hold. */
+  notes: string[];
+}
+
+const DEFAULT_SEGMENTS_PER_WAVELENGTH = 40;
+const COORDINATE_DECIMAL_COUNT = 6;
+
+/** An antenna with under half a wavelength of wire gets as many segments as a half-wave dipole. */
+function getSegmentLengthM(
+  { geometry }: Model,
+  frequencyMHz: number,
+  segmentsPerWavelength: number,
+): number {
+  const totalLengthM = sum(geometry.wires, getWireLengthM);
+  return Math.min(getWavelengthM(frequencyMHz), 2 * totalLengthM) / segmentsPerWavelength;
+}
+
+function roundToMicro(value: number): number {
+  return Number(value.toFixed(COORDINATE_DECIMAL_COUNT));
+}
+
+function formatWireCard({ ends, radiusMm, segmentCount }: NecWire, meshIndex: number): string {
+  const coordinatesM = ends.flatMap(({ x, y, z }) => [x, y, z]).map(roundToMicro);
+  return formatCard('GW', meshIndex + 1, segmentCount, ...coordinatesM, radiusMm / 1000);
+}
+
+function formatSourceCards(sources: Source[], mesh: NecWire[]): string[] {
+  return sources.flatMap(source => {
+    const segment = findNecSegment(mesh, source);
+    if (!segment) return [];
+    const phaseRad = (source.phaseDeg * Math.PI) / 180;
+    const voltages = [Math.cos(phaseRad), Math.sin(phaseRad)].map(
+      component => source.voltage * roundToMicro(component),
+    );
+    return formatCard('EX', 0, segment.tag, segment.segmentNumber, 0, ...voltages);
+  });
+}
+
+function formatFrequencyCard({ startMHz, stopMHz, pointCount }: NecSweep): string {
+  const stepMHz = pointCount > 1 ? (stopMHz - startMHz) / (pointCount - 1) : 0;
+  return formatCard('FR', 0, pointCount, 0, 0, startMHz, stepMHz);
+}
+
+/** A NEC-2 deck in metres, for 4nec2, xnec2c and nec2c. */
+export function writeNec(draft: ProjectDraft, options: NecOptions = {}): NecDeck {
+  const { geometry, environment } = draft;
+  const { frequencyMHz } = environment;
+  const {
+    segmentsPerWavelength = DEFAULT_SEGMENTS_PER_WAVELENGTH,
+    sweep = { startMHz: frequencyMHz, stopMHz: frequencyMHz, pointCount: 1 },
+    patterns = ['sphere'],
+  } = options;
+  const mesh = createNecMesh(draft, getSegmentLengthM(draft, sweep.stopMHz, segmentsPerWavelength));
+  const ground = selectNecGround(environment, mesh);
+  const cards = [
+    ...formatCommentCards([draft.name, 'Exported by Wirelobe', draft.comment].join('\n').trim()),
+    'CE',
+    ...mesh.map(formatWireCard),
+    ...formatGroundCards(ground, environment),
+    'EK',
+    ...formatLoadCards(draft, mesh),
+    ...formatSourceCards(geometry.sources, mesh),
+    formatFrequencyCard(sweep),
+    ...(patterns.length > 0 ? patterns.map(pattern => formatPatternCard(pattern, ground)) : ['XQ']),
+    'EN',
+  ];
+  return {
+    text: `${cards.join('\r\n')}\r\n`,
+    segmentCount: sum(mesh, wire => wire.segmentCount),
+    notes: getNecNotes(draft, mesh, ground),
+  };
+}
