@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../controls/Button';
 import { AppText } from '../theme/AppText';
 import { Icon } from '../theme/Icon';
+import { CONTROL_GAP } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { ActionBar } from './ActionBar';
 
@@ -14,6 +15,8 @@ interface StaleBannerProps {
   isDisabled?: boolean;
   /** Inline alerts, shown above the message. */
   alerts?: ReactNode;
+  /** Secondary buttons. With them, the message takes a row of its own. */
+  children?: ReactNode;
 }
 
 /** Replaces the ActionBar while the saved result is stale. */
@@ -22,22 +25,28 @@ export function StaleBanner({
   onRecalculate,
   isDisabled,
   alerts,
+  children,
 }: StaleBannerProps): ReactElement {
   const styles = useStyles();
+  const hasButtons = children !== undefined;
   return (
     <ActionBar alerts={alerts} style={styles.banner}>
-      <Icon icon={RefreshCw} color="warning" />
-      <View role="status" aria-live="polite" accessible style={styles.message}>
-        <AppText weight="semiBold" color="warning">
-          Results are out of date
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {description ?? 'The antenna has changed'}
-        </AppText>
+      <View style={[styles.message, hasButtons && styles.fullWidthMessage]}>
+        <Icon icon={RefreshCw} color="warning" />
+        <View role="status" aria-live="polite" accessible style={styles.text}>
+          <AppText weight="semiBold" color="warning">
+            Results are out of date
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {description ?? 'The antenna has changed'}
+          </AppText>
+        </View>
       </View>
+      {children}
       <Button
         title="Recalculate"
         variant="warning"
+        flexGrow={hasButtons ? 1 : 0}
         isDisabled={isDisabled}
         onPress={onRecalculate}
       />
@@ -51,5 +60,13 @@ const useStyles = createStylesHook(colors => ({
     borderTopColor: colors.warning,
     backgroundColor: colors.warningTint,
   },
-  message: { flex: 1, minWidth: 100, marginLeft: 2 },
+  message: { flexGrow: 1, flexBasis: 130, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fullWidthMessage: { flexBasis: '100%' },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: CONTROL_GAP,
+  },
 }));

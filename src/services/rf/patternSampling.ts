@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { maxIndex, range } from 'd3-array';
 import { interpolateNumber } from 'd3-interpolate';
 import { SPHERE_STEP_DEG, type Analysis, type Polarization } from '../solver/resultTypes';
 import { convertGainToRadius, convertRadiusToGain, type CutPlane } from './patternScale';
@@ -6,6 +6,8 @@ import { convertGainToRadius, convertRadiusToGain, type CutPlane } from './patte
 export const SPHERE_COLUMN_COUNT = 360 / SPHERE_STEP_DEG;
 
 const HALF_POWER_DB = 3;
+/** Gains that differ by less display as equal. */
+const GAIN_TOLERANCE_DB = 0.05;
 
 export interface Direction {
   azimuthDeg: number;
@@ -32,6 +34,17 @@ export function getCutIndex(angleDeg: number): number {
 /** The direction of the peak, to the 1° resolution of the cuts. */
 export function getPeakDirection({ azimuthMaxDeg, elevMaxDeg }: Analysis): Direction {
   return { azimuthDeg: getCutIndex(azimuthMaxDeg), elevationDeg: Math.round(elevMaxDeg) };
+}
+
+/** An azimuth cut that passes below the peak has its own maximum, which can be elsewhere. */
+export function findCutPeakAngleDeg(analysis: Analysis, plane: CutPlane): number {
+  const { azimuthDeg, elevationDeg } = getPeakDirection(analysis);
+  if (plane === 'elevation') return elevationDeg;
+  const { patternAz } = analysis;
+  const maxAzimuthDeg = maxIndex(patternAz);
+  return patternAz[maxAzimuthDeg] - patternAz[azimuthDeg] > GAIN_TOLERANCE_DB
+    ? maxAzimuthDeg
+    : azimuthDeg;
 }
 
 /** The first angle on each side of peakAngleDeg where the cut is 3 dB lower; none if it never is. */
@@ -86,4 +99,14 @@ export function sampleGain(
     gainDbi: cutGainDbi ?? interpolateSphereGain(analysis.sphere[polarization], direction),
     isInterpolated: cutGainDbi === null && !isOnGrid,
   };
+}
+
+/** The component with at least 90% of the power at the peak; null when there is none. */
+export function findPeakPolarization(analysis: Analysis): Polarization | null {
+  const peakIndex = getCutIndex(analysis.elevMaxDeg);
+  const minGainDbi = analysis.patternEl[peakIndex] + 10 * Math.log10(0.9);
+  const components = ['horizontal', 'vertical', 'rightHand', 'leftHand'] as const;
+  return (
+    components.find(name => analysis.elevationComponents[name][peakIndex] >= minGainDbi) ?? null
+  );
 }

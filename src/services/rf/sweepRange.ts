@@ -28,6 +28,12 @@ export function getSweepFrequencies({ startMHz, stopMHz, pointCount }: SweepRang
   return quantize(interpolateNumber(startMHz, stopMHz), pointCount).map(roundFrequency);
 }
 
+/** The inverse of getSweepFrequencies. */
+export function getSweepRange(frequenciesMHz: number[]): SweepRange {
+  const pointCount = frequenciesMHz.length;
+  return { startMHz: frequenciesMHz[0], stopMHz: frequenciesMHz[pointCount - 1], pointCount };
+}
+
 /** A sweep with a round step that covers frequenciesMHz and has a point at the design frequency. */
 export function createCoveringSweep(
   { frequencyMHz, segmentCount }: DesignPoint,

@@ -2,12 +2,13 @@ import { range } from 'd3-array';
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { convertGainToRadius, type CutPlane } from '../../../services/rf/patternScale';
+import { formatDecimal } from '../../../services/units/decimal';
 import { createCirclesPath } from '../../geometry/pathData';
 import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { STROKES } from '../chartStyle';
 import { createRadialLinesPath, getPolarPoint } from '../radialPaths';
-import { BEZEL_WIDTH, RING_LEVELS_DB, type PolarLayout } from './polarLayout';
+import { BEZEL_WIDTH, RING_LEVELS_DB, type PolarLayout, type RingLabel } from './polarLayout';
 
 function createRingPath({ center, isHalfCircle }: PolarLayout, radius: number): string {
   if (!isHalfCircle) return createCirclesPath([center], radius);
@@ -55,3 +56,36 @@ export const PolarGrid = memo(function PolarGrid({ layout, plane }: PolarGridPro
     </>
   );
 });
+
+interface RingLabelsProps {
+  layout: PolarLayout;
+  labels: RingLabel[];
+}
+
+/** In a full circle, each label masks the ring behind it. */
+export function RingLabels({
+  layout: { center, isHalfCircle },
+  labels,
+}: RingLabelsProps): ReactElement {
+  const colors = useColors();
+  return (
+    <>
+      {!isHalfCircle && (
+        <Path
+          d={labels.map(({ x, y }) => `M${x - 10},${y - 6}h20v12h-20Z`).join('')}
+          fill={colors.surface}
+        />
+      )}
+      {labels.map(({ x, y, levelDb }) => (
+        <SvgLabel key={levelDb} x={x} y={y + 4}>
+          {formatDecimal(levelDb, 0)}
+        </SvgLabel>
+      ))}
+      {isHalfCircle && (
+        <SvgLabel x={center.x} y={center.y + 16}>
+          dB
+        </SvgLabel>
+      )}
+    </>
+  );
+}

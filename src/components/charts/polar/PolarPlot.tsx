@@ -4,18 +4,17 @@ import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import type { ScreenPoint } from '../../../services/model/projection';
 import { getCutIndex } from '../../../services/rf/patternSampling';
 import type { CutPlane } from '../../../services/rf/patternScale';
-import { formatDecimal } from '../../../services/units/decimal';
 import { createPolylinePath } from '../../geometry/pathData';
 import type { Size } from '../../layout/useLayoutSize';
-import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { ChartMarker } from '../ChartMarker';
 import { STROKES, useResultColorNames } from '../chartStyle';
 import { GrowthTransition } from '../GrowthTransition';
-import { PolarGrid } from './PolarGrid';
-import { getPolarLayout, getTracePoints, isHalfCircleCut, placeRingLabels } from './polarLayout';
+import { createRadialLinesPath } from '../radialPaths';
+import { PolarGrid, RingLabels } from './PolarGrid';
+import { BEZEL_WIDTH, getPolarLayout, isHalfCircleCut, layoutTraces } from './polarLayout';
 
-export interface PolarPlotProps extends Size {
+interface PolarPlotProps extends Size {
   plane: CutPlane;
   /** One gain per degree: 360 values, or 181 for a half circle. */
   gainsDbi: number[];
@@ -24,16 +23,14 @@ export interface PolarPlotProps extends Size {
   /** The gain of the outer ring. A trace that exceeds it raises it. */
   referenceGainDbi?: number;
   markerAngleDeg?: number;
+  /** A line from the centre through the marker to the bezel. */
+  hasCursorLine?: boolean;
   /** Dotted lines from the centre to the trace. */
   guideAnglesDeg?: number[];
   /** Grows the traces from the centre when the plot mounts. */
   isAnimated?: boolean;
   /** The spoken summary. */
   label: string;
-}
-
-function createTracePath(points: ScreenPoint[]): string {
-  return createPolylinePath(points) + (isHalfCircleCut(points) ? '' : 'Z');
 }
 
 /** A pattern cut on the ARRL log scale, centred in `width` × `height`. */
@@ -45,6 +42,7 @@ export function PolarPlot({
   comparisonGainsDbi,
   referenceGainDbi = -Infinity,
   markerAngleDeg,
+  hasCursorLine = false,
   guideAnglesDeg = [],
   isAnimated = false,
   label,
@@ -59,10 +57,10 @@ export function PolarPlot({
   );
   const { center, radius } = layout;
 
-  const outerRingGainDbi = Math.max(referenceGainDbi, ...gainsDbi, ...(comparisonGainsDbi ?? []));
-  const points = getTracePoints(gainsDbi, outerRingGainDbi, layout);
-  const comparisonPoints = getTracePoints(comparisonGainsDbi ?? [], outerRingGainDbi, layout);
-  const ringLabels = placeRingLabels(layout, [...points, ...comparisonPoints]);
+  const { points, tracePath, comparisonPath, ringLabels } = useMemo(
+    () => layoutTraces(gainsDbi, comparisonGainsDbi ?? [], referenceGainDbi, layout),
+    [gainsDbi, comparisonGainsDbi, referenceGainDbi, layout],
+  );
   const getPointAt = (angleDeg: number): ScreenPoint => points[getCutIndex(angleDeg)] ?? center;
   const guidesPath = guideAnglesDeg
     .map(angleDeg => createPolylinePath([center, getPointAt(angleDeg)]))
@@ -72,22 +70,7 @@ export function PolarPlot({
     <View role="img" accessible aria-label={label} style={{ width, height }}>
       <Svg width={width} height={height}>
         <PolarGrid layout={layout} plane={plane} />
-        {!isHalfCircle && (
-          <Path
-            d={ringLabels.map(({ x, y }) => `M${x - 10},${y - 6}h20v12h-20Z`).join('')}
-            fill={colors.surface}
-          />
-        )}
-        {ringLabels.map(({ x, y, levelDb }) => (
-          <SvgLabel key={levelDb} x={x} y={y + 4}>
-            {formatDecimal(levelDb, 0)}
-          </SvgLabel>
-        ))}
-        {isHalfCircle && (
-          <SvgLabel x={center.x} y={center.y + 16}>
-            dB
-          </SvgLabel>
-        )}
+        <RingLabels layout={layout} labels={ringLabels} />
       </Svg>
       <GrowthTransition origin={center} isEnabled={isAnimated}>
         <Svg width={width} height={height}>
@@ -104,19 +87,22 @@ export function PolarPlot({
             </RadialGradient>
           </Defs>
           <Path
-            d={createTracePath(points)}
+            d={tracePath}
             {...STROKES.calculated}
             stroke={colors[trace]}
             fill={`url(#${gradientId})`}
           />
           {comparisonGainsDbi && (
+            <Path d={comparisonPath} {...STROKES.comparison} stroke={colors.text} />
+          )}
+          <Path d={guidesPath} {...STROKES.guide} stroke={colors[trace]} />
+          {hasCursorLine && markerAngleDeg !== undefined && (
             <Path
-              d={createTracePath(comparisonPoints)}
-              {...STROKES.comparison}
+              d={createRadialLinesPath(center, 0, radius + BEZEL_WIDTH, [markerAngleDeg])}
+              {...STROKES.annotation}
               stroke={colors.text}
             />
           )}
-          <Path d={guidesPath} {...STROKES.guide} stroke={colors[trace]} />
           {markerAngleDeg !== undefined && <ChartMarker {...getPointAt(markerAngleDeg)} />}
         </Svg>
       </GrowthTransition>

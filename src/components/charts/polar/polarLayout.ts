@@ -1,6 +1,7 @@
 import { least } from 'd3-array';
 import type { ScreenPoint } from '../../../services/model/projection';
 import { convertGainToRadius } from '../../../services/rf/patternScale';
+import { createPolylinePath } from '../../geometry/pathData';
 import type { Size } from '../../layout/useLayoutSize';
 import { getPolarPoint } from '../radialPaths';
 
@@ -22,6 +23,13 @@ export interface PolarLayout {
 
 export interface RingLabel extends ScreenPoint {
   levelDb: number;
+}
+
+interface TraceLayout {
+  points: ScreenPoint[];
+  tracePath: string;
+  comparisonPath: string;
+  ringLabels: RingLabel[];
 }
 
 /** A cut has one sample per degree: 181 from horizon to horizon, or 360. */
@@ -48,7 +56,7 @@ export function getPolarPlotHeight(width: number, isHalfCircle: boolean): number
   return (isHalfCircle ? diameter / 2 : diameter) + 2 * MARGINS.vertical;
 }
 
-export function getTracePoints(
+function getTracePoints(
   gainsDbi: number[],
   referenceGainDbi: number,
   { center, radius }: PolarLayout,
@@ -66,7 +74,7 @@ function isWithinLabel(label: ScreenPoint, point: ScreenPoint, scale: number): b
 }
 
 /** Places the ring labels where the traces cross the fewest, and omits any that would overlap. */
-export function placeRingLabels(layout: PolarLayout, tracePoints: ScreenPoint[]): RingLabel[] {
+function placeRingLabels(layout: PolarLayout, tracePoints: ScreenPoint[]): RingLabel[] {
   const { center, radius, isHalfCircle } = layout;
   const origin = isHalfCircle ? { x: center.x, y: center.y + 12 } : center;
   const candidates = (isHalfCircle ? [180] : RING_LABEL_ANGLES_DEG).map(angleDeg =>
@@ -80,4 +88,26 @@ export function placeRingLabels(layout: PolarLayout, tracePoints: ScreenPoint[])
       .filter(label => !tracePoints.some(point => isWithinLabel(label, point, 1))),
   );
   return least(candidates, labels => -labels.length) ?? [];
+}
+
+function createTracePath(points: ScreenPoint[]): string {
+  return createPolylinePath(points) + (isHalfCircleCut(points) ? '' : 'Z');
+}
+
+/** Both traces share one scale, whose outer ring is the highest of their gains and minOuterGainDbi. */
+export function layoutTraces(
+  gainsDbi: number[],
+  comparisonGainsDbi: number[],
+  minOuterGainDbi: number,
+  layout: PolarLayout,
+): TraceLayout {
+  const outerGainDbi = Math.max(minOuterGainDbi, ...gainsDbi, ...comparisonGainsDbi);
+  const points = getTracePoints(gainsDbi, outerGainDbi, layout);
+  const comparisonPoints = getTracePoints(comparisonGainsDbi, outerGainDbi, layout);
+  return {
+    points,
+    tracePath: createTracePath(points),
+    comparisonPath: createTracePath(comparisonPoints),
+    ringLabels: placeRingLabels(layout, [...points, ...comparisonPoints]),
+  };
 }
