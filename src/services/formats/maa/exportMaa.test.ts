@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import {
   FULL_FEATURED_MAA_TEXT,
   importMaaText,

@@ -38,19 +38,19 @@ export function expandStack(geometry: Geometry, stack: MaaStack): Geometry {
   );
   if (offsets.length === 1) return geometry;
   const { wires, sources, loads } = geometry;
-  const firstWireIndexes = offsets.map((_, copyIndex) => copyIndex * wires.length);
+  const firstWireIndices = offsets.map((_, copyIndex) => copyIndex * wires.length);
   return {
     wires: offsets.flatMap(([offsetYM, offsetZM]) =>
       wires.map(wire => shiftWire(wire, offsetYM, offsetZM)),
     ),
-    sources: firstWireIndexes.flatMap(firstWireIndex =>
+    sources: firstWireIndices.flatMap(firstWireIndex =>
       sources.map(source => ({
         ...source,
         wireIndex: firstWireIndex + source.wireIndex,
         voltage: source.voltage / offsets.length,
       })),
     ),
-    loads: firstWireIndexes.flatMap(firstWireIndex =>
+    loads: firstWireIndices.flatMap(firstWireIndex =>
       loads.map(load => ({ ...load, wireIndex: firstWireIndex + load.wireIndex })),
     ),
   };

@@ -3,29 +3,32 @@ import type { WireEnd } from '../../model/modelIssue';
 import type { Environment, Geometry, Source, WirePosition } from '../../model/types';
 import { PulseTable } from './PulseTable';
 
+function findWireEnd({ wireIndex, positionPct }: WirePosition): WireEnd | null {
+  if (positionPct > 0 && positionPct < 100) return null;
+  return { wireIndex, end: positionPct <= 0 ? 1 : 2 };
+}
+
 /** The wire end at `position`, if the wire conducts but does not own a pulse there. */
 function findUnownedEnd(table: PulseTable, position: WirePosition): WireEnd | null {
-  const { wireIndex, positionPct } = position;
-  if (positionPct > 0 && positionPct < 100) return null;
-  const wireEnd: WireEnd = { wireIndex, end: positionPct <= 0 ? 1 : 2 };
-  return table.ownsEnd(wireEnd) || table.countPulses(wireIndex) === 0 ? null : wireEnd;
+  const wireEnd = findWireEnd(position);
+  if (!wireEnd || table.countPulses(wireEnd.wireIndex) === 0) return null;
+  return table.ownsEnd(wireEnd) ? null : wireEnd;
 }
 
 /**
- * Where three or more wires meet, only a later wire has a pulse in series with it alone. The
- * earliest wire therefore moves to the end of the list when it has a source or load there.
+ * Where three or more wires meet, the earliest has no pulse in series with it alone. If it needs
+ * one, the wires with a source or load at such a junction move to the end of the list. Sources go
+ * last, so that they get a pulse even when every wire of their junction needs one.
  */
 function reorderWires(geometry: Geometry, table: PulseTable): Geometry {
   const { wires, sources, loads } = geometry;
-  const movedIndexes = new Set<number>();
-  for (const position of [...loads, ...sources]) {
-    const wireEnd = findUnownedEnd(table, position);
-    if (wireEnd && getJoinedEnds(table.connectivity, wireEnd).length > 1) {
-      movedIndexes.add(wireEnd.wireIndex);
-    }
-  }
-  if (movedIndexes.size === 0) return geometry;
-  const order = [...[...wires.keys()].filter(index => !movedIndexes.has(index)), ...movedIndexes];
+  const branchPositions = [...loads, ...sources].filter(position => {
+    const wireEnd = findWireEnd(position);
+    return wireEnd !== null && getJoinedEnds(table.connectivity, wireEnd).length > 1;
+  });
+  if (!branchPositions.some(position => findUnownedEnd(table, position))) return geometry;
+  const movedIndices = new Set(branchPositions.map(position => position.wireIndex));
+  const order = [...[...wires.keys()].filter(index => !movedIndices.has(index)), ...movedIndices];
   const renumber = <Item extends WirePosition>(item: Item): Item =>
     item.wireIndex < wires.length ? { ...item, wireIndex: order.indexOf(item.wireIndex) } : item;
   return {

@@ -25,10 +25,10 @@ test('a dipole is a complete deck, fed on its middle segment', () => {
     'CM Test antenna',
     'CM Exported by Wirelobe',
     'CE',
-    'GW 1 19 0 -5 0 0 5 0 0.001',
+    'GW 1 21 0 -5 0 0 5 0 0.001',
     'GE 0',
     'EK',
-    'EX 0 1 10 0 1 0',
+    'EX 0 1 11 0 1 0',
     'FR 0 1 0 0 14.2 0',
     'RP 0 37 73 1000 0 0 5 5',
     'EN',
@@ -82,7 +82,7 @@ test.each([
   ['a Laplace load', '2, 100, 2', [4, 50, 0]],
 ])('%s becomes an LD card', (_name, values, [loadType, ...expectedValues]) => {
   expect(readCards(createDraft({ loads: [`w1c, ${values}`] }), 'LD')).toEqual([
-    [loadType, 1, 10, 10, ...expectedValues],
+    [loadType, 1, 11, 11, ...expectedValues],
   ]);
 });
 
