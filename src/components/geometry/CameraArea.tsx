@@ -16,7 +16,7 @@ import { panCamera, rotateCamera, zoomCamera } from './cameraState';
 import { fitCamera, type Camera } from './useCamera';
 
 /** A drag that starts this near the left edge belongs to the iOS back swipe. */
-const BACK_SWIPE_WIDTH = 24;
+export const BACK_SWIPE_WIDTH = 24;
 /** A touch that moves farther, in points, is a drag and not a tap. */
 const TAP_SLOP = 8;
 const DOUBLE_TAP_DELAY_MS = 220;

@@ -5,7 +5,7 @@ import type { Projection, ScreenPoint } from '../../services/model/projection';
 /** Valid path data that draws nothing. */
 export const EMPTY_PATH = 'M0 0';
 
-function formatPoint(x: number, y: number): string {
+export function formatPoint(x: number, y: number): string {
   'worklet';
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
