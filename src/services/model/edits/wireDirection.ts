@@ -1,6 +1,8 @@
-import type { WireEndpoints } from '../types';
+import type { Model, WireEndpoints } from '../types';
 import { computeNorm, scaleVector, subtractVectors } from '../vector';
 import { createEndpoints, getEnd1, getEnd2, getPointOnWire } from '../wireGeometry';
+import type { LinkedEnd } from './endpointEdits';
+import { findGroundedPositionPct } from './positionEdits';
 import { offsetPoint } from './rounding';
 
 /** The vector from end 1 to end 2. Azimuth runs from +X toward +Y, and elevation is above level. */
@@ -43,4 +45,11 @@ export function applyWireVector(
     offsetPoint(anchor, scaleVector(direction, (vector.lengthM * (positionPct - anchorPct)) / 100)),
   );
   return createEndpoints(end1, end2);
+}
+
+/** The point that should stay in place: a grounded end, the only joined end, or else the centre. */
+export function suggestAnchorPct(model: Model, wireIndex: number, linkedEnds: LinkedEnd[]): number {
+  const joinedEnds = [...new Set(linkedEnds.map(({ followedEnd }) => followedEnd))];
+  const ungroundedPct = joinedEnds.length === 1 ? (joinedEnds[0] - 1) * 100 : 50;
+  return findGroundedPositionPct(model, wireIndex) ?? ungroundedPct;
 }

@@ -1,0 +1,91 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Checkbox } from '../../../components/controls/Checkbox';
+import { SCREEN_GUTTER } from '../../../components/theme/metrics';
+import { createStylesHook } from '../../../components/theme/theme';
+import { useUnits } from '../../../components/theme/units';
+import { updateEnvironment } from '../../../services/model/edits/itemEdits';
+import { isSameItem, listItems, type ItemType } from '../../../services/model/geometryItem';
+import { findItemIssues } from '../../../services/model/issueLookup';
+import { useEditor } from '../editorContext';
+import { RowIssue } from './RowIssue';
+import { createColumns } from './tableColumns';
+import { HeaderRow, ItemRow } from './tableRows';
+
+/** Later ones appear as these are fixed. */
+const MAX_ISSUE_COUNT_PER_ROW = 3;
+
+/** The virtualised table of wires, sources or loads. It keeps the selected row in view. */
+export const ItemTable = observer(function ItemTable({ type }: { type: ItemType }) {
+  const styles = useStyles();
+  const units = useUnits();
+  const { modelStore, selectedItem, editItem } = useEditor();
+  const { project, validation, issues } = modelStore;
+  const columns = createColumns(type, project, validation.wireSegmentCounts, units);
+  const listRef = useRef<FlashListRef<object>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    if (!isLoaded || selectedItem?.type !== type) return;
+    void listRef.current?.scrollToIndex({ index: selectedItem.index, viewPosition: 0.5 });
+  }, [isLoaded, selectedItem, type]);
+
+  function renderRow({ index }: { index: number }): ReactElement {
+    const item = { type, index };
+    const isSelected = isSameItem(selectedItem, item);
+    return (
+      <View style={[styles.row, isSelected && styles.selectedRow]}>
+        <ItemRow
+          item={item}
+          columns={columns}
+          isSelected={isSelected}
+          onPress={() => editItem(item)}
+        />
+        {findItemIssues(issues, item)
+          .slice(0, MAX_ISSUE_COUNT_PER_ROW)
+          .map((issue, issueIndex) => (
+            <RowIssue key={issueIndex} issue={issue} model={project} />
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <HeaderRow columns={columns} />
+      <FlashList<object>
+        ref={listRef}
+        data={listItems(project.geometry, type)}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={type === 'load' ? <LoadsSwitch /> : null}
+        onLoad={() => setIsLoaded(true)}
+      />
+    </>
+  );
+});
+
+const LoadsSwitch = observer(function LoadsSwitch() {
+  const { project, applyEdit } = useEditor().modelStore;
+  return (
+    <View style={useStyles().footer}>
+      <Checkbox
+        label="Include the loads when calculating"
+        isChecked={project.environment.loadsEnabled}
+        onChange={loadsEnabled =>
+          applyEdit(`The loads were switched ${loadsEnabled ? 'on' : 'off'}`, model =>
+            updateEnvironment(model, { loadsEnabled }),
+          )
+        }
+      />
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(colors => ({
+  row: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  selectedRow: { backgroundColor: colors.geometryTint },
+  footer: { paddingVertical: 8, paddingHorizontal: SCREEN_GUTTER },
+}));

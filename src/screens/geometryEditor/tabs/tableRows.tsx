@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Touchable } from '../../../components/controls/Touchable';
+import { AppText } from '../../../components/theme/AppText';
+import { HEIGHTS, RADII, SCREEN_GUTTER } from '../../../components/theme/metrics';
+import { createStylesHook } from '../../../components/theme/theme';
+import { getItemName, type GeometryItem } from '../../../services/model/geometryItem';
+import { describeRow, type TableCell, type TableColumn } from './tableColumns';
+
+// Window widths divided by the font scale.
+const MIN_WIDTH_FOR_BODY_TEXT = 355;
+const MIN_WIDTH_FOR_COLUMNS = 310;
+
+/** With large text the columns no longer fit, and each row becomes a sentence that wraps. */
+function useTableLayout(): 'regular' | 'narrow' | 'sentence' {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_WIDTH_FOR_BODY_TEXT) return 'regular';
+  return width / fontScale >= MIN_WIDTH_FOR_COLUMNS ? 'narrow' : 'sentence';
+}
+
+export function HeaderRow({ columns }: { columns: TableColumn[] }): ReactElement | null {
+  const styles = useStyles();
+  if (useTableLayout() === 'sentence') return null;
+  return (
+    <View aria-hidden style={[styles.row, styles.headerRow]}>
+      <AppText variant="label" color="textSecondary" align="center" style={styles.number}>
+        #
+      </AppText>
+      {columns.map(column => (
+        <AppText
+          key={column.names[0]}
+          variant="label"
+          color="textSecondary"
+          align="right"
+          style={{ flex: column.flex }}
+        >
+          {getHeading(column)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+function getHeading({ names, unit }: TableColumn): string {
+  if (names.length > 1) return names.map(name => `${name}, ${unit}`).join('\n');
+  return unit ? `${names[0]}\n${unit}` : names[0];
+}
+
+interface ItemRowProps {
+  item: GeometryItem;
+  columns: TableColumn[];
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ItemRow({ item, columns, isSelected, onPress }: ItemRowProps): ReactElement {
+  const styles = useStyles();
+  const layout = useTableLayout();
+  const cells = columns.map(column => column.getCell(item.index));
+  const description = describeRow(columns, cells);
+  const rowNumber = item.index + 1;
+  return (
+    <Touchable
+      aria-label={`${getItemName(item)}: ${description}`}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.number, styles.badge, isSelected && styles.selectedBadge]}>
+        <AppText
+          variant={rowNumber < 100 ? 'label' : 'axis'}
+          weight="semiBold"
+          color={isSelected ? 'surface' : 'text'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {rowNumber}
+        </AppText>
+      </View>
+      {layout === 'sentence' ? (
+        <AppText style={styles.sentence}>{description}</AppText>
+      ) : (
+        cells.map((cell, index) => (
+          <Cell key={index} {...cell} flex={columns[index].flex} isNarrow={layout === 'narrow'} />
+        ))
+      )}
+    </Touchable>
+  );
+}
+
+/** A value with more characters needs the smaller text. */
+const MAX_BODY_TEXT_LENGTH = 7;
+
+function Cell({
+  values,
+  note,
+  flex,
+  isNarrow,
+}: TableCell & { flex: number; isNarrow: boolean }): ReactElement {
+  const isLong = values.length > 1 && values.some(value => value.length > MAX_BODY_TEXT_LENGTH);
+  return (
+    <View style={{ flex }}>
+      <AppText
+        variant={isNarrow || isLong ? 'caption' : 'body'}
+        align="right"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+      >
+        {values.join('\n')}
+      </AppText>
+      {note !== undefined && (
+        <AppText
+          variant="axis"
+          weight="regular"
+          color="textSecondary"
+          align="right"
+          numberOfLines={1}
+        >
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: {
+    minHeight: HEIGHTS.wireRow - 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 4,
+    paddingHorizontal: SCREEN_GUTTER,
+  },
+  headerRow: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  number: { width: 28 },
+  badge: {
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.badge,
+    backgroundColor: colors.controlBackground,
+  },
+  selectedBadge: { backgroundColor: colors.geometryAccent },
+  sentence: { flex: 1, marginLeft: 12 },
+}));
