@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Scissors from 'lucide-react-native/icons/scissors';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InlineAlert } from '../../components/layout/InlineAlert';
 import { AppText } from '../../components/theme/AppText';
@@ -15,6 +15,7 @@ import type { CorrectionAdvice } from '../../services/optimization/lengthCorrect
 import { JobStore } from '../../services/stores/JobStore';
 import { useStores } from '../../services/stores/storesContext';
 import { getCorrectionText, type CorrectionText } from './correctionText';
+import { useParametricModel } from './useParametricModel';
 
 type StatusIcon = [LucideIcon, ColorName];
 
@@ -49,15 +50,11 @@ const MeasurementAdvice = observer(function MeasurementAdvice({
   const units = useUnits();
   const { solver } = useStores().services;
   const [job] = useState(() => new JobStore(solver, 'computeLengthCorrection'));
-  const { geometry, environment, templateId, templateParams } = project;
-  const input = useMemo(
-    () => ({ model: { geometry, environment, templateId, templateParams }, measurement }),
-    [geometry, environment, templateId, templateParams, measurement],
-  );
+  const model = useParametricModel(project);
   useEffect(() => {
-    void job.runJob(input);
+    void job.runJob({ model, measurement });
     return job.resetJob;
-  }, [job, input]);
+  }, [job, model, measurement]);
 
   const { state } = job;
   if (state.status === 'failed') {
@@ -66,14 +63,14 @@ const MeasurementAdvice = observer(function MeasurementAdvice({
         tone="danger"
         title="Could not work out the trim"
         message="The advice needs a model that can be calculated."
-        action={{ title: 'Try again', onPress: () => job.runJob(input) }}
+        action={{ title: 'Try again', onPress: () => job.runJob({ model, measurement }) }}
       />
     );
   }
   if (state.status !== 'completed')
     return <AdviceText statusIcon={[Scissors, 'textSecondary']} {...PENDING_TEXT} />;
-  const wireDiameterMm = 2 * Math.max(...geometry.wires.map(wire => wire.radiusMm));
-  const context = { units, frequencyMHz: environment.frequencyMHz, wireDiameterMm };
+  const wireDiameterMm = 2 * Math.max(...model.geometry.wires.map(wire => wire.radiusMm));
+  const context = { units, frequencyMHz: model.environment.frequencyMHz, wireDiameterMm };
   return (
     <AdviceText
       statusIcon={STATUS_ICONS[state.output.status]}

@@ -12,6 +12,8 @@ import type { TuneStore } from './TuneStore';
 const NO_OPTIMIZATION: Optimization = { designCount: 0, best: null };
 /** Each step of the search solves the model three times for each variable. */
 const MAX_DEFAULT_VARIABLE_COUNT = 16;
+/** Three frequencies in each of about eight steps. */
+const TYPICAL_SOLVES_PER_VARIABLE = 24;
 
 /** Optimises the design that a TuneStore holds when this store is created. */
 export class OptimizeStore {
@@ -21,6 +23,7 @@ export class OptimizeStore {
   readonly job: JobStore<'optimizeModel'>;
   objective: Objective = 'balanced';
   selectedIds: string[];
+  private earlierRuns = NO_OPTIMIZATION;
 
   constructor(
     solver: Solver,
@@ -48,8 +51,18 @@ export class OptimizeStore {
   /** The result so far. Cancelling keeps it. */
   get optimization(): Optimization {
     const { state } = this.job;
-    if (state.status === 'completed') return state.output;
-    return ('progress' in state ? state.progress : null) ?? NO_OPTIMIZATION;
+    if (state.status === 'idle') return NO_OPTIMIZATION;
+    if (state.status === 'failed') return this.earlierRuns;
+    const run = (state.status === 'completed' ? state.output : state.progress) ?? NO_OPTIMIZATION;
+    return {
+      designCount: this.earlierRuns.designCount + run.designCount,
+      best: run.best ?? this.earlierRuns.best,
+    };
+  }
+
+  get estimatedDurationMs(): number {
+    const solveCount = TYPICAL_SOLVES_PER_VARIABLE * (this.selectedIds.length + 1);
+    return solveCount * this.tuneStore.solveDurationMs;
   }
 
   /** Discards the result, which belongs to the previous objective. */
@@ -70,10 +83,12 @@ export class OptimizeStore {
     this.setSelectedIds(isSelected ? [...otherIds, variableId] : otherIds);
   }
 
+  /** Continues from the best design so far, because the search is deterministic. */
   async runOptimization(): Promise<void> {
+    this.earlierRuns = this.optimization;
     await this.job.runJob({
       model: this.tuneStore.startModel,
-      startValues: this.tuneStore.values,
+      startValues: this.earlierRuns.best?.values ?? this.tuneStore.values,
       variableIds: this.selectedIds,
       objective: this.objective,
       bandEdgesMHz: this.bandEdgesMHz,

@@ -1,0 +1,133 @@
+import type { Drawing } from '../drawing/drawing';
+import { computeBounds } from '../model/bounds';
+import type { ModelError } from '../model/modelIssue';
+import type { Environment, Geometry, Model, ParametricModel } from '../model/types';
+import type { Vector3 } from '../model/vector';
+import { getPointOnWire } from '../model/wireGeometry';
+import { computeElementLayout, type AxisLayout } from '../optimization/derived/elementLayout';
+import { nameElementGroups } from '../optimization/derived/elementNames';
+import { groupByKey } from '../optimization/derived/groupByKey';
+import { getTemplateModel } from '../templates/templateModel';
+import { convertToConductor, traceConductors, type Conductor } from './conductors';
+import { createCutList, createSpacer, listConductorPieces, type CutItem } from './cutList';
+import { listSpacerLengthsM } from './gapSpacers';
+import { isShortCircuit, listLoadParts, type LoadPart } from './loadParts';
+import { drawModel } from './modelDrawing';
+
+interface ElementPosition {
+  name: string;
+  positionM: number;
+}
+
+/** Everything that a builder needs from a model, in stored units. */
+export interface BuildSheet {
+  environment: Environment;
+  drawing: Drawing;
+  /** Lengths include boomCorrectionM. */
+  cutItems: CutItem[];
+  boomCorrectionM: number;
+  loadParts: LoadPart[];
+  /** The outer size of each part that the model represents by a grid of wires. */
+  sheetParts: { name: string; sizeM: Vector3 }[];
+  /** From the first element. */
+  positions: ElementPosition[];
+  /** Empty in free space. */
+  heights: { name: string; heightM: number }[];
+  feedAdvice: string | null;
+}
+
+const GEOMETRY_ERROR_CODES: ModelError['code'][] = [
+  'noWires',
+  'zeroLengthWire',
+  'missingWire',
+  'invalidValue',
+  'frequencyOutOfRange',
+];
+
+function listPositions(
+  { dimensions }: Drawing,
+  { planes }: AxisLayout,
+  conductors: Conductor[],
+): ElementPosition[] {
+  const drawnPositions = dimensions.flatMap(({ label, positionM }) =>
+    positionM === undefined ? [] : { name: label, positionM },
+  );
+  if (drawnPositions.length > 0 || planes.length < 2) return drawnPositions;
+  const namesByWire = new Map(
+    conductors.flatMap(({ name, entries }) => entries.map(({ wireIndex }) => [wireIndex, name])),
+  );
+  return planes.map(({ elements, positionM }) => ({
+    name: [...new Set(elements.map(({ wireIndices }) => namesByWire.get(wireIndices[0])))].join(
+      ', ',
+    ),
+    positionM: positionM - planes[0].positionM,
+  }));
+}
+
+function listSheetParts(conductors: Conductor[], { wires }: Geometry): BuildSheet['sheetParts'] {
+  const sheets = conductors.filter(({ shape }) => shape === 'sheet');
+  return groupByKey(sheets, ({ name }) => name).map(group => ({
+    name: group[0].name,
+    sizeM: computeBounds(
+      group.flatMap(({ entries }) => entries.map(({ wireIndex }) => wires[wireIndex])),
+    ).size,
+  }));
+}
+
+/** The feed point, and the highest and lowest points where they differ from it. */
+function listHeights({ geometry: { wires, sources }, environment }: Model): BuildSheet['heights'] {
+  if (environment.groundType === 'free') return [];
+  const { minimum, maximum } = computeBounds(wires);
+  const levels = [
+    ...sources.slice(0, 1).map(source => ({
+      name: 'Feed point',
+      z: getPointOnWire(wires[source.wireIndex], source.positionPct).z,
+    })),
+    { name: 'Highest point', z: maximum.z },
+    { name: 'Lowest point', z: minimum.z },
+  ];
+  return groupByKey(levels, ({ z }) => z.toFixed(3)).map(([{ name, z }]) => ({
+    name,
+    heightM: z + environment.groundHeightM,
+  }));
+}
+
+/** Other errors, such as a missing source, prevent only a calculation. */
+export function preventsBuildSheet({ code }: ModelError): boolean {
+  return GEOMETRY_ERROR_CODES.includes(code);
+}
+
+/** Requires a model that has no error for which `preventsBuildSheet` is true. */
+export function createBuildSheet(model: ParametricModel): BuildSheet {
+  const { environment } = model;
+  const templateModel = getTemplateModel(model);
+  // A template's RX load stands for the loss of the earth connection, and is not a part.
+  const loads = model.geometry.loads.filter(
+    load =>
+      environment.loadsEnabled && !isShortCircuit(load) && !(templateModel && load.type === 'RX'),
+  );
+  const geometry = { ...model.geometry, loads };
+  const layout = computeElementLayout(model);
+  const [boom] = layout.axes;
+  const groups = nameElementGroups(layout);
+
+  const conductors =
+    templateModel?.elements.map(convertToConductor) ?? traceConductors(geometry.wires, groups);
+  const drawing = templateModel?.drawing ?? drawModel(geometry, boom, groups);
+  const boomCorrectionM = templateModel?.boomCorrectionM ?? 0;
+  const pieces = [
+    ...listConductorPieces(conductors, geometry, boomCorrectionM),
+    ...listSpacerLengthsM(model, layout.elements).map(createSpacer),
+  ];
+  return {
+    environment,
+    drawing,
+    cutItems: createCutList(pieces, layout.toleranceM),
+    boomCorrectionM,
+    loadParts: listLoadParts(loads),
+    sheetParts: listSheetParts(conductors, geometry),
+    positions: listPositions(drawing, boom, conductors),
+    heights: listHeights(model),
+    feedAdvice: templateModel?.feedAdvice ?? null,
+  };
+}

@@ -1,0 +1,85 @@
+import { pairs } from 'd3-array';
+import { formatQuantity, type FormattedValue, type Quantity } from '../units/quantity';
+import type { FeatureType } from './conductorFeatures';
+import type { CutItem } from './cutList';
+
+/** A cut item in the user's units. */
+export interface CutItemText extends Pick<CutItem, 'id' | 'name' | 'count'> {
+  length: FormattedValue;
+  note: string;
+  startsAtFeed: boolean;
+  /** The parts between the marks; empty when there are no marks, or too many to draw. */
+  spans: { fraction: number; label: string }[];
+}
+
+const MAX_DRAWN_MARK_COUNT = 4;
+
+const MARK_VERBS = [
+  { type: 'bend', verb: 'Bend' },
+  { type: 'junction', verb: 'Connect' },
+];
+
+const END_NAMES: Partial<Record<FeatureType, string>> = {
+  feed: 'the feed point',
+  load: 'the load',
+};
+
+/** "a", "a and b", "a, b and c". */
+function joinList(texts: string[]): string {
+  return [texts.slice(0, -1).join(', '), texts[texts.length - 1]].filter(Boolean).join(' and ');
+}
+
+function describeMarks({ marks, endTypes }: CutItem, quantity: Quantity): string[] {
+  const origin = (endTypes && END_NAMES[endTypes[0]]) ?? 'one end';
+  return MARK_VERBS.map(({ type, verb }) => ({
+    verb,
+    offsetsM: marks.filter(mark => mark.type === type).map(mark => mark.offsetM),
+  }))
+    .filter(({ offsetsM }) => offsetsM.length > 0)
+    .map(({ verb, offsetsM }, sentenceIndex) => {
+      const texts = offsetsM.map((offsetM, index) =>
+        index === offsetsM.length - 1
+          ? formatQuantity(quantity, offsetM)
+          : quantity.formatValue(offsetM).number,
+      );
+      return `${verb} at ${joinList(texts)} from ${sentenceIndex === 0 ? origin : 'the same end'}`;
+    });
+}
+
+function describeShape(item: CutItem, quantity: Quantity): string[] {
+  if (item.diameterMm === 0) return ['Cord or plastic, not metal'];
+  const closing = item.endTypes === null ? ['Join the two ends'] : [];
+  if (item.isCurved) return ['Shape it as in the drawing', ...closing];
+  if (item.marks.length > 0) return [...describeMarks(item, quantity), ...closing];
+  const [startName, endName] = item.endTypes?.map(type => END_NAMES[type]) ?? [];
+  if (startName === undefined) return [];
+  if (endName === undefined) return [`Starts at ${startName}`];
+  return [`From ${startName} to ${endName === startName ? 'the next' : endName}`];
+}
+
+/** diameterQuantity is null when all the pieces have one diameter, which the total then states. */
+export function describeCutItem(
+  item: CutItem,
+  lengthQuantity: Quantity,
+  diameterQuantity: Quantity | null,
+): CutItemText {
+  const { id, name, count, lengthM, diameterMm, marks, endTypes } = item;
+  const diameterNotes =
+    diameterQuantity && diameterMm > 0
+      ? [`Diameter ${formatQuantity(diameterQuantity, diameterMm)}`]
+      : [];
+  const hasDiagram = marks.length > 0 && marks.length <= MAX_DRAWN_MARK_COUNT;
+  const boundariesM = hasDiagram ? [0, ...marks.map(mark => mark.offsetM), lengthM] : [];
+  return {
+    id,
+    name,
+    count,
+    length: lengthQuantity.formatValue(lengthM),
+    note: [...diameterNotes, ...describeShape(item, lengthQuantity)].join('. '),
+    startsAtFeed: endTypes?.[0] === 'feed',
+    spans: pairs(boundariesM, (startM, endM) => ({
+      fraction: (endM - startM) / lengthM,
+      label: lengthQuantity.formatValue(endM - startM).number,
+    })),
+  };
+}

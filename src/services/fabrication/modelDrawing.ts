@@ -1,0 +1,113 @@
+import { pairs } from 'd3-array';
+import { drawLength, listLength } from '../drawing/dimensions';
+import type { Dimension, Drawing, DrawingCaption, DrawingPoint } from '../drawing/drawing';
+import { computeBounds, type Bounds } from '../model/bounds';
+import { isInsulator } from '../model/connectivity';
+import type { Geometry, Wire, WirePosition } from '../model/types';
+import type { Vector3 } from '../model/vector';
+import { getEnd1, getEnd2, getPointOnWire } from '../model/wireGeometry';
+import type { Axis, AxisLayout } from '../optimization/derived/elementLayout';
+import type { NamedGroup } from '../optimization/derived/elementNames';
+
+/** The model's axes as the drawing shows them. A model that is not flat has its depth drawn obliquely. */
+interface View {
+  across: Axis;
+  up: Axis;
+  depth: Axis;
+  isFlat: boolean;
+  project(point: Vector3): DrawingPoint;
+}
+
+/** Of the model's longest side. A smaller extent is listed but not drawn. */
+const MIN_DRAWN_FRACTION = 0.02;
+const OBLIQUE_DEPTH_DIRECTION = [0.45, 0.3];
+/** More gaps than this are listed as positions along the boom only. */
+const MAX_DRAWN_GAP_COUNT = 3;
+
+function selectView({ size, longestSideM }: Bounds): View {
+  const minDrawnM = MIN_DRAWN_FRACTION * longestSideM;
+  const [across, otherAxis]: Axis[] = size.x > size.y ? ['x', 'y'] : ['y', 'x'];
+  const isPlanView = size.z < minDrawnM && size.z <= size[otherAxis];
+  const [up, depth]: Axis[] = isPlanView ? [otherAxis, 'z'] : ['z', otherAxis];
+  const isFlat = size[depth] < minDrawnM;
+  // With Y across the page, X points at the viewer; drawing it otherwise would mirror a helix.
+  const depthScale = depth === 'x' ? -1 : 1;
+  const [depthX, depthY] = OBLIQUE_DEPTH_DIRECTION.map(factor =>
+    isFlat ? 0 : depthScale * factor,
+  );
+  const project = (point: Vector3): DrawingPoint => [
+    point[across] + depthX * point[depth],
+    point[up] + depthY * point[depth],
+  ];
+  return { across, up, depth, isFlat, project };
+}
+
+/** Along the edges of the bounding box that meet at its near, bottom, left corner. */
+function drawExtents({ minimum, maximum, size, longestSideM }: Bounds, view: View): Dimension[] {
+  const { across, up, depth, project } = view;
+  const [near, far] = depth === 'x' ? [maximum, minimum] : [minimum, maximum];
+  const corner = { ...minimum, [depth]: near[depth] };
+  const topCorner = { ...corner, [up]: maximum[up] };
+  const edges = [
+    { axis: across, placement: 'bottom', ends: [corner, { ...corner, [across]: maximum[across] }] },
+    { axis: up, placement: 'left', ends: [corner, topCorner] },
+    { axis: depth, placement: 'aligned', ends: [topCorner, { ...topCorner, [depth]: far[depth] }] },
+  ] as const;
+  return edges
+    .filter(({ axis }) => size[axis] > 1e-4 * longestSideM)
+    .map(({ axis, placement, ends }) => {
+      const label = `Size along ${axis.toUpperCase()}`;
+      return size[axis] < MIN_DRAWN_FRACTION * longestSideM
+        ? listLength(label, size[axis])
+        : drawLength(label, size[axis], placement, ends.map(project));
+    });
+}
+
+function drawSpacings({ axis, planes }: AxisLayout, { maximum }: Bounds, view: View): Dimension[] {
+  const gapCount = planes.length - 1;
+  if (!view.isFlat || axis === view.depth || gapCount < 2 || gapCount > MAX_DRAWN_GAP_COUNT)
+    return [];
+  return pairs(planes).map((pair, index) =>
+    drawLength(
+      `Spacing ${index + 1}`,
+      pair[1].positionM - pair[0].positionM,
+      axis === view.across ? 'top' : 'right',
+      pair.map(({ positionM }) => view.project({ ...maximum, [axis]: positionM })),
+    ),
+  );
+}
+
+/** A drawing to scale, for a model that has no template to supply one. */
+export function drawModel(
+  { wires, sources, loads }: Geometry,
+  boom: AxisLayout,
+  groups: NamedGroup[],
+): Drawing {
+  const bounds = computeBounds(wires);
+  const view = selectView(bounds);
+  const projectWire = (wire: Wire): DrawingPoint[] =>
+    [getEnd1(wire), getEnd2(wire)].map(view.project);
+  const projectPosition = ({ wireIndex, positionPct }: WirePosition): DrawingPoint =>
+    view.project(getPointOnWire(wires[wireIndex], positionPct));
+  const captions = groups.map(({ name, elements }): DrawingCaption => {
+    const [{ innerWireIndices, wireIndices }] = elements;
+    const point = projectPosition({
+      wireIndex: innerWireIndices[0] ?? wireIndices[0],
+      positionPct: 25,
+    });
+    return { text: name, point, side: 'top' };
+  });
+  const hasCaptions =
+    view.isFlat &&
+    boom.axis === view.up &&
+    groups.length > 1 &&
+    groups.length === boom.planes.length;
+  return {
+    wires: wires.filter(wire => !isInsulator(wire)).map(projectWire),
+    supports: wires.filter(isInsulator).map(projectWire),
+    sources: sources.map(projectPosition),
+    loads: loads.map(projectPosition),
+    captions: hasCaptions ? captions : [],
+    dimensions: [...drawExtents(bounds, view), ...drawSpacings(boom, bounds, view)],
+  };
+}
