@@ -25,10 +25,10 @@ test('a dipole is a complete deck, fed on its middle segment', () => {
     'CM Test antenna',
     'CM Exported by Wirelobe',
     'CE',
-    'GW 1 21 0 -5 0 0 5 0 0.001',
+    'GW 1 81 0 -5 0 0 5 0 0.001',
     'GE 0',
     'EK',
-    'EX 0 1 11 0 1 0',
+    'EX 0 1 41 0 1 0',
     'FR 0 1 0 0 14.2 0',
     'RP 0 37 73 1000 0 0 5 5',
     'EN',
@@ -36,12 +36,12 @@ test('a dipole is a complete deck, fed on its middle segment', () => {
   ]);
 });
 
-test('an off-centre source is within λ/800 of a segment’s centre', () => {
+test('an off-centre source is within λ/3200 of a segment’s centre', () => {
   const draft = createDraft();
   draft.geometry.sources[0].positionPct = 33;
   const [[, segmentCount]] = readCards(draft, 'GW');
   const [[, , segmentNumber]] = readCards(draft, 'EX');
-  expect(Math.abs((10 * (segmentNumber - 0.5)) / segmentCount - 3.3)).toBeLessThan(21.1 / 800);
+  expect(Math.abs((10 * (segmentNumber - 0.5)) / segmentCount - 3.3)).toBeLessThan(21.1 / 3200);
 });
 
 test('a source’s phase becomes a complex voltage', () => {
@@ -82,7 +82,7 @@ test.each([
   ['a Laplace load', '2, 100, 2', [4, 50, 0]],
 ])('%s becomes an LD card', (_name, values, [loadType, ...expectedValues]) => {
   expect(readCards(createDraft({ loads: [`w1c, ${values}`] }), 'LD')).toEqual([
-    [loadType, 1, 11, 11, ...expectedValues],
+    [loadType, 1, 41, 41, ...expectedValues],
   ]);
 });
 

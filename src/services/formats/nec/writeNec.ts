@@ -20,7 +20,7 @@ interface NecSweep {
 }
 
 export interface NecOptions {
-  /** At the highest frequency of the deck. */
+  /** At the highest frequency of the deck. By default 20 to 160, by the size of the antenna. */
   segmentsPerWavelength?: number;
   /** Replaces the model's frequency. NEC-2 repeats only the first pattern at every frequency. */
   sweep?: NecSweep;
@@ -35,17 +35,24 @@ export interface NecDeck {
   notes: string[];
 }
 
-const DEFAULT_SEGMENTS_PER_WAVELENGTH = 40;
+/** NEC-2 needs λ/160 to converge on a loaded dipole, and is unreliable below λ/20 on any antenna. */
+const SEGMENTS_PER_WAVELENGTH = { minimum: 20, maximum: 160 };
+/** A desktop program solves this many segments in well under a second. */
+const TARGET_SEGMENT_COUNT = 400;
 const COORDINATE_DECIMAL_COUNT = 6;
 
 /** An antenna with under half a wavelength of wire gets as many segments as a half-wave dipole. */
 function getSegmentLengthM(
   { geometry }: Model,
   frequencyMHz: number,
-  segmentsPerWavelength: number,
+  segmentsPerWavelength?: number,
 ): number {
   const totalLengthM = sum(geometry.wires, getWireLengthM);
-  return Math.min(getWavelengthM(frequencyMHz), 2 * totalLengthM) / segmentsPerWavelength;
+  const wavelengthM = Math.min(getWavelengthM(frequencyMHz), 2 * totalLengthM);
+  if (segmentsPerWavelength !== undefined) return wavelengthM / segmentsPerWavelength;
+  const { minimum, maximum } = SEGMENTS_PER_WAVELENGTH;
+  const lengthM = Math.max(totalLengthM / TARGET_SEGMENT_COUNT, wavelengthM / maximum);
+  return Math.min(lengthM, wavelengthM / minimum);
 }
 
 function roundToMicro(value: number): number {
@@ -79,7 +86,7 @@ export function writeNec(draft: ProjectDraft, options: NecOptions = {}): NecDeck
   const { geometry, environment } = draft;
   const { frequencyMHz } = environment;
   const {
-    segmentsPerWavelength = DEFAULT_SEGMENTS_PER_WAVELENGTH,
+    segmentsPerWavelength,
     sweep = { startMHz: frequencyMHz, stopMHz: frequencyMHz, pointCount: 1 },
     patterns = ['sphere'],
   } = options;
