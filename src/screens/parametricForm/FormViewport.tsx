@@ -7,7 +7,6 @@ import { SizedView } from '../../components/layout/SizedView';
 import { Viewport } from '../../components/layout/Viewport';
 import { SCREEN_GUTTER } from '../../components/theme/metrics';
 import type { TemplateFormStore } from '../../services/stores/TemplateFormStore';
-import { TrimProgress } from './TrimProgress';
 
 const DRAWING_HEIGHT = 176;
 const MIN_DRAWING_HEIGHT = 124;
@@ -22,18 +21,14 @@ function computeTableHeight(rowCount: number, viewportHeight: number): number {
   return Math.max(visibleRowCount, 0) * DIMENSION_ROW_HEIGHT;
 }
 
-interface FormViewportProps {
-  store: TemplateFormStore;
-  isProgressVisible: boolean;
-}
-
 /** The drawing above its table. While the keypad hides the table, the drawing shows the values. */
 export const FormViewport = observer(function FormViewport({
   store,
-  isProgressVisible,
-}: FormViewportProps) {
+}: {
+  store: TemplateFormStore;
+}) {
   const isEditing = useIsEditing();
-  const { drawing, generation } = store;
+  const { drawing } = store;
   const { frequencyMHz } = store.lastValidParameters;
   const rowCount = isEditing ? 0 : drawing.dimensions.length;
   return (
@@ -41,26 +36,22 @@ export const FormViewport = observer(function FormViewport({
       height={DRAWING_HEIGHT + Math.min(rowCount, MAX_VISIBLE_ROW_COUNT) * DIMENSION_ROW_HEIGHT}
     >
       <SizedView style={styles.frame}>
-        {({ height }) =>
-          isProgressVisible && generation.status === 'running' ? (
-            <TrimProgress fraction={generation.fraction} height={height} />
-          ) : (
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-              <View
-                style={[styles.drawing, { height: height - computeTableHeight(rowCount, height) }]}
-              >
-                <DimensionDrawing
-                  drawing={drawing}
-                  frequencyMHz={frequencyMHz}
-                  labelMode={isEditing ? 'values' : 'letters'}
-                />
-              </View>
-              {!isEditing && (
-                <DimensionTable dimensions={drawing.dimensions} frequencyMHz={frequencyMHz} />
-              )}
-            </ScrollView>
-          )
-        }
+        {({ height }) => (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <View
+              style={[styles.drawing, { height: height - computeTableHeight(rowCount, height) }]}
+            >
+              <DimensionDrawing
+                drawing={drawing}
+                frequencyMHz={frequencyMHz}
+                labelMode={isEditing ? 'values' : 'letters'}
+              />
+            </View>
+            {!isEditing && (
+              <DimensionTable dimensions={drawing.dimensions} frequencyMHz={frequencyMHz} />
+            )}
+          </ScrollView>
+        )}
       </SizedView>
     </Viewport>
   );

@@ -76,13 +76,20 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
       />
       <FormViewport store={store} isProgressVisible={isProgressVisible} />
       <ContentPanel>
-        <ScrollArea>
-          <ParameterFields store={store} />
-          <InlineAlert icon={Cable} message={template.getFeed(store.lastValidParameters).advice} />
-          {reopenedModel !== null && (
-            <InlineAlert message="Generate replaces this antenna’s dimensions, including any that you tuned. Undo brings them back." />
-          )}
-        </ScrollArea>
+        {isProgressVisible && generation.status === 'running' ? (
+          <TrimProgress fraction={generation.fraction} />
+        ) : (
+          <ScrollArea>
+            <ParameterFields store={store} />
+            <InlineAlert
+              icon={Cable}
+              message={template.getFeed(store.lastValidParameters).advice}
+            />
+            {reopenedModel !== null && (
+              <InlineAlert message="Generate replaces this antenna’s dimensions, including any that you tuned. Undo brings them back." />
+            )}
+          </ScrollArea>
+        )}
       </ContentPanel>
       <ActionBar hasDivider alerts={failureAlert}>
         {isProgressVisible ? (

@@ -1,35 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from '../../components/charts/CircularProgress';
-import { AppText } from '../../components/theme/AppText';
+import { EmptyState } from '../../components/layout/EmptyState';
 import { ValueText } from '../../components/theme/ValueText';
 
-const MAX_DIAMETER = 220;
+const DIAL_DIAMETER = 148;
 
-export function TrimProgress({
-  fraction,
-  height,
-}: {
-  fraction: number;
-  height: number;
-}): ReactElement {
+export function TrimProgress({ fraction }: { fraction: number }): ReactElement {
   const progressPct = Math.floor(100 * fraction);
   return (
-    <View style={styles.frame}>
-      <CircularProgress
-        label="Trimming"
-        diameter={Math.min(height - 8, MAX_DIAMETER)}
-        progressPct={progressPct}
-      >
-        <ValueText variant="metricLarge" value={{ number: String(progressPct), unit: '%' }} />
-        <AppText variant="caption" color="textSecondary">
-          Trimming
-        </AppText>
-      </CircularProgress>
-    </View>
+    <EmptyState
+      title="Trimming"
+      message="Adjusting the dimensions to your frequency, wire and height."
+      illustration={
+        <CircularProgress label="Trimming" diameter={DIAL_DIAMETER} progressPct={progressPct}>
+          <ValueText variant="metricLarge" value={{ number: String(progressPct), unit: '%' }} />
+        </CircularProgress>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});

@@ -50,7 +50,7 @@ export const endFedHalfWaveTemplate = defineTemplate<Parameters, VariableId>({
   defaultFrequencyMHz: 7.1,
   bandRangeMHz: [1.8, 55],
   defaultWireDiameterMm: 2,
-  relativeDiameterRange: [1e-6, 1e-3],
+  relativeDiameterRange: [1e-6, 6e-4],
   heightReference: 'the feed point',
   offersInsulation: true,
   sketchValues: { groundHeightM: 3, farEndHeightM: 9 },

@@ -29,7 +29,7 @@ export const foldedDipoleTemplate = defineTemplate<Parameters, 'lengthM' | 'spac
       quantity: 'thickness',
       getDefault: ({ frequencyMHz }) => roundToDigits(0.01 * getWavelengthMm(frequencyMHz), 2),
       getRange: ({ frequencyMHz }) => ({
-        minimum: 0.001 * getWavelengthMm(frequencyMHz),
+        minimum: Math.max(0.0002 * getWavelengthMm(frequencyMHz), 1),
         maximum: 0.04 * getWavelengthMm(frequencyMHz),
       }),
     },

@@ -101,6 +101,8 @@ export const magneticLoopTemplate = defineTemplate<Parameters, 'diameterM' | 'ca
     },
   ],
 
+  getMaxWireDiameterMm: ({ loopDiameterM }) => (1000 * loopDiameterM) / 16,
+
   getFeed: () => ({
     advice:
       'Couple to it with a loop one fifth of its diameter. Keep clear while transmitting: the capacitor carries a dangerous voltage.',

@@ -7,7 +7,7 @@ import type { CommonParameters } from '../parameterField';
 import { defineLength, defineTemplate } from '../template';
 import { computeDipoleLengthM } from '../wireFormulas';
 
-type Parameters = CommonParameters & { groundHeightM: number; earthLossOhm: number };
+type Parameters = CommonParameters & { feedHeightM: number; earthLossOhm: number };
 
 const EARTH_LOSS_RANGE = { minimum: 0, maximum: 50 };
 
@@ -38,12 +38,22 @@ export const groundMountedVerticalTemplate = defineTemplate<
   bandRangeMHz: [1.8, 30],
   defaultWireDiameterMm: 2,
   relativeDiameterRange: [1e-8, 1e-2],
-  heightReference: 'the feed point',
+  heightReference: 'the earth connection',
   offersInsulation: true,
   fields: [
+    // The earth connection stays at z = 0, so the visible height field raises only the feed point.
     {
       type: 'number',
       id: 'groundHeightM',
+      label: 'Earth connection',
+      quantity: 'distance',
+      isVisible: () => false,
+      getDefault: () => 0,
+      getRange: () => ({ minimum: 0, maximum: 0 }),
+    },
+    {
+      type: 'number',
+      id: 'feedHeightM',
       label: 'Height above ground',
       hint: 'To the feed point',
       quantity: 'distance',
@@ -70,7 +80,7 @@ export const groundMountedVerticalTemplate = defineTemplate<
   computeVariables: parameters => ({
     radiatorM: defineLength(
       'Radiator',
-      computeDipoleLengthM(parameters) / 2 - parameters.groundHeightM,
+      computeDipoleLengthM(parameters) / 2 - parameters.feedHeightM,
     ),
     earthLossOhm: {
       label: 'Earth loss',
@@ -84,24 +94,24 @@ export const groundMountedVerticalTemplate = defineTemplate<
 
   getLengthCorrection: () => ({ variableId: 'radiatorM', partName: 'the radiator', partCount: 1 }),
 
-  createElements({ radiatorM, earthLossOhm }, { groundHeightM }) {
+  createElements({ radiatorM, earthLossOhm }, { feedHeightM }) {
     const radiator: Element = {
       name: 'Radiator',
       points: [
-        [0, 0, 0],
-        [0, 0, radiatorM],
+        [0, 0, feedHeightM],
+        [0, 0, feedHeightM + radiatorM],
       ],
       source: FIRST_WIRE_START,
       // The solver treats an earth connection as perfect, so its loss is a resistor.
       loads: [{ ...FIRST_WIRE_START, type: 'RX', r: earthLossOhm, x: 0 }],
     };
-    if (groundHeightM === 0) return [radiator];
+    if (feedHeightM === 0) return [radiator];
     return [
       {
         name: 'Earth lead',
         points: [
-          [0, 0, -groundHeightM],
           [0, 0, 0],
+          [0, 0, feedHeightM],
         ],
       },
       radiator,

@@ -16,7 +16,7 @@ export const slimJimTemplate = defineTemplate({
   defaultFrequencyMHz: 145,
   bandRangeMHz: [28, 1100],
   defaultWireDiameterMm: 2,
-  relativeDiameterRange: [3.3e-4, 3e-3],
+  relativeDiameterRange: [1e-4, 3e-3],
   heightReference: 'the base',
   offersInsulation: true,
 
@@ -24,7 +24,7 @@ export const slimJimTemplate = defineTemplate({
 
   computeVariables(parameters) {
     const { wavelengthM, wireWavelengthM, relativeDiameter } = getWireScale(parameters);
-    const spacingM = Math.min(10 * relativeDiameter, 0.02) * wavelengthM;
+    const spacingM = Math.min(Math.max(10 * relativeDiameter, 0.0033), 0.02) * wavelengthM;
     return {
       longLegM: defineLength('Long leg', 0.752 * wireWavelengthM),
       stubM: defineLength('Short leg', 0.25 * wireWavelengthM),

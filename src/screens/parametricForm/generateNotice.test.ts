@@ -1,0 +1,24 @@
+import { generateFromForm } from '../../../test/support/templateModels';
+import { createUnits, DEFAULT_UNIT_PREFERENCES } from '../../services/units/quantities';
+import { createGenerateNotice } from './generateNotice';
+
+async function createNotice(templateId, enteredValues) {
+  const generated = await generateFromForm(templateId, enteredValues);
+  return createGenerateNotice(generated, createUnits(DEFAULT_UNIT_PREFERENCES));
+}
+
+test('an untrimmed antenna gets only its feed advice', async () => {
+  expect(await createNotice('off-center-fed-dipole')).toBe('Use a 4:1 balun.');
+});
+
+test('a trim names its causes and both lengths', async () => {
+  const notice = await createNotice('inverted-v', { groundHeightM: 6, insulationMaterial: 'pvc' });
+  expect(notice).toMatch(
+    /^Trimmed for the height and the insulation\. Each leg: \d\.\d{3} m → \d\.\d{3} m\./,
+  );
+});
+
+test('a match that trimming cannot reach is reported', async () => {
+  // Flat radials give about 23 Ω.
+  expect(await createNotice('ground-plane', { droopDeg: 0 })).toMatch(/The SWR is still 2\.\d\d\./);
+});
