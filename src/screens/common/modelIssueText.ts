@@ -15,6 +15,7 @@ export interface IssueText {
 }
 
 const FIELD_NAMES: Partial<Record<string, string>> = {
+  frequencyMHz: 'frequency',
   radiusMm: 'radius',
   segments: 'segment count',
   taperSections: 'tubing',
