@@ -1,10 +1,7 @@
-import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
-import { basename, dirname, parse, resolve } from 'node:path';
-import { exportMaa } from '../../src/services/formats/maa/exportMaa';
-import { getImportErrorText } from '../../src/services/formats/maa/importErrorText';
+import { readFile, stat } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { importMaa } from '../../src/services/formats/maa/importMaa';
-import { MaaError } from '../../src/services/formats/maa/maaError';
-import { FileTooLargeError, readFileBytes } from '../../src/services/formats/readFileBytes';
+import { readFileBytes } from '../../src/services/formats/readFileBytes';
 import type { Model, ProjectDraft } from '../../src/services/model/types';
 import { getSweepFrequencies, type SweepRange } from '../../src/services/rf/sweepRange';
 import { analyzeModel } from '../../src/services/solver/analyzeModel';
@@ -17,8 +14,10 @@ import { generateProject } from '../../src/services/templates/generateProject';
 import { findTemplate, TEMPLATES } from '../../src/services/templates/templateRegistry';
 import { createInProcessSolver } from '../../test/fakes/inProcessSolver';
 import type { AnalyzeInput, AnalyzeOptions } from './analyzeOptions';
+import { describeError } from './describeError';
+import { writeExport } from './writeExport';
 
-export interface AnalyzeReport extends Record<string, unknown> {
+interface AnalyzeReport extends Record<string, unknown> {
   inputId: string;
   error?: string;
 }
@@ -55,35 +54,6 @@ async function loadDraft(
   return { ...draft, environment: { ...environment, frequencyMHz, solverMethod } };
 }
 
-function getExportPath({ inputId }: AnalyzeInput, outputDirectory: string): string {
-  const { base, name, ext } = parse(inputId);
-  return resolve(outputDirectory, ext.toLowerCase() === '.maa' ? base : `${name}.maa`);
-}
-
-/** Refuses a path that would overwrite an input, or the export of an earlier input. */
-function resolveExportPath(
-  input: AnalyzeInput,
-  inputs: AnalyzeInput[],
-  outputDirectory: string,
-): string {
-  const outputPath = getExportPath(input, outputDirectory);
-  if (inputs.some(({ inputId }) => resolve(inputId) === outputPath)) {
-    throw new Error(`--export would overwrite an input: outputPath="${outputPath}"`);
-  }
-  const firstInput = inputs.find(other => getExportPath(other, outputDirectory) === outputPath);
-  if (firstInput && firstInput.inputId !== input.inputId) {
-    throw new Error(
-      `--export would overwrite the export of "${firstInput.inputId}": outputPath="${outputPath}"`,
-    );
-  }
-  return outputPath;
-}
-
-async function writeExport(draft: ProjectDraft, outputPath: string): Promise<void> {
-  await mkdir(dirname(outputPath), { recursive: true });
-  await writeFile(outputPath, exportMaa(draft).file.bytes);
-}
-
 function summarizeDraft(draft: ProjectDraft): Record<string, string | number> {
   const { name, geometry, environment } = draft;
   return {
@@ -115,14 +85,6 @@ function computeSweep({ geometry, environment }: Model, sweepRange: SweepRange):
   return result.type === 'sweep' ? result.points : [];
 }
 
-function describeError(error: unknown): string {
-  if (error instanceof MaaError || error instanceof FileTooLargeError) {
-    const { title, message } = getImportErrorText(error);
-    return `${title}. ${message}`;
-  }
-  return error instanceof Error ? error.message : String(error);
-}
-
 /** Never rejects: a failure becomes a report with `error`. */
 export async function analyzeInput(
   input: AnalyzeInput,
@@ -132,9 +94,7 @@ export async function analyzeInput(
   const { inputs, outputDirectory, isParseOnly, sweepRange } = options;
   try {
     const draft = await loadDraft(input, options);
-    if (outputDirectory !== undefined) {
-      await writeExport(draft, resolveExportPath(input, inputs, outputDirectory));
-    }
+    if (outputDirectory !== undefined) await writeExport(draft, input, inputs, outputDirectory);
     const summary = { inputId, ...summarizeDraft(draft) };
     if (isParseOnly) return summary;
     const report = { ...summary, ...computeFigures(draft) };

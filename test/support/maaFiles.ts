@@ -71,3 +71,14 @@ export function catchError(action) {
   }
   throw new Error('Expected action to throw');
 }
+
+export const YAGI_MAA_TEXT = createMaaText({
+  title: '2 m portable Yagi',
+  frequency: '145.0',
+  wires: [
+    '0.0, -0.530, 0.0, 0.0, 0.530, 0.0, 0.003, 15',
+    '0.4, -0.483, 0.0, 0.4, 0.483, 0.0, 0.003, 15',
+    '0.76, -0.45216, 0.0, 0.76, 0.45216, 0.0, 0.003, 15',
+  ],
+  sources: ['w2c, 0, 1'],
+});

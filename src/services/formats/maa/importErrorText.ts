@@ -7,7 +7,8 @@ const CORRECTION_ADVICE = 'Correct it in the file and try again.';
 
 export const BACKUP_TEXT: FileErrorText = {
   title: 'This is a Wirelobe backup',
-  message: 'To bring its antennas back, open Settings, tap Restore and choose this file.',
+  message:
+    'To bring its antennas back, open Settings, tap “Restore from a file” and choose it there.',
 };
 
 const FOREIGN_FORMAT_TEXTS: Record<ForeignFormat, FileErrorText> = {
