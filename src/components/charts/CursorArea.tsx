@@ -8,14 +8,9 @@ import {
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { ScreenPoint } from '../../services/model/projection';
+import { BACK_SWIPE_WIDTH } from '../geometry/CameraArea';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const HORIZONTAL_DRAG: Record<string, [number, number]> = {
-  activeOffsetX: [-4, 4],
-  failOffsetY: [-10, 10],
-};
-/** A drag that starts this near the left edge belongs to the iOS back swipe. */
-const BACK_SWIPE_WIDTH = 24;
 
 interface CursorAreaProps {
   /** The spoken summary of the chart. */
@@ -45,7 +40,9 @@ export function CursorArea({
     scheduleOnRN(onMove, { x, y });
   };
   const panGesture = usePanGesture({
-    ...(isInScrollView ? HORIZONTAL_DRAG : { minDistance: 4 }),
+    activeOffsetX: [-4, 4],
+    activeOffsetY: isInScrollView ? undefined : [-4, 4],
+    failOffsetY: isInScrollView ? [-10, 10] : undefined,
     hitSlop: { left: -BACK_SWIPE_WIDTH },
     onUpdate: reportPosition,
   });

@@ -33,6 +33,8 @@ interface SmithLayout {
 interface SmithTracesProps extends SmithLayout {
   points: Impedance[];
   measuredPoints: Impedance[];
+  /** The impedance at the centre for the measured trace. */
+  measuredRefImpedanceOhm: number;
 }
 
 interface SmithChartProps extends SmithTracesProps {
@@ -61,13 +63,14 @@ export function SmithChart({
   measuredCursor,
   ...traceProps
 }: SmithChartProps): ReactElement {
-  const { diameter, refImpedanceOhm } = traceProps;
+  const { diameter, refImpedanceOhm, measuredRefImpedanceOhm } = traceProps;
+  const measuredLayout = { diameter, refImpedanceOhm: measuredRefImpedanceOhm };
   return (
     <Svg width={diameter} height={diameter}>
       <SmithGrid diameter={diameter} refImpedanceOhm={refImpedanceOhm} />
       <SmithTraces {...traceProps} />
       {measuredCursor && (
-        <ChartMarker {...getSmithPosition(measuredCursor, traceProps)} color="text" />
+        <ChartMarker {...getSmithPosition(measuredCursor, measuredLayout)} color="text" />
       )}
       {cursor && <ChartMarker {...getSmithPosition(cursor, traceProps)} />}
     </Svg>
@@ -77,16 +80,30 @@ export function SmithChart({
 const SmithTraces = memo(function SmithTraces({
   points,
   measuredPoints,
-  ...layout
+  diameter,
+  refImpedanceOhm,
+  measuredRefImpedanceOhm,
 }: SmithTracesProps): ReactElement {
   const colors = useColors();
   const { trace } = useResultColorNames();
-  const createPath = (impedances: Impedance[]): string =>
-    generateCurve(impedances.map(impedance => getSmithPosition(impedance, layout))) ?? '';
+  const createPath = (impedances: Impedance[], centerImpedanceOhm: number): string =>
+    generateCurve(
+      impedances.map(impedance =>
+        getSmithPosition(impedance, { diameter, refImpedanceOhm: centerImpedanceOhm }),
+      ),
+    ) ?? '';
   return (
     <>
-      <Path d={createPath(points)} {...STROKES.calculated} stroke={colors[trace]} />
-      <Path d={createPath(measuredPoints)} {...STROKES.measured} stroke={colors.text} />
+      <Path
+        d={createPath(points, refImpedanceOhm)}
+        {...STROKES.calculated}
+        stroke={colors[trace]}
+      />
+      <Path
+        d={createPath(measuredPoints, measuredRefImpedanceOhm)}
+        {...STROKES.measured}
+        stroke={colors.text}
+      />
     </>
   );
 });

@@ -1,0 +1,145 @@
+import { memo, useContext, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  useAnimatedProps,
+  useDerivedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import Svg, { G } from 'react-native-svg';
+import type { Model } from '../../../services/model/types';
+import type { Direction } from '../../../services/rf/patternSampling';
+import type { Analysis, Polarization } from '../../../services/solver/resultTypes';
+import { AxisIndicator } from '../../geometry/AxisIndicator';
+import { CameraArea } from '../../geometry/CameraArea';
+import { AnimatedPath, type ProjectedProps } from '../../geometry/projectedShapes';
+import { useCamera, useProjection } from '../../geometry/useCamera';
+import { GroundGrid } from '../../geometry/wireView/groundShapes';
+import type { Size } from '../../layout/useLayoutSize';
+import { IsStaleContext } from '../chartStyle';
+import { PointCallout } from '../PointCallout';
+import { isHalfCircleCut } from '../polar/polarLayout';
+import { AntennaInset, INSET_HEIGHT } from './AntennaInset';
+import { COARSE_STRIDE, createSurfaceMesh, FINE_STRIDE, getSurfacePoint } from './surfaceMesh';
+import { createSurfacePaths, SURFACE_PATH_COLORS, UNITS_PER_POINT } from './surfacePaths';
+import { createSurfaceSubject } from './surfaceSubject';
+
+/** Relative to the peak, so that the main lobe points right and a little toward the viewer. */
+const CAMERA_AZIMUTH_OFFSET_DEG = -62;
+const CAMERA_ELEVATION_DEG = 20;
+const GROUND = { center: { x: 0, y: 0, z: 0 }, radiusM: 1.3, heightLine: null };
+const STALE_OPACITY = 0.4;
+
+interface PatternSurfaceProps extends Size {
+  analysis: Analysis;
+  polarization: Polarization;
+  /** Drawn in the inset, unless the analysis is stale. */
+  model: Model;
+  cursor: Direction & { gainDbi: number; text: string };
+  /** The spoken summary. */
+  label: string;
+}
+
+/** The 3D pattern on the polar plots' scale. Every polarization is drawn to the total's scale. */
+export function PatternSurface({
+  analysis,
+  polarization,
+  model,
+  cursor,
+  label,
+  ...size
+}: PatternSurfaceProps): ReactElement {
+  const { sphere, gainDbi, azimuthMaxDeg, patternEl } = analysis;
+  const isStale = useContext(IsStaleContext);
+  const camera = useCamera({
+    azimuthDeg: azimuthMaxDeg + CAMERA_AZIMUTH_OFFSET_DEG,
+    elevationDeg: CAMERA_ELEVATION_DEG,
+  });
+  const subject = useMemo(
+    () => createSurfaceSubject(createSurfaceMesh(sphere.total, gainDbi, COARSE_STRIDE)),
+    [sphere, gainDbi],
+  );
+  const projection = useProjection(camera, subject, {
+    ...size,
+    marginX: 28,
+    marginTop: Math.min(INSET_HEIGHT, size.height / 7),
+    marginBottom: 22,
+  });
+
+  return (
+    <CameraArea {...size} camera={camera} label={label}>
+      <View style={{ opacity: isStale ? STALE_OPACITY : 1 }}>
+        <SurfaceShapes
+          {...size}
+          projection={projection}
+          isMoving={camera.isMoving}
+          gainsDbi={sphere[polarization]}
+          referenceGainDbi={gainDbi}
+          hasGround={isHalfCircleCut(patternEl)}
+        />
+      </View>
+      {!isStale && <AntennaInset camera={camera} model={model} />}
+      <AxisIndicator camera={camera} />
+      <PointCallout
+        {...size}
+        projection={projection}
+        point={getSurfacePoint(cursor, cursor.gainDbi - gainDbi)}
+        text={cursor.text}
+      />
+    </CameraArea>
+  );
+}
+
+interface SurfaceShapesProps extends ProjectedProps, Size {
+  isMoving: SharedValue<boolean>;
+  gainsDbi: number[];
+  referenceGainDbi: number;
+  hasGround: boolean;
+}
+
+const SurfaceShapes = memo(function SurfaceShapes({
+  projection,
+  isMoving,
+  gainsDbi,
+  referenceGainDbi,
+  hasGround,
+  width,
+  height,
+}: SurfaceShapesProps): ReactElement {
+  const [fineMesh, coarseMesh] = useMemo(
+    () =>
+      [FINE_STRIDE, COARSE_STRIDE].map(stride =>
+        createSurfaceMesh(gainsDbi, referenceGainDbi, stride),
+      ),
+    [gainsDbi, referenceGainDbi],
+  );
+  const paths = useDerivedValue(() =>
+    createSurfacePaths(isMoving.get() ? coarseMesh : fineMesh, projection.get()),
+  );
+  return (
+    <Svg width={width} height={height}>
+      {hasGround && <GroundGrid projection={projection} ground={GROUND} />}
+      <G
+        testID="pattern-surface"
+        transform={`scale(${1 / UNITS_PER_POINT})`}
+        strokeWidth={0.6 * UNITS_PER_POINT}
+        strokeLinejoin="bevel"
+      >
+        {SURFACE_PATH_COLORS.map((_, pathIndex) => (
+          <SurfacePath key={pathIndex} paths={paths} pathIndex={pathIndex} />
+        ))}
+      </G>
+    </Svg>
+  );
+});
+
+function SurfacePath({
+  paths,
+  pathIndex,
+}: {
+  paths: DerivedValue<string[]>;
+  pathIndex: number;
+}): ReactElement {
+  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[pathIndex] }));
+  return <AnimatedPath {...SURFACE_PATH_COLORS[pathIndex]} animatedProps={animatedProps} />;
+}

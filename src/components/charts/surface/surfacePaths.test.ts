@@ -1,0 +1,62 @@
+import { max, range, sum } from 'd3-array';
+import { createProjection, VIEW_ANGLES } from '../../../services/model/projection';
+import { COARSE_STRIDE, createSurfaceMesh, FINE_STRIDE } from './surfaceMesh';
+import { createSurfacePaths, SURFACE_PATH_COLORS, UNITS_PER_POINT } from './surfacePaths';
+
+const ISOTROPIC_GAINS_DBI = new Array(37 * 72).fill(0);
+const PROJECTION = createProjection(VIEW_ANGLES.oblique, 100);
+
+function parseQuads(paths) {
+  const texts = paths.join('').match(/M[^M]*z/g);
+  return texts.map(text => text.match(/-?\d+/g).map(digits => Number(digits) / UNITS_PER_POINT));
+}
+
+function computeQuadArea([x1, y1, x2, y2, x3, y3, x4, y4]) {
+  return Math.abs((x3 - x1) * (y4 - y2) - (x4 - x2) * (y3 - y1)) / 2;
+}
+
+test('the visible faces of a sphere cover its disc once', () => {
+  const paths = createSurfacePaths(
+    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, FINE_STRIDE),
+    PROJECTION,
+  );
+  expect(sum(parseQuads(paths), computeQuadArea) / (Math.PI * 100 ** 2)).toBeCloseTo(1, 2);
+});
+
+test('a hemisphere is closed when seen from below', () => {
+  const mesh = createSurfaceMesh(ISOTROPIC_GAINS_DBI.slice(0, 19 * 72), 0, FINE_STRIDE);
+  const paths = createSurfacePaths(
+    mesh,
+    createProjection({ azimuthDeg: 0, elevationDeg: -90 }, 100),
+  );
+  expect(sum(parseQuads(paths), computeQuadArea) / (Math.PI * 100 ** 2)).toBeCloseTo(1, 2);
+});
+
+test('the near side of a sphere is the last layer to be drawn', () => {
+  const paths = createSurfacePaths(
+    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, FINE_STRIDE),
+    PROJECTION,
+  );
+  expect(paths.at(-1)).toContain('z');
+});
+
+test('a surface needs at most 150 native paths', () => {
+  expect(SURFACE_PATH_COLORS.length).toBeLessThanOrEqual(150);
+});
+
+test('a frame of a gesture draws at most 250 quads', () => {
+  const paths = createSurfacePaths(
+    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, COARSE_STRIDE),
+    PROJECTION,
+  );
+  expect(parseQuads(paths).length).toBeLessThanOrEqual(250);
+});
+
+test('the coarse mesh keeps a beam that is one grid point wide', () => {
+  const gainsDbi = ISOTROPIC_GAINS_DBI.map((_, index) => (index === 17 * 72 + 7 ? 20 : 0));
+  const { vertices } = createSurfaceMesh(gainsDbi, 20, COARSE_STRIDE);
+  const radii = range(0, vertices.length, 3).map(offset =>
+    Math.hypot(...vertices.slice(offset, offset + 3)),
+  );
+  expect(max(radii)).toBeCloseTo(1, 5);
+});

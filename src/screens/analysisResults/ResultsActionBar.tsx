@@ -1,0 +1,69 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { StaleBanner } from '../../components/layout/StaleBanner';
+import { AppText } from '../../components/theme/AppText';
+import { useStores } from '../../services/stores/storesContext';
+import { SaveFailureAlert } from '../common/SaveFailureAlert';
+import { CalculationFailureAlert } from './calculation/CalculationFailureAlert';
+
+interface ResultsActionBarProps {
+  /** Defaults to running the analysis. */
+  onRecalculate?: () => void;
+  /** The buttons for a current result. A running sweep or the stale banner replaces them. */
+  children: ReactNode;
+}
+
+export const ResultsActionBar = observer(function ResultsActionBar({
+  onRecalculate,
+  children,
+}: ResultsActionBarProps) {
+  const { openProjectStore, calculationStore } = useStores();
+  const { state } = calculationStore;
+  const alerts = (
+    <>
+      <SaveFailureAlert />
+      <CalculationFailureAlert />
+    </>
+  );
+
+  if (state.status === 'running' && state.runType === 'sweep') {
+    const count = `${state.progress.sweepPoints?.length ?? 0} of ${state.frequenciesMHz.length} steps`;
+    return (
+      <ActionBar alerts={alerts}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Sweeping"
+          aria-valuetext={count}
+          style={styles.progress}
+        >
+          <AppText weight="semiBold">Sweeping</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {count}
+          </AppText>
+        </View>
+        <Button
+          title="Cancel"
+          variant="secondary"
+          flexGrow={1}
+          onPress={calculationStore.cancelRun}
+        />
+      </ActionBar>
+    );
+  }
+  if (openProjectStore.isStale) {
+    return (
+      <StaleBanner
+        alerts={alerts}
+        description={openProjectStore.lastEditDescription}
+        onRecalculate={onRecalculate ?? calculationStore.runAnalysis}
+      />
+    );
+  }
+  return <ActionBar alerts={alerts}>{children}</ActionBar>;
+});
+
+const styles = StyleSheet.create({ progress: { flex: 2 } });

@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GainLegend } from '../../../components/charts/surface/GainLegend';
+import { PatternSurface } from '../../../components/charts/surface/PatternSurface';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
+import { SelectField } from '../../../components/fields/SelectField';
+import { Columns } from '../../../components/layout/Columns';
+import { ContentPanel } from '../../../components/layout/ContentPanel';
+import { ScrollArea } from '../../../components/layout/ScrollArea';
+import { SizedView } from '../../../components/layout/SizedView';
+import { SCREEN_GUTTER } from '../../../components/theme/metrics';
+import { useUnits } from '../../../components/theme/units';
+import type { Analysis, Polarization } from '../../../services/solver/resultTypes';
+import type { Units } from '../../../services/units/quantities';
+import { joinFormattedValue } from '../../../services/units/quantity';
+import { DesignActionBar } from '../DesignActionBar';
+import type { ResultTabProps } from '../resultTabProps';
+import { formatAngle, PLANE_LABELS, POLARIZATION_LABELS } from '../resultText';
+import { CursorControls } from './CursorControls';
+import { describeCursor } from './cursorGain';
+import { CutView } from './CutView';
+import { OverlayField, type PatternOverlay } from './OverlayField';
+import { usePatternCursor, type PatternView } from './usePatternCursor';
+
+const VIEW_OPTIONS = [
+  { value: 'surface', label: '3D' },
+  { value: 'azimuth', label: PLANE_LABELS.azimuth },
+  { value: 'elevation', label: PLANE_LABELS.elevation },
+] as const;
+
+const POLARIZATION_OPTIONS = Object.entries(POLARIZATION_LABELS).map(([value, label]) => ({
+  value: value as Polarization,
+  label,
+}));
+
+function describeSurface({ gainDbi, azimuthMaxDeg, elevMaxDeg }: Analysis, units: Units): string {
+  const direction = `azimuth ${formatAngle(azimuthMaxDeg)}, elevation ${formatAngle(elevMaxDeg)}`;
+  return `3D pattern, peak ${joinFormattedValue(units.formatGain(gainDbi))} at ${direction}`;
+}
+
+export function PatternTab({ project, result }: ResultTabProps): ReactElement {
+  const units = useUnits();
+  const [view, setView] = useState<PatternView>('surface');
+  const [polarization, setPolarization] = useState<Polarization>('total');
+  const [overlay, setOverlay] = useState<PatternOverlay | null>(null);
+  const cursor = usePatternCursor(result, view, polarization);
+
+  /** Only the cuts can show an overlay. */
+  function changeOverlay(nextOverlay: PatternOverlay | null): void {
+    setOverlay(nextOverlay);
+    if (nextOverlay !== null && view === 'surface') setView('azimuth');
+  }
+
+  return (
+    <>
+      <View style={styles.viewport}>
+        {view === 'surface' ? (
+          <SizedView style={styles.surface}>
+            {size => (
+              <PatternSurface
+                {...size}
+                analysis={result}
+                polarization={polarization}
+                model={project}
+                cursor={{ ...cursor, text: describeCursor(cursor, units) }}
+                label={describeSurface(result, units)}
+              />
+            )}
+          </SizedView>
+        ) : (
+          <CutView
+            analysis={result}
+            polarization={polarization}
+            overlay={overlay}
+            cursor={cursor}
+          />
+        )}
+        <View style={styles.footer}>
+          {view === 'surface' && <GainLegend referenceGainDbi={result.gainDbi} />}
+          <ChipGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        </View>
+      </View>
+      <ContentPanel fitsContent>
+        <ScrollArea contentStyle={styles.controls}>
+          <CursorControls cursor={cursor} />
+          <Columns>
+            <SelectField
+              label="Polarisation"
+              options={POLARIZATION_OPTIONS}
+              value={polarization}
+              onChange={setPolarization}
+            />
+            <OverlayField openProjectId={project.id} overlay={overlay} onChange={changeOverlay} />
+          </Columns>
+        </ScrollArea>
+      </ContentPanel>
+      <DesignActionBar />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, minHeight: '52%' },
+  surface: { flex: 1 },
+  footer: { gap: 4, paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: 6 },
+  controls: { gap: 10, paddingTop: 14, paddingBottom: 6 },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useResultColorNames } from '../../../components/charts/chartStyle';
+import { TraceLegend } from '../../../components/charts/TraceLegend';
+import { MetricDisplay } from '../../../components/layout/MetricDisplay';
+import { AppText } from '../../../components/theme/AppText';
+import { SCREEN_GUTTER } from '../../../components/theme/metrics';
+import { useUnits } from '../../../components/theme/units';
+import type { SweepPoint } from '../../../services/solver/resultTypes';
+import { formatImpedance, formatSwr } from '../../../services/units/quantities';
+import {
+  formatQuantity,
+  joinFormattedValue,
+  type Quantity,
+} from '../../../services/units/quantity';
+import type { MeasuredPoint } from './measurementOverlay';
+import { getViewReadout, NO_VALUE, type SweepView } from './sweepViews';
+
+interface CursorReadoutsProps {
+  view: SweepView;
+  frequencyQuantity: Quantity;
+  cursor: SweepPoint | null;
+  measuredCursor: MeasuredPoint | null;
+}
+
+/** The values at the cursor, above the charts so that the finger never covers them. */
+export function CursorReadouts({
+  view,
+  frequencyQuantity,
+  cursor,
+  measuredCursor,
+}: CursorReadoutsProps): ReactElement {
+  const units = useUnits();
+  const { figure } = useResultColorNames();
+  return (
+    <View style={styles.readouts}>
+      <View style={styles.row}>
+        <MetricDisplay
+          label={
+            cursor ? `SWR at ${formatQuantity(frequencyQuantity, cursor.frequencyMHz)}` : 'SWR'
+          }
+          value={cursor ? { number: formatSwr(cursor.swr), unit: '' } : NO_VALUE}
+          color={figure}
+        />
+        <MetricDisplay {...getViewReadout(view, cursor, units)} color={figure} align="right" />
+      </View>
+      {measuredCursor && (
+        <View accessible style={styles.row}>
+          <TraceLegend stroke="measured" label={`Measured ${formatSwr(measuredCursor.swr)}`} />
+          {view === 'impedance' && (
+            <AppText variant="label" color="textSecondary">
+              {joinFormattedValue(formatImpedance(measuredCursor))}
+            </AppText>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readouts: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

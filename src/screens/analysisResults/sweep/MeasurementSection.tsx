@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TraceLegend } from '../../../components/charts/TraceLegend';
+import { Divider } from '../../../components/layout/Divider';
+import { AppText } from '../../../components/theme/AppText';
+import type { Measurement } from '../../../services/model/types';
+import { containsFrequency, type FrequencyRange } from '../../../services/rf/sweepAnalysis';
+import { QUANTITIES } from '../../../services/units/quantities';
+import { formatQuantity } from '../../../services/units/quantity';
+import { LengthCorrectionCard } from '../../common/LengthCorrectionCard';
+import { formatFrequency } from '../resultText';
+
+interface MeasurementSectionProps {
+  measurement: Measurement;
+  /** The reference of the measured SWR. */
+  refImpedanceOhm: number;
+  chartRange: FrequencyRange;
+}
+
+/** The trimming advice, and what the dotted trace stands for. */
+export function MeasurementSection({
+  measurement,
+  refImpedanceOhm,
+  chartRange,
+}: MeasurementSectionProps): ReactElement {
+  const isFile = measurement.type === 'sweep';
+  const points = isFile ? measurement.points : [measurement];
+  const label = isFile
+    ? `Measured at ${formatQuantity(QUANTITIES.impedance, refImpedanceOhm)} · ${measurement.fileName}`
+    : `Lowest SWR measured at ${formatFrequency(measurement.frequencyMHz)}`;
+  return (
+    <View style={styles.section}>
+      <LengthCorrectionCard />
+      <TraceLegend stroke="measured" label={label} />
+      {!points.some(point => containsFrequency(chartRange, point.frequencyMHz)) && (
+        <AppText variant="caption" color="textSecondary">
+          It is outside this sweep. Include {formatFrequency(points[0].frequencyMHz)} to see it.
+        </AppText>
+      )}
+      <Divider />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 10, paddingTop: 16 } });

@@ -1,0 +1,93 @@
+import { minIndex } from 'd3-array';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useResultColorNames } from '../../../components/charts/chartStyle';
+import { CursorArea } from '../../../components/charts/CursorArea';
+import { getSmithPosition, SmithChart } from '../../../components/charts/sweep/SmithChart';
+import { TraceLegend } from '../../../components/charts/TraceLegend';
+import { AppText } from '../../../components/theme/AppText';
+import type { ScreenPoint } from '../../../services/model/projection';
+import type { SweepPoint } from '../../../services/solver/resultTypes';
+import { formatImpedance, formatSwr } from '../../../services/units/quantities';
+import { joinFormattedValue } from '../../../services/units/quantity';
+import type { MeasuredPoint, MeasurementOverlay } from './measurementOverlay';
+import { NO_VALUE } from './sweepViews';
+import type { SweepCursor } from './useSweepCursor';
+
+/** The width that the readouts and margins need beside the chart. */
+export const SMITH_READOUTS_WIDTH = 156;
+
+interface SmithViewProps {
+  diameter: number;
+  refImpedanceOhm: number;
+  points: SweepPoint[];
+  overlay: MeasurementOverlay;
+  cursor: SweepCursor;
+  measuredCursor: MeasuredPoint | null;
+}
+
+export function SmithView({
+  points,
+  overlay,
+  cursor,
+  measuredCursor,
+  ...layout
+}: SmithViewProps): ReactElement {
+  function selectNearestPoint({ x, y }: ScreenPoint): void {
+    const positions = points.map(point => getSmithPosition(point, layout));
+    cursor.selectIndex(minIndex(positions, position => Math.hypot(position.x - x, position.y - y)));
+  }
+
+  return (
+    <View style={styles.row}>
+      <CursorArea
+        label="Smith chart"
+        valueText={cursor.spokenValues}
+        onMove={selectNearestPoint}
+        onStep={cursor.stepIndex}
+        isInScrollView
+      >
+        <SmithChart
+          {...layout}
+          points={points}
+          measuredPoints={overlay.points}
+          measuredRefImpedanceOhm={overlay.refImpedanceOhm}
+          cursor={cursor.point}
+          measuredCursor={measuredCursor}
+        />
+      </CursorArea>
+      <View style={styles.readouts}>
+        <SmithReadout stroke="calculated" label="Model SWR" point={cursor.point} />
+        {overlay.points.length > 0 && (
+          <SmithReadout stroke="measured" label="Measured SWR" point={measuredCursor} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface SmithReadoutProps {
+  stroke: 'calculated' | 'measured';
+  label: string;
+  point: MeasuredPoint | null;
+}
+
+function SmithReadout({ stroke, label, point }: SmithReadoutProps): ReactElement {
+  const { figure } = useResultColorNames();
+  return (
+    <View accessible>
+      <TraceLegend stroke={stroke} label={label} />
+      <AppText variant="metricLarge" color={figure}>
+        {point ? formatSwr(point.swr) : NO_VALUE.number}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {joinFormattedValue(point ? formatImpedance(point) : NO_VALUE)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 13 },
+  readouts: { flex: 1, gap: 14 },
+});

@@ -1,0 +1,154 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CursorArea } from '../../../components/charts/CursorArea';
+import { SeriesChart } from '../../../components/charts/sweep/SeriesChart';
+import { createFrequencyScale } from '../../../components/charts/sweep/sweepScales';
+import { SwrChart } from '../../../components/charts/sweep/SwrChart';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
+import { useLayoutSize } from '../../../components/layout/useLayoutSize';
+import { SCREEN_GUTTER } from '../../../components/theme/metrics';
+import { useUnits } from '../../../components/theme/units';
+import type { IaruRegion } from '../../../services/rf/bands';
+import {
+  findLowestSwrIndex,
+  findNearestPointIndex,
+  type FrequencyRange,
+} from '../../../services/rf/sweepAnalysis';
+import { findBandsInRange } from '../../../services/rf/sweepRange';
+import type { SweepPoint } from '../../../services/solver/resultTypes';
+import { formatCount } from '../../../services/units/formatCount';
+import { CursorReadouts } from './CursorReadouts';
+import { clipOverlay, sampleOverlay, type MeasurementOverlay } from './measurementOverlay';
+import { SMITH_READOUTS_WIDTH, SmithView } from './SmithView';
+import {
+  createSeriesList,
+  getFrequencyQuantity,
+  SWEEP_VIEW_OPTIONS,
+  type SweepView,
+} from './sweepViews';
+import { describeSweepPoint, useSweepCursor } from './useSweepCursor';
+
+/** The lower chart's share of the height. */
+const SERIES_HEIGHT_FRACTION = 0.38;
+const SMITH_HEIGHT_FRACTION = 0.56;
+
+interface SweepChartsProps {
+  range: FrequencyRange;
+  points: SweepPoint[];
+  overlay: MeasurementOverlay;
+  designFrequencyMHz: number;
+  refImpedanceOhm: number;
+  region: IaruRegion;
+}
+
+function describeSweep(points: SweepPoint[], range: FrequencyRange): string {
+  if (points.length === 0) return 'SWR chart';
+  const lowest = describeSweepPoint(points[findLowestSwrIndex(points)], range);
+  return `SWR chart, ${formatCount(points.length, 'point')}, lowest ${lowest}`;
+}
+
+export function SweepCharts({
+  range,
+  points,
+  overlay,
+  designFrequencyMHz,
+  refImpedanceOhm,
+  region,
+}: SweepChartsProps): ReactElement {
+  const units = useUnits();
+  const { width, height, onLayout } = useLayoutSize();
+  const [view, setView] = useState<SweepView>('impedance');
+  const cursor = useSweepCursor(points, range, designFrequencyMHz);
+  const frequencyScale = useMemo(() => createFrequencyScale(range, width), [range, width]);
+  const bands = useMemo(
+    () => findBandsInRange(range, designFrequencyMHz, region),
+    [range, designFrequencyMHz, region],
+  );
+  const visibleOverlay = useMemo(() => clipOverlay(overlay, range), [overlay, range]);
+  const seriesList = useMemo(() => createSeriesList(view, points, units), [view, points, units]);
+
+  const frequencyQuantity = getFrequencyQuantity(range);
+  const measuredCursor = cursor.point && sampleOverlay(overlay, cursor.point.frequencyMHz);
+  const isSmith = view === 'smith';
+  const lowerHeight = Math.round(
+    isSmith
+      ? Math.min(SMITH_HEIGHT_FRACTION * height, width - SMITH_READOUTS_WIDTH)
+      : SERIES_HEIGHT_FRACTION * height,
+  );
+  const chartProps = { width, frequencyScale, bands };
+
+  return (
+    <View style={styles.viewport}>
+      {!isSmith && (
+        <CursorReadouts
+          view={view}
+          frequencyQuantity={frequencyQuantity}
+          cursor={cursor.point}
+          measuredCursor={measuredCursor}
+        />
+      )}
+      <View style={styles.charts} onLayout={onLayout}>
+        <View style={StyleSheet.absoluteFill}>
+          <CursorArea
+            label={describeSweep(points, range)}
+            valueText={cursor.spokenValues}
+            onMove={({ x }) =>
+              cursor.selectIndex(findNearestPointIndex(points, frequencyScale.invert(x)))
+            }
+            onStep={cursor.stepIndex}
+            isInScrollView
+          >
+            {width > 0 && (
+              <SwrChart
+                {...chartProps}
+                height={height - lowerHeight}
+                points={points}
+                measuredPoints={visibleOverlay.points}
+                measuredMinimumMHz={visibleOverlay.minimumMHz}
+                designFrequencyMHz={designFrequencyMHz}
+                cursor={
+                  cursor.point && {
+                    ...cursor.point,
+                    text: frequencyQuantity.formatValue(cursor.point.frequencyMHz).number,
+                  }
+                }
+              />
+            )}
+            {width > 0 && !isSmith && (
+              <SeriesChart
+                {...chartProps}
+                height={lowerHeight}
+                seriesList={seriesList}
+                cursorIndex={cursor.index}
+              />
+            )}
+          </CursorArea>
+          {width > 0 && isSmith && (
+            <SmithView
+              diameter={lowerHeight}
+              refImpedanceOhm={refImpedanceOhm}
+              points={points}
+              overlay={visibleOverlay}
+              cursor={cursor}
+              measuredCursor={measuredCursor}
+            />
+          )}
+        </View>
+      </View>
+      <View style={styles.chips}>
+        <ChipGroup
+          label="Lower chart"
+          options={SWEEP_VIEW_OPTIONS}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flexGrow: 1, minHeight: 370 },
+  charts: { flexGrow: 1, minHeight: 260 },
+  chips: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 2 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { NumberField } from '../../../components/fields/NumberField';
+import { CONTROL_GAP } from '../../../components/theme/metrics';
+import { QUANTITIES } from '../../../services/units/quantities';
+import { createDecimalQuantity } from '../../../services/units/quantity';
+import type { SweepFormValidation, SweepFormValues } from './sweepForm';
+
+/** Three decimals would hide the limits of a narrow sweep, and overflow the field at 2400 MHz. */
+const SWEEP_LIMIT = createDecimalQuantity('MHz', { digitCount: 7 });
+
+const FIELDS = [
+  { name: 'startMHz', label: 'Start', quantity: SWEEP_LIMIT, minWidth: 128 },
+  { name: 'stopMHz', label: 'Stop', quantity: SWEEP_LIMIT, minWidth: 128 },
+  { name: 'pointCount', label: 'Steps', quantity: QUANTITIES.dimensionless, minWidth: 60 },
+] as const;
+
+/** A field with an error takes at least this width, so that its message is readable. */
+const MIN_ERROR_WIDTH = 128;
+
+interface SweepFieldsProps extends Pick<SweepFormValidation, 'errorTexts'> {
+  values: SweepFormValues;
+  onChange: (values: SweepFormValues) => void;
+}
+
+export function SweepFields({ values, errorTexts, onChange }: SweepFieldsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {FIELDS.map(({ name, label, quantity, minWidth }) => (
+        <View
+          key={name}
+          style={[
+            styles.field,
+            { flexBasis: (errorTexts[name] ? MIN_ERROR_WIDTH : minWidth) * fontScale },
+          ]}
+        >
+          <NumberField
+            label={label}
+            quantity={quantity}
+            value={values[name]}
+            errorText={errorTexts[name]}
+            onChangeValue={value => onChange({ ...values, [name]: value })}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: CONTROL_GAP },
+  field: { flexGrow: 1, flexShrink: 1 },
+});
