@@ -6,7 +6,7 @@ import { decodeSketch, type Sketch } from '../../services/model/sketch';
 import { SizedView } from '../layout/SizedView';
 import type { Size } from '../layout/useLayoutSize';
 import { useColors } from '../theme/theme';
-import { createCirclesPath, createPolylinePath } from './pathData';
+import { createCirclesPath, createPolylinePath, createSquaresPath } from './pathData';
 
 /** The margin on each side, as a fraction of the shorter side. */
 const PADDING_FRACTION = 0.13;
@@ -57,7 +57,10 @@ function SketchSvg({ sketch, width, height }: Size & { sketch: Sketch }): ReactE
         />
       )}
       <Path
-        d={createCirclesPath(drawing.sources.map(placePoint), 2.8)}
+        d={
+          createSquaresPath(drawing.loads.map(placePoint), 4.4) +
+          createCirclesPath(drawing.sources.map(placePoint), 2.8)
+        }
         fill={colors.surface}
         stroke={colors.text}
         strokeWidth={1.2}

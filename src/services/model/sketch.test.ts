@@ -48,7 +48,9 @@ test('the sketch of any model is under 500 valid characters', () => {
   const row = fc.array(fc.integer({ min: -3, max: 3 }), { minLength: 6, maxLength: 6 });
   const property = fc.property(fc.array(row, { maxLength: 300, size: 'max' }), rows => {
     const sources = rows.map((_, wireIndex) => buildSource(wireIndex));
-    expect(createSketch(buildModel(rows, { sources }))).toMatch(/^[0-9a-z |]{2,497}$/);
+    expect(createSketch(buildModel(rows, { sources, loads: sources }))).toMatch(
+      /^[0-9a-z |]{2,497}$/,
+    );
   });
   fc.assert(property, { numRuns: 25 });
 });

@@ -5,8 +5,8 @@ import { createSketchLayout } from './sketchLayout';
 import type { Model } from './types';
 
 /**
- * A thumbnail drawing of under 500 ASCII characters: "wires|supports|sources". Each part is a list
- * of polylines separated by spaces, and each point is x · GRID_SIZE + y in three base-36 digits.
+ * A thumbnail drawing of under 500 ASCII characters: "wires|supports|sources|loads". Each part lists
+ * polylines separated by spaces, and each point is x · GRID_SIZE + y in three base-36 digits.
  */
 export type Sketch = string;
 
@@ -18,6 +18,7 @@ export interface SketchDrawing {
   wires: Polyline[];
   supports: Polyline[];
   sources: ScreenPoint[];
+  loads: ScreenPoint[];
 }
 
 /** 216² = 36³. */
@@ -75,7 +76,7 @@ function decodePoint(digits: string): ScreenPoint {
 export function createSketch(model: Model): Sketch {
   const layout = createSketchLayout(model);
   const projection = createProjection(layout.viewAngles);
-  const parts = [layout.wires, layout.supports, [layout.sources]].map(polylines =>
+  const parts = [layout.wires, layout.supports, [layout.sources], [layout.loads]].map(polylines =>
     polylines.map(points => points.map(point => projectPoint(projection, point))),
   );
   const mapToGrid = createGridMapping(parts.flat(2));
@@ -89,7 +90,7 @@ export function createSketch(model: Model): Sketch {
 
 /** Accepts any string: characters that encode no point are ignored. */
 export function decodeSketch(sketch: Sketch): SketchDrawing {
-  const [wires = [], supports = [], sources = []] = sketch.split('|').map(part =>
+  const [wires = [], supports = [], sources = [], loads = []] = sketch.split('|').map(part =>
     part
       .split(' ')
       .map(text => (text.match(POINT_PATTERN) ?? []).map(decodePoint))
@@ -102,5 +103,6 @@ export function decodeSketch(sketch: Sketch): SketchDrawing {
     wires,
     supports,
     sources: sources.flat(),
+    loads: loads.flat(),
   };
 }

@@ -3,7 +3,7 @@ import { computeBounds, type Bounds } from './bounds';
 import { findElements, isGrounded, isInsulator } from './connectivity';
 import { tracePolylines } from './polylines';
 import { VIEW_ANGLES, type ViewAngles } from './projection';
-import type { Environment, Model, Wire } from './types';
+import type { Environment, Model, Wire, WirePosition } from './types';
 import {
   computeDistance,
   computeDotProduct,
@@ -21,10 +21,11 @@ export interface SketchLayout {
   /** A boom, mast or ground line. */
   supports: Vector3[][];
   sources: Vector3[];
+  loads: Vector3[];
 }
 
 const BEAM_VIEW_ANGLES = { azimuthDeg: -50, elevationDeg: 25 };
-const MAX_SOURCE_COUNT = 4;
+const MAX_MARKER_COUNT = 4;
 const MAX_POLYLINE_COUNT_FOR_GAPS = 12;
 const MAST_TO_ANTENNA_HEIGHT_RATIO = 1.7;
 
@@ -128,15 +129,19 @@ function isDrawable(wire: Wire): boolean {
   return !isInsulator(wire) && lengthM > 0 && lengthM < Infinity;
 }
 
+function findMarkerPoints(wires: Wire[], positions: WirePosition[]): Vector3[] {
+  return positions
+    .filter(({ wireIndex }) => wireIndex in wires && isDrawable(wires[wireIndex]))
+    .slice(0, MAX_MARKER_COUNT)
+    .map(({ wireIndex, positionPct }) => getPointOnWire(wires[wireIndex], positionPct));
+}
+
 export function createSketchLayout({ geometry, environment }: Model): SketchLayout {
   const widenedWires = widenWires(geometry.wires);
   const wires = widenedWires.filter(isDrawable);
   const bounds = computeBounds(wires);
   const polylines = tracePolylines(wires);
-  const sources = geometry.sources
-    .filter(({ wireIndex }) => wireIndex in widenedWires && isDrawable(widenedWires[wireIndex]))
-    .slice(0, MAX_SOURCE_COUNT)
-    .map(({ wireIndex, positionPct }) => getPointOnWire(widenedWires[wireIndex], positionPct));
+  const sources = findMarkerPoints(widenedWires, geometry.sources);
 
   const faceOnAngles = findFaceOnAngles(wires, bounds);
   const boom = findBoom(wires, bounds);
@@ -150,5 +155,6 @@ export function createSketchLayout({ geometry, environment }: Model): SketchLayo
     wires: widenGaps(polylines, MIN_GAP_FRACTION * bounds.longestSideM),
     supports: support === null ? [] : [support],
     sources,
+    loads: findMarkerPoints(widenedWires, geometry.loads),
   };
 }
