@@ -74,6 +74,7 @@ export const magneticLoopTemplate = defineTemplate<Parameters, 'diameterM' | 'ca
   description: 'Small and sharply tuned',
   groupId: 'loops',
   defaultFrequencyMHz: 14.2,
+  maxFrequencyMHz: 500,
   bandRangeMHz: [1.8, 55],
   defaultWireDiameterMm: 22,
   relativeDiameterRange: [5e-6, 4e-3],
