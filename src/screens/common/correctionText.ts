@@ -98,7 +98,7 @@ export function getCorrectionText(
       const { verb, method } = describeAction(change, wireDiameterMm);
       const example = `${formatAmount(change, 1, units, frequencyMHz)} on “${change.variable.label}”`;
       return {
-        title: `${verb} every element by `,
+        title: `${verb} every length by `,
         amount: formatRelativeChange(change),
         message: `${finding}. The change is ${example}. ${method}, then measure again.`,
       };

@@ -31,6 +31,7 @@ export interface BuildSheet {
   sheetParts: { name: string; sizeM: Vector3 }[];
   /** From the first element. */
   positions: ElementPosition[];
+  isStackedVertically: boolean;
   /** Empty in free space. */
   heights: { name: string; heightM: number }[];
   feedAdvice: string | null;
@@ -127,6 +128,7 @@ export function createBuildSheet(model: ParametricModel): BuildSheet {
     loadParts: listLoadParts(loads),
     sheetParts: listSheetParts(conductors, geometry),
     positions: listPositions(drawing, boom, conductors),
+    isStackedVertically: boom.axis === 'z',
     heights: listHeights(model),
     feedAdvice: templateModel?.feedAdvice ?? null,
   };

@@ -6,7 +6,7 @@ import type { Environment } from '../model/types';
 import type { Units } from '../units/quantities';
 import { formatQuantity, type FormattedValue } from '../units/quantity';
 import type { BuildSheet } from './buildSheet';
-import { describeCutItem, type CutItemText } from './cutItemText';
+import { describeCutItem, type CutItemFormat, type CutItemText } from './cutItemText';
 
 export interface TableRow {
   label: string;
@@ -23,10 +23,18 @@ export interface BuildSheetText {
   cuttingNote: string;
 }
 
+const SAME_LENGTH_TOLERANCE = 1e-4;
+
 function describeConductor({ conductorMaterial, insulation }: Environment): string {
   const material =
     conductorMaterial === 'lossless' ? 'conductor' : CONDUCTOR_MATERIALS[conductorMaterial].name;
   return `${insulation ? 'insulated' : 'bare'} ${material.charAt(0).toLowerCase()}${material.slice(1)}`;
+}
+
+/** "trap" or "coil" where all the loads are of that kind. */
+function nameLoads({ loadParts }: BuildSheet): string {
+  const [name, ...otherNames] = new Set(loadParts.map(part => part.name.toLowerCase()));
+  return otherNames.length === 0 ? name : 'load';
 }
 
 function listTotals({ cutItems, environment }: BuildSheet, units: Units): TableRow[] {
@@ -49,20 +57,28 @@ function listParts({ loadParts, sheetParts, environment }: BuildSheet, units: Un
   const sheetRows = sheetParts.map(({ name, sizeM: { x, y, z } }) => {
     const sides = [x, y, z].filter(sideM => sideM > 0).map(lengthQuantity.formatValue);
     const number = sides.map(side => side.number).join(' × ');
-    return { label: `${name}, sheet metal or mesh`, value: { number, unit: sides[0].unit } };
+    return { label: `${name}, sheet or mesh`, value: { number, unit: sides[0].unit } };
   });
   return [...loadRows, ...sheetRows];
 }
 
 /** The dimensions that neither the drawing nor another table shows. */
-function listOtherDimensions({ drawing, environment }: BuildSheet, units: Units): TableRow[] {
+function listOtherDimensions(
+  { drawing, cutItems, environment }: BuildSheet,
+  units: Units,
+): TableRow[] {
   const isShownElsewhere = ({ line, positionM, kind }: Dimension): boolean =>
     line !== undefined ||
     positionM !== undefined ||
     kind === 'inductance' ||
     kind === 'capacitance';
+  const isCutLength = ({ kind, value }: Dimension): boolean =>
+    kind === 'length' &&
+    cutItems.some(
+      ({ count, lengthM }) => Math.abs((count * lengthM) / value - 1) < SAME_LENGTH_TOLERANCE,
+    );
   return drawing.dimensions
-    .filter(dimension => !isShownElsewhere(dimension))
+    .filter(dimension => !isShownElsewhere(dimension) && !isCutLength(dimension))
     .map(dimension => ({
       label: dimension.label,
       value: formatDimension(dimension, units, environment.frequencyMHz),
@@ -85,7 +101,11 @@ function writeCuttingNote({ cutItems, boomCorrectionM }: BuildSheet, units: Unit
 export function describeBuildSheet(sheet: BuildSheet, units: Units): BuildSheetText {
   const lengthQuantity = units.getLengthQuantity(sheet.environment.frequencyMHz);
   const totals = listTotals(sheet, units);
-  const diameterQuantity = totals.length > 1 ? units.wireDiameter : null;
+  const itemFormat: CutItemFormat = {
+    lengthQuantity,
+    diameterQuantity: totals.length > 1 ? units.wireDiameter : null,
+    endNames: { feed: 'feed point', load: nameLoads(sheet) },
+  };
   const positionRows = sheet.positions.map(({ name, positionM }) => ({
     label: name,
     value: lengthQuantity.formatValue(positionM),
@@ -96,12 +116,15 @@ export function describeBuildSheet(sheet: BuildSheet, units: Units): BuildSheetT
   }));
   const tables = [
     { title: 'Parts', rows: listParts(sheet, units) },
-    { title: 'Positions along the boom', rows: positionRows },
+    {
+      title: sheet.isStackedVertically ? 'Vertical positions' : 'Positions along the boom',
+      rows: positionRows,
+    },
     { title: 'Other dimensions', rows: listOtherDimensions(sheet, units) },
     { title: 'Height above ground', rows: heightRows },
   ];
   return {
-    cutItems: sheet.cutItems.map(item => describeCutItem(item, lengthQuantity, diameterQuantity)),
+    cutItems: sheet.cutItems.map(item => describeCutItem(item, itemFormat)),
     totals,
     tables: tables.filter(({ rows }) => rows.length > 0),
     cuttingNote: writeCuttingNote(sheet, units),

@@ -1,10 +1,10 @@
-import { cross, sort } from 'd3-array';
+import { cross, median, pairs, sort } from 'd3-array';
 import { computeConnectivity, type Connectivity, type EndGroup } from '../model/connectivity';
 import type { WireEnd } from '../model/modelIssue';
 import type { Wire } from '../model/types';
 import { computeDotProduct, scaleVector, subtractVectors, type Vector3 } from '../model/vector';
 import { getEnd1, getEnd2, getWireLengthM } from '../model/wireGeometry';
-import type { NamedGroup } from '../optimization/derived/elementNames';
+import { nameWires, type NamedGroup } from '../optimization/derived/elementNames';
 import type { ElementShape, NamedElement } from '../templates/elements';
 import { findGridWires } from './gridWires';
 
@@ -39,8 +39,10 @@ function listContinuations(wires: Wire[], { ends }: EndGroup): WireEnd[][] {
   if (ends.length === 2) return [ends];
   const getStraightness = ([first, second]: WireEnd[]): number =>
     -computeDotProduct(getInwardDirection(wires, first), getInwardDirection(wires, second));
-  const pairs = cross(ends, ends).filter(pair => getStraightness(pair) > MIN_CONTINUATION_COSINE);
-  return sort(pairs, pair => -getStraightness(pair));
+  const endPairs = cross(ends, ends).filter(
+    pair => getStraightness(pair) > MIN_CONTINUATION_COSINE,
+  );
+  return sort(endPairs, pair => -getStraightness(pair));
 }
 
 /** Maps the index of a wire end to the end through which its run continues. */
@@ -77,6 +79,16 @@ function traceRuns(wireIndices: number[], nextEnds: Map<number, WireEnd>): WireE
   return runs;
 }
 
+/**
+ * The length of a smooth curve ÷ that of the polygon of equal area that models it:
+ * √((θ/2) / tan(θ/2)), where θ is the angle through which the polygon turns at a corner.
+ */
+export function computeCurveLengthFactor(wires: Wire[], { entries }: Conductor): number {
+  const directions = entries.map(entry => getInwardDirection(wires, entry));
+  const halfAngleRad = Math.acos(median(pairs(directions, computeDotProduct)) ?? 1) / 2;
+  return halfAngleRad > 0 ? Math.sqrt(halfAngleRad / Math.tan(halfAngleRad)) : 1;
+}
+
 /** A template lists each element's wires in order, and all in one direction. */
 export function convertToConductor({ name, shape, wireIndices }: NamedElement): Conductor {
   return { name, shape, entries: wireIndices.map(wireIndex => ({ wireIndex, end: 1 })) };
@@ -93,7 +105,11 @@ export function traceConductors(wires: Wire[], groups: NamedGroup[]): Conductor[
         wireIndices.filter(index => !gridIndices.has(index)),
         nextEnds,
       );
-      const conductors = runs.map((entries): Conductor => ({ name, shape: 'wire', entries }));
+      const conductors = runs.map((entries): Conductor => ({
+        name: runs.length === 1 ? name : nameWires(entries.map(entry => entry.wireIndex)),
+        shape: 'wire',
+        entries,
+      }));
       if (gridIndices.size === 0) return conductors;
       return [
         ...conductors,

@@ -19,18 +19,25 @@ const MARK_VERBS = [
   { type: 'junction', verb: 'Connect' },
 ];
 
-const END_NAMES: Partial<Record<FeatureType, string>> = {
-  feed: 'the feed point',
-  load: 'the load',
-};
+export interface CutItemFormat {
+  lengthQuantity: Quantity;
+  /** null when all the pieces have one diameter, which the total then states. */
+  diameterQuantity: Quantity | null;
+  /** The nouns for what a piece can end at. */
+  endNames: Partial<Record<FeatureType, string>>;
+}
 
 /** "a", "a and b", "a, b and c". */
 function joinList(texts: string[]): string {
   return [texts.slice(0, -1).join(', '), texts[texts.length - 1]].filter(Boolean).join(' and ');
 }
 
-function describeMarks({ marks, endTypes }: CutItem, quantity: Quantity): string[] {
-  const origin = (endTypes && END_NAMES[endTypes[0]]) ?? 'one end';
+function describeMarks(
+  { marks, endTypes }: CutItem,
+  { lengthQuantity: quantity, endNames }: CutItemFormat,
+): string[] {
+  const startName = endTypes && endNames[endTypes[0]];
+  const origin = startName ? `the ${startName}` : 'one end';
   return MARK_VERBS.map(({ type, verb }) => ({
     verb,
     offsetsM: marks.filter(mark => mark.type === type).map(mark => mark.offsetM),
@@ -46,23 +53,21 @@ function describeMarks({ marks, endTypes }: CutItem, quantity: Quantity): string
     });
 }
 
-function describeShape(item: CutItem, quantity: Quantity): string[] {
+function describeShape(item: CutItem, format: CutItemFormat): string[] {
   if (item.diameterMm === 0) return ['Cord or plastic, not metal'];
   const closing = item.endTypes === null ? ['Join the two ends'] : [];
   if (item.isCurved) return ['Shape it as in the drawing', ...closing];
-  if (item.marks.length > 0) return [...describeMarks(item, quantity), ...closing];
-  const [startName, endName] = item.endTypes?.map(type => END_NAMES[type]) ?? [];
+  if (item.marks.length > 0) return [...describeMarks(item, format), ...closing];
+  const [startName, endName] = item.endTypes?.map(type => format.endNames[type]) ?? [];
   if (startName === undefined) return [];
-  if (endName === undefined) return [`Starts at ${startName}`];
-  return [`From ${startName} to ${endName === startName ? 'the next' : endName}`];
+  if (endName === undefined) return [`Starts at the ${startName}`];
+  return [
+    endName === startName ? `Between two ${startName}s` : `From the ${startName} to the ${endName}`,
+  ];
 }
 
-/** diameterQuantity is null when all the pieces have one diameter, which the total then states. */
-export function describeCutItem(
-  item: CutItem,
-  lengthQuantity: Quantity,
-  diameterQuantity: Quantity | null,
-): CutItemText {
+export function describeCutItem(item: CutItem, format: CutItemFormat): CutItemText {
+  const { lengthQuantity, diameterQuantity } = format;
   const { id, name, count, lengthM, diameterMm, marks, endTypes } = item;
   const diameterNotes =
     diameterQuantity && diameterMm > 0
@@ -75,7 +80,7 @@ export function describeCutItem(
     name,
     count,
     length: lengthQuantity.formatValue(lengthM),
-    note: [...diameterNotes, ...describeShape(item, lengthQuantity)].join('. '),
+    note: [...diameterNotes, ...describeShape(item, format)].join('. '),
     startsAtFeed: endTypes?.[0] === 'feed',
     spans: pairs(boundariesM, (startM, endM) => ({
       fraction: (endM - startM) / lengthM,

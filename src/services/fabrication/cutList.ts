@@ -2,7 +2,7 @@ import { computeConnectivity } from '../model/connectivity';
 import type { Geometry } from '../model/types';
 import { groupByKey } from '../optimization/derived/groupByKey';
 import { straightenConductor } from './conductorFeatures';
-import type { Conductor } from './conductors';
+import { computeCurveLengthFactor, type Conductor } from './conductors';
 import { cutConductor, type CutPiece } from './cutPieces';
 
 interface NamedPiece extends CutPiece {
@@ -38,15 +38,16 @@ export function listConductorPieces(
     .filter(({ shape }) => shape === 'wire' || shape === 'curve')
     .flatMap(conductor => {
       const straightened = straightenConductor(conductor, geometry, connectivity);
-      const pieces = cutConductor(straightened);
-      return pieces.map(piece => {
+      const lengthFactor =
+        conductor.shape === 'curve' ? computeCurveLengthFactor(geometry.wires, conductor) : 1;
+      return cutConductor(straightened).map(piece => {
         const share = piece.lengthM / straightened.lengthM;
         const isHalf = piece.endTypes?.[0] === 'feed' && Math.abs(share - 0.5) < 1e-3;
         const isCurved = conductor.shape === 'curve' || piece.marks.length > MAX_MARK_COUNT;
         return {
           ...piece,
           name: (isHalf && HALF_NAMES[conductor.name]) || conductor.name,
-          lengthM: piece.lengthM + share * boomCorrectionM,
+          lengthM: lengthFactor * piece.lengthM + share * boomCorrectionM,
           marks: isCurved ? [] : piece.marks,
           isCurved,
         };

@@ -2,7 +2,7 @@ import { pairs } from 'd3-array';
 import { drawLength, listLength } from '../drawing/dimensions';
 import type { Dimension, Drawing, DrawingCaption, DrawingPoint } from '../drawing/drawing';
 import { computeBounds, type Bounds } from '../model/bounds';
-import { isInsulator } from '../model/connectivity';
+import { findJunctions, isInsulator } from '../model/connectivity';
 import type { Geometry, Wire, WirePosition } from '../model/types';
 import type { Vector3 } from '../model/vector';
 import { getEnd1, getEnd2, getPointOnWire } from '../model/wireGeometry';
@@ -23,6 +23,7 @@ const MIN_DRAWN_FRACTION = 0.02;
 const OBLIQUE_DEPTH_DIRECTION = [0.45, 0.3];
 /** More gaps than this are listed as positions along the boom only. */
 const MAX_DRAWN_GAP_COUNT = 3;
+const MAX_CAPTIONED_WIRE_COUNT = 30;
 
 function selectView({ size, longestSideM }: Bounds): View {
   const minDrawnM = MIN_DRAWN_FRACTION * longestSideM;
@@ -77,6 +78,29 @@ function drawSpacings({ axis, planes }: AxisLayout, { maximum }: Bounds, view: V
   );
 }
 
+function captionWire(
+  text: string,
+  wire: Wire,
+  positionPct: number,
+  { project }: View,
+): DrawingCaption {
+  const [[x1, y1], [x2, y2]] = [getEnd1(wire), getEnd2(wire)].map(project);
+  const side = Math.abs(x2 - x1) > Math.abs(y2 - y1) ? 'top' : 'right';
+  return { text, point: project(getPointOnWire(wire, positionPct)), side };
+}
+
+/** The names that the cut list uses: wire numbers where wires branch, and otherwise the elements'. */
+function listCaptions(wires: Wire[], groups: NamedGroup[], view: View): DrawingCaption[] {
+  if (wires.length > MAX_CAPTIONED_WIRE_COUNT) return [];
+  if (findJunctions(wires).some(({ ends }) => ends.length > 2)) {
+    return wires.map((wire, wireIndex) => captionWire(String(wireIndex + 1), wire, 50, view));
+  }
+  if (groups.length === 1 || groups.length > MAX_DRAWN_GAP_COUNT + 1 || !view.isFlat) return [];
+  return groups.map(({ name, elements: [{ innerWireIndices, wireIndices }] }) =>
+    captionWire(name, wires[innerWireIndices[0] ?? wireIndices[0]], 25, view),
+  );
+}
+
 /** A drawing to scale, for a model that has no template to supply one. */
 export function drawModel(
   { wires, sources, loads }: Geometry,
@@ -89,25 +113,12 @@ export function drawModel(
     [getEnd1(wire), getEnd2(wire)].map(view.project);
   const projectPosition = ({ wireIndex, positionPct }: WirePosition): DrawingPoint =>
     view.project(getPointOnWire(wires[wireIndex], positionPct));
-  const captions = groups.map(({ name, elements }): DrawingCaption => {
-    const [{ innerWireIndices, wireIndices }] = elements;
-    const point = projectPosition({
-      wireIndex: innerWireIndices[0] ?? wireIndices[0],
-      positionPct: 25,
-    });
-    return { text: name, point, side: 'top' };
-  });
-  const hasCaptions =
-    view.isFlat &&
-    boom.axis === view.up &&
-    groups.length > 1 &&
-    groups.length === boom.planes.length;
   return {
     wires: wires.filter(wire => !isInsulator(wire)).map(projectWire),
     supports: wires.filter(isInsulator).map(projectWire),
     sources: sources.map(projectPosition),
     loads: loads.map(projectPosition),
-    captions: hasCaptions ? captions : [],
+    captions: listCaptions(wires, groups, view),
     dimensions: [...drawExtents(bounds, view), ...drawSpacings(boom, bounds, view)],
   };
 }

@@ -1,7 +1,8 @@
 import type { Model } from '../model/types';
 import { analyzeModel } from '../solver/analyzeModel';
 import type { JobControl } from '../solver/jobControl';
-import type { AnalysisByDetail, PatternDetail } from '../solver/resultTypes';
+import type { AnalysisByDetail, PatternDetail, SweepPoint } from '../solver/resultTypes';
+import { solveModel } from '../solver/solveModel';
 import { SolverError } from '../solver/solverError';
 import { validateModel } from '../solver/validation/validateModel';
 import type { DesignSpace, VariableValues } from './designSpace';
@@ -16,10 +17,11 @@ export interface DesignAnalyzer {
     frequencyMHz: number,
     patternDetail: Detail,
   ): AnalysisByDetail[Detail];
+  sweepModel(model: Model, frequenciesMHz: number[]): SweepPoint[];
 }
 
 /** Passes cancellation on to a solve that is only one part of a job, and discards its progress. */
-export function omitProgress({ isCancelled }: JobControl<never>): JobControl<unknown> {
+function omitProgress({ isCancelled }: JobControl<never>): JobControl<unknown> {
   return { isCancelled, reportProgress: () => {} };
 }
 
@@ -44,6 +46,11 @@ export function createDesignAnalyzer(
     analyzeAt({ geometry, environment }, frequencyMHz, patternDetail) {
       const model = { geometry, environment: { ...environment, frequencyMHz } };
       return analyzeModel(model, patternDetail, omitProgress(control));
+    },
+    sweepModel(model, frequenciesMHz) {
+      const input = { ...model, frequenciesMHz, patternDetail: 'none' } as const;
+      const result = solveModel(input, omitProgress(control));
+      return result.type === 'sweep' ? result.points : [];
     },
   };
 }

@@ -70,6 +70,13 @@ export function optimizeModel(
   const start = analyzer.analyzeAt(startModel, frequencyMHz, 'cuts');
   const weights = selectWeights(input, start);
 
+  const getResiduals = (analysis: CutAnalysis): number[] =>
+    computeObjectiveResiduals(analysis, weights, start.gainDbi);
+  /** Better band edges do not justify a design that is worse at its own frequency. */
+  const isWorseThanStart = (analysis: CutAnalysis): boolean =>
+    isObjectiveFigureWorse(objective, analysis, start) ||
+    computeCost(getResiduals(analysis)) > computeCost(getResiduals(start));
+
   let optimization: Optimization = { designCount: 0, best: null };
   let costLimit: number | undefined;
 
@@ -80,9 +87,7 @@ export function optimizeModel(
       analyzer.analyzeAt(model, judgedMHz, 'cuts'),
     );
     const residuals = analyses.flatMap((analysis, index) =>
-      computeObjectiveResiduals(analysis, weights, start.gainDbi).map(
-        residual => residual * Math.sqrt(FREQUENCY_WEIGHTS[index]),
-      ),
+      getResiduals(analysis).map(residual => residual * Math.sqrt(FREQUENCY_WEIGHTS[index])),
     );
     recordDesign(values, analyses, computeCost(residuals));
     return residuals;
@@ -92,7 +97,7 @@ export function optimizeModel(
     // The first design that the minimiser evaluates is the start.
     costLimit ??= cost - MIN_COST_DECREASE;
     let { best } = optimization;
-    if (cost < costLimit && !isObjectiveFigureWorse(objective, analyses[0], start)) {
+    if (cost < costLimit && !isWorseThanStart(analyses[0])) {
       costLimit = cost;
       const bandSwr = Math.max(...analyses.map(({ swr }) => swr));
       best = { values: { ...startValues, ...values }, analysis: analyses[0], bandSwr };

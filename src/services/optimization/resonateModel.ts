@@ -1,13 +1,11 @@
 import type { ParametricModel } from '../model/types';
-import { computeSwr } from '../rf/swr';
+import { computeSwr, getMatchQuality } from '../rf/swr';
 import type { JobControl } from '../solver/jobControl';
-import type { ImpedanceAnalysis, SourceImpedance } from '../solver/resultTypes';
-import type { TrimStep } from '../templates/template';
+import type { SourceImpedance } from '../solver/resultTypes';
 import { findTemplate } from '../templates/templateRegistry';
 import { createDesignAnalyzer, type DesignAnalyzer } from './designAnalyzer';
 import {
   listVariableChanges,
-  selectVariables,
   type DesignSpace,
   type VariableChange,
   type VariableValues,
@@ -15,12 +13,14 @@ import {
 import { createDesignSpace } from './designVariables';
 import { minimizeResiduals } from './minimizeResiduals';
 import { computeMismatchResiduals } from './objectives';
-import { createIndependentSpace, createProportionalSpace, type SearchSpace } from './searchSpace';
-import { selectTrimCandidate } from './trimCandidates';
+import { planScalingSearch, planTrimSearches, type TrimSearch } from './trimSearches';
 
-export interface ResonateInput {
+interface ResonateInput {
   model: ParametricModel;
-  /** Seeks the lowest SWR where the trim plan seeks X = 0. The two differ when R is far from Z₀. */
+  /**
+   * Seeks the lowest SWR even where the trim plan seeks X = 0, and scales the whole antenna where
+   * trimming leaves a poor match, as it does after a beam's frequency has changed.
+   */
   minimizesSwr?: boolean;
 }
 
@@ -34,111 +34,112 @@ export interface ResonateOutput {
   isAtLimit: boolean;
 }
 
-interface Search {
-  goal: TrimStep['goal'];
-  frequencyMHz: number;
-  searchSpace: SearchSpace;
-}
+type ResonateControl = JobControl<{ fraction: number }>;
 
 /** Corresponds to a reactance of 0.6% of the resistance, or about 0.04% of a dipole's length. */
 const COST_TOLERANCE = 1e-5;
 const MAX_STEP_COUNT = 16;
-/** Progress passes one half after this many solves for each variable. */
-const HALFWAY_SOLVE_COUNT = 3;
+/** The number of solves is unknown in advance, so the remaining progress halves after this many. */
+const HALVING_SOLVE_COUNT = 3;
 const REF_IMPEDANCE_DIGIT_COUNT = 4;
-
-function planSearches(
-  space: DesignSpace,
-  analyzer: DesignAnalyzer,
-  modelFrequencyMHz: number,
-): Search[] {
-  if (space.trimPlan?.length === 0) {
-    const sizes = space.variables.filter(({ kind }) => kind === 'length' || kind === 'spacing');
-    const searchSpace = createProportionalSpace(sizes);
-    return [{ goal: 'minimumSwr', frequencyMHz: modelFrequencyMHz, searchSpace }];
-  }
-  const steps = space.trimPlan ?? deriveTrimPlan(space, analyzer, modelFrequencyMHz);
-  return steps.map(({ goal, variableIds, frequencyMHz = modelFrequencyMHz }) => {
-    const variables = selectVariables(space.variables, variableIds);
-    return { goal, frequencyMHz, searchSpace: createIndependentSpace(variables, frequencyMHz) };
-  });
-}
-
-function deriveTrimPlan(
-  space: DesignSpace,
-  analyzer: DesignAnalyzer,
-  frequencyMHz: number,
-): TrimStep[] {
-  const candidate = selectTrimCandidate(space, analyzer, frequencyMHz);
-  return candidate === null ? [] : [{ goal: 'minimumSwr', variableIds: [candidate.variableId] }];
-}
+/** Scaling also changes a beam's pattern, so it must lower the SWR by more than trimming does. */
+const MAX_SCALED_SWR_FACTOR = 0.7;
 
 function getSourceImpedance({ zR, zX }: SourceImpedance, refImpedanceOhm: number): SourceImpedance {
   return { zR, zX, swr: computeSwr({ zR, zX }, refImpedanceOhm) };
 }
 
-/**
- * Trims a model by its template's trim plan. An empty plan scales the whole antenna, and a model
- * without a template is trimmed at the part to which its impedance is most sensitive.
- */
-export function resonateModel(
-  { model, minimizesSwr = false }: ResonateInput,
-  control: JobControl<{ fraction: number }>,
-): ResonateOutput {
-  const { environment } = model;
-  const usesResonantResistance = findTemplate(model.templateId)?.usesResonantResistance ?? false;
-  const space = createDesignSpace(model);
-  const analyzer = createDesignAnalyzer(space, {}, control);
-  const searches = planSearches(space, analyzer, environment.frequencyMHz);
-  const axisCount = searches.flatMap(search => search.searchSpace.minimums).length;
+/** Runs searches on one model, and solves each design only once. */
+class ModelTrimmer {
+  readonly space: DesignSpace;
+  readonly analyzer: DesignAnalyzer;
+  private readonly usesResonantResistance: boolean;
+  private readonly impedancesByDesign = new Map<string, SourceImpedance>();
 
-  const analysesByDesign = new Map<string, ImpedanceAnalysis>();
-  function analyzeDesign(values: VariableValues, frequencyMHz: number): ImpedanceAnalysis {
+  constructor(
+    private readonly input: ResonateInput,
+    private readonly control: ResonateControl,
+  ) {
+    this.space = createDesignSpace(input.model);
+    this.analyzer = createDesignAnalyzer(this.space, {}, control);
+    this.usesResonantResistance =
+      findTemplate(input.model.templateId)?.usesResonantResistance ?? false;
+  }
+
+  /** Each search starts from the result of the one before. */
+  runSearches(searches: TrimSearch[]): ResonateOutput {
+    let values: VariableValues = {};
+    let isAtLimit = false;
+    for (const search of searches) {
+      const minimum = minimizeResiduals({
+        space: search.searchSpace,
+        computeResiduals: trialValues =>
+          this.computeResiduals({ ...values, ...trialValues }, search),
+        costTolerance: COST_TOLERANCE,
+        maxStepCount: MAX_STEP_COUNT,
+      });
+      values = { ...values, ...minimum.values };
+      isAtLimit ||= minimum.isAtLimit;
+    }
+    return this.createOutput(values, isAtLimit);
+  }
+
+  private computeResiduals(
+    values: VariableValues,
+    { goal, frequencyMHz }: TrimSearch,
+  ): number[] | null {
+    if (this.analyzer.buildValidModel(values) === null) return null;
+    const { model, minimizesSwr } = this.input;
+    const impedance = this.solveImpedance(values, frequencyMHz);
+    const seeksZeroReactance =
+      this.usesResonantResistance || (goal === 'resonance' && !minimizesSwr);
+    return computeMismatchResiduals(
+      impedance,
+      seeksZeroReactance ? impedance.zR : model.environment.refImpedanceOhm,
+    );
+  }
+
+  private solveImpedance(values: VariableValues, frequencyMHz: number): SourceImpedance {
+    const { space, analyzer, impedancesByDesign } = this;
     const key = [frequencyMHz, space.variables.map(({ id, value }) => values[id] ?? value)].join();
-    const analysis =
-      analysesByDesign.get(key) ??
+    const impedance =
+      impedancesByDesign.get(key) ??
       analyzer.analyzeAt(space.buildModel(values), frequencyMHz, 'none');
-    analysesByDesign.set(key, analysis);
-    control.reportProgress({
-      fraction: 1 - 0.5 ** (analysesByDesign.size / HALFWAY_SOLVE_COUNT / axisCount),
+    impedancesByDesign.set(key, impedance);
+    this.control.reportProgress({
+      fraction: 1 - 0.5 ** (impedancesByDesign.size / HALVING_SOLVE_COUNT),
     });
-    return analysis;
+    return impedance;
   }
 
-  let values: VariableValues = {};
-  let isAtLimit = false;
-  for (const { goal, frequencyMHz, searchSpace } of searches) {
-    const seeksZeroReactance = usesResonantResistance || (goal === 'resonance' && !minimizesSwr);
-    const minimum = minimizeResiduals({
-      space: searchSpace,
-      costTolerance: COST_TOLERANCE,
-      maxStepCount: MAX_STEP_COUNT,
-      computeResiduals(searchValues) {
-        const trialValues = { ...values, ...searchValues };
-        if (analyzer.buildValidModel(trialValues) === null) return null;
-        const analysis = analyzeDesign(trialValues, frequencyMHz);
-        return computeMismatchResiduals(
-          analysis,
-          seeksZeroReactance ? analysis.zR : environment.refImpedanceOhm,
-        );
-      },
-    });
-    values = { ...values, ...minimum.values };
-    isAtLimit ||= minimum.isAtLimit;
+  private createOutput(values: VariableValues, isAtLimit: boolean): ResonateOutput {
+    const { environment } = this.input.model;
+    const startImpedance = this.solveImpedance({}, environment.frequencyMHz);
+    const impedance = this.solveImpedance(values, environment.frequencyMHz);
+    const refImpedanceOhm = this.usesResonantResistance
+      ? Number(impedance.zR.toPrecision(REF_IMPEDANCE_DIGIT_COUNT))
+      : environment.refImpedanceOhm;
+    return {
+      model: { ...this.space.buildModel(values), environment: { ...environment, refImpedanceOhm } },
+      startImpedance: getSourceImpedance(startImpedance, environment.refImpedanceOhm),
+      impedance: getSourceImpedance(impedance, refImpedanceOhm),
+      changes: listVariableChanges(this.space.variables, values),
+      isAtLimit,
+    };
   }
+}
 
-  const analysis = analyzeDesign(values, environment.frequencyMHz);
-  const refImpedanceOhm = usesResonantResistance
-    ? Number(analysis.zR.toPrecision(REF_IMPEDANCE_DIGIT_COUNT))
-    : environment.refImpedanceOhm;
-  return {
-    model: { ...space.buildModel(values), environment: { ...environment, refImpedanceOhm } },
-    startImpedance: getSourceImpedance(
-      analyzeDesign({}, environment.frequencyMHz),
-      environment.refImpedanceOhm,
-    ),
-    impedance: getSourceImpedance(analysis, refImpedanceOhm),
-    changes: listVariableChanges(space.variables, values),
-    isAtLimit,
-  };
+/** Trims a model to its frequency. Throws SolverError if the model is invalid. */
+export function resonateModel(input: ResonateInput, control: ResonateControl): ResonateOutput {
+  const { frequencyMHz } = input.model.environment;
+  const trimmer = new ModelTrimmer(input, control);
+  const trimmed = trimmer.runSearches(
+    planTrimSearches(trimmer.space, trimmer.analyzer, frequencyMHz),
+  );
+  if (!input.minimizesSwr || getMatchQuality(trimmed.impedance.swr) === 'good') return trimmed;
+  const scaled = trimmer.runSearches([planScalingSearch(trimmer.space, frequencyMHz)]);
+  const isMatched = !scaled.isAtLimit && getMatchQuality(scaled.impedance.swr) === 'good';
+  return isMatched && scaled.impedance.swr < MAX_SCALED_SWR_FACTOR * trimmed.impedance.swr
+    ? scaled
+    : trimmed;
 }

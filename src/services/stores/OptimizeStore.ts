@@ -34,8 +34,9 @@ export class OptimizeStore {
     this.variables = assignValues(tuneStore.space.variables, tuneStore.values).filter(
       ({ kind }) => kind !== 'frequency' && !(kind === 'height' && groundType === 'free'),
     );
+    const trimIds = tuneStore.space.trimCandidates.map(({ variableId }) => variableId);
     this.selectedIds = this.variables
-      .filter(({ kind }) => kind === 'length')
+      .filter(({ id, kind }) => kind === 'length' || trimIds.includes(id))
       .slice(0, MAX_DEFAULT_VARIABLE_COUNT)
       .map(({ id }) => id);
     this.bandEdgesMHz = getBandEdgesMHz(frequencyMHz, iaruRegion);

@@ -24,13 +24,14 @@ export interface ConnectedElement {
   /** The element's position: where it meets the ground, or else its centre. */
   anchor: Vector3;
   lengthM: number;
+  innerLengthM: number;
   isFed: boolean;
 }
 
 /** A lone wire that is fed further than this from its centre changes only at its longer end. */
 const MAX_CENTER_OFFSET_PCT = 5;
 
-export function sumWireLengthsM(wires: Wire[], wireIndices: number[]): number {
+function sumWireLengthsM(wires: Wire[], wireIndices: number[]): number {
   return wireIndices.reduce((sumM, wireIndex) => sumM + getWireLengthM(wires[wireIndex]), 0);
 }
 
@@ -83,6 +84,7 @@ export function findConnectedElements(model: Model): ConnectedElement[] {
       innerWireIndices,
       anchor: findAnchor(model, tips, innerWires),
       lengthM: sumWireLengthsM(wires, wireIndices),
+      innerLengthM: sumWireLengthsM(wires, innerWireIndices),
       isFed: sources.some(source => wireIndices.includes(source.wireIndex)),
     };
   });

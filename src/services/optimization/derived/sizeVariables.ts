@@ -1,7 +1,7 @@
 import type { DesignVariable } from '../../model/designVariable';
 import type { Geometry } from '../../model/types';
 import { getWireLengthM } from '../../model/wireGeometry';
-import { sumWireLengthsM, type Tip } from './connectedElements';
+import type { ConnectedElement, Tip } from './connectedElements';
 import { nameWires, type NamedGroup } from './elementNames';
 import type { DerivedVariable } from './geometryChange';
 import { groupByKey } from './groupByKey';
@@ -13,6 +13,13 @@ const TIP_RANGE_FACTOR = 3;
 const MIN_END_FRACTION = 0.01;
 /** Changing wires between junctions means rebuilding the element. */
 const INNER_TRIM_PREFERENCE = 0.2;
+
+/** A shorter inner part is only the wire that carries the source. */
+const MIN_INNER_FRACTION = 0.03;
+
+function hasInnerPart({ innerLengthM, lengthM }: ConnectedElement): boolean {
+  return innerLengthM > MIN_INNER_FRACTION * lengthM;
+}
 
 function createLengthVariable(
   id: string,
@@ -51,22 +58,22 @@ function describeTips(
   if (tips.length < elements.length * element.tips.length || element.tips.length === 1) {
     return { label: wireNames, partName: `${freeEnds} ${wireNames.toLowerCase()}` };
   }
-  const part = element.innerWireIndices.length === 0 ? 'leg' : 'tip';
+  const part = hasInnerPart(element) ? 'tip' : 'leg';
   return { label: `${name}, each ${part}`, partName: `each ${part} of ${referToElement(name)}` };
 }
 
 function deriveTipVariable(geometry: Geometry, group: NamedGroup, tips: Tip[]): DerivedVariable {
   const [{ wireIndex, fixedPositionPct }] = tips;
-  const [{ isFed, innerWireIndices }] = group.elements;
+  const [element] = group.elements;
   const { label, partName } = describeTips(group, tips);
   const lengthM = getWireLengthM(geometry.wires[wireIndex]);
-  const factor = innerWireIndices.length > 0 ? TIP_RANGE_FACTOR : RANGE_FACTOR;
+  const factor = hasInnerPart(element) ? TIP_RANGE_FACTOR : RANGE_FACTOR;
   const variable = createLengthVariable(`tip.${wireIndex}`, label, lengthM, factor);
   const occupiedFraction = Math.max(...tips.map(tip => getOccupiedFraction(geometry, tip)));
   const occupiedLengthM = Math.min(occupiedFraction + MIN_END_FRACTION, 1) * lengthM;
   return {
     variable: { ...variable, minimum: Math.max(variable.minimum, occupiedLengthM) },
-    trim: isFed
+    trim: element.isFed
       ? { partName, partCount: fixedPositionPct === 50 ? 2 : 1, preference: 1 }
       : undefined,
     recordChange: (change, value) =>
@@ -74,9 +81,8 @@ function deriveTipVariable(geometry: Geometry, group: NamedGroup, tips: Tip[]): 
   };
 }
 
-function deriveInnerVariable({ wires }: Geometry, { name, elements }: NamedGroup): DerivedVariable {
-  const [{ innerWireIndices, tips, isFed }] = elements;
-  const lengthM = sumWireLengthsM(wires, innerWireIndices);
+function deriveInnerVariable({ name, elements }: NamedGroup): DerivedVariable {
+  const [{ innerWireIndices, innerLengthM: lengthM, tips, isFed }] = elements;
   const isClosed = tips.length === 0;
   const label = `${name}, ${isClosed ? 'total' : 'inner'} wire`;
   const wireNames = isClosed ? referToElement(name) : nameWires(innerWireIndices).toLowerCase();
@@ -108,6 +114,7 @@ export function deriveSizeVariables(
       return [wire.radiusMm, sizesM.map(sizeM => Math.round(sizeM / toleranceM))].join();
     },
   ).map(tips => deriveTipVariable(geometry, group, tips));
-  const hasInnerWires = group.elements[0].innerWireIndices.length > 0;
-  return hasInnerWires ? [...tipVariables, deriveInnerVariable(geometry, group)] : tipVariables;
+  return hasInnerPart(group.elements[0])
+    ? [...tipVariables, deriveInnerVariable(group)]
+    : tipVariables;
 }
