@@ -5,7 +5,7 @@ import { findBand, type IaruRegion } from '../rf/bands';
 import { formatSignificant } from '../units/decimal';
 import { createClosedFormModel } from './closedFormModel';
 import type { AnyParameters } from './parameterField';
-import type { Template } from './template';
+import type { Template, TrimStep } from './template';
 
 export interface GenerateRequest {
   template: Template;
@@ -23,7 +23,7 @@ export interface GeneratedProject {
   feedAdvice: string;
 }
 
-/** In the conditions for which the formulas were made, a smaller gain keeps their dimensions. */
+/** In the conditions for which the formulas were made, a smaller drop in SWR keeps their dimensions. */
 const MIN_SWR_IMPROVEMENT = 0.2;
 
 /** "40 m inverted V", or "100 MHz discone" outside the bands. */
@@ -37,9 +37,14 @@ export function createProjectName(
   return `${bandName} ${template.shortName}`;
 }
 
-function isTrimNeeded({ model, startImpedance, impedance }: ResonateOutput): boolean {
+function isTrimNeeded(
+  { model, startImpedance, impedance }: ResonateOutput,
+  plan: TrimStep[],
+): boolean {
   const { groundType, insulation } = model.environment;
   if (groundType !== 'free' || insulation !== null) return true;
+  // The SWR on one band says nothing about a plan's other bands.
+  if (plan.some(step => step.frequencyMHz !== undefined)) return true;
   return startImpedance.swr - impedance.swr >= MIN_SWR_IMPROVEMENT;
 }
 
@@ -57,7 +62,8 @@ export async function generateProject(
   const trimPlan = template.getTrimPlan?.(parameters, frequencyMHz) ?? [];
   if (trimPlan.length > 0) {
     const trim = await solver.submitJob('resonateModel', { model }, signal, onProgress);
-    if (isTrimNeeded(trim)) return { draft: { ...trim.model, ...details }, trim, feedAdvice };
+    if (isTrimNeeded(trim, trimPlan))
+      return { draft: { ...trim.model, ...details }, trim, feedAdvice };
   }
   return { draft: { ...model, ...details }, trim: null, feedAdvice };
 }

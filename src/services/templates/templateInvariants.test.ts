@@ -44,8 +44,8 @@ function fillForm(template, fractions) {
   return resolveForm(template, enteredValues);
 }
 
-test('there are 26 templates with distinct ids', () => {
-  expect(new Set(TEMPLATES.map(template => template.id)).size).toBe(26);
+test('template ids are distinct', () => {
+  expect(new Set(TEMPLATES.map(template => template.id)).size).toBe(TEMPLATES.length);
 });
 
 describe.each(TEMPLATES)('$id', template => {

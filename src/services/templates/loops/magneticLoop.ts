@@ -120,6 +120,12 @@ export const magneticLoopTemplate = defineTemplate<Parameters, 'diameterM' | 'ca
 
   getTrimPlan: () => [{ goal: 'resonance', variableIds: ['capacitancePf'] }],
 
+  getLengthCorrection: () => ({
+    variableId: 'capacitancePf',
+    partName: 'the capacitor',
+    partCount: 1,
+  }),
+
   createElements: ({ diameterM, capacitancePf }) => [
     {
       name: 'Loop',
