@@ -31,3 +31,25 @@ export function createDipoleDraft(overrides = {}) {
     ...overrides,
   };
 }
+
+/** Creates and opens a dipole, and resolves to its id after the first save attempt. */
+export async function addDipole({ openProjectStore }, overrides = {}) {
+  await openProjectStore.createProject(createDipoleDraft(overrides));
+  return openProjectStore.project.id;
+}
+
+export function editFrequency({ openProjectStore }, frequencyMHz, options) {
+  openProjectStore.applyEdit(
+    'The frequency was changed',
+    ({ geometry, environment }) => ({ geometry, environment: { ...environment, frequencyMHz } }),
+    options,
+  );
+}
+
+export function getProjectNames({ projectListStore }) {
+  return projectListStore.summaries.map(summary => summary.name).sort();
+}
+
+export async function loadFrequencyMHz({ projectListStore }, id) {
+  return (await projectListStore.loadProject(id)).environment.frequencyMHz;
+}

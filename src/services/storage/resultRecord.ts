@@ -3,7 +3,7 @@ import type { AnalysisResult } from '../solver/resultTypes';
 import { endpointsSchema, impedancePointSchema } from './modelSchemas';
 import { storedNumber } from './records';
 
-const SPHERE_STEPS_PER_DB = 1000;
+const GAIN_STEPS_PER_DB = 1000;
 
 const gainsSchema = z.array(storedNumber);
 
@@ -57,19 +57,21 @@ export const resultRecordSchema: z.ZodType<AnalysisResult> = sourceImpedanceSche
   sweep: z.array(sweepPointSchema),
 });
 
-function roundGain(gainDbi: number): number {
-  return Math.round(gainDbi * SPHERE_STEPS_PER_DB) / SPHERE_STEPS_PER_DB;
+function roundGains(gainsByPolarization: Record<string, number[]>): object {
+  const entries = Object.entries(gainsByPolarization).map(([polarization, gainsDbi]) => [
+    polarization,
+    gainsDbi.map(gainDbi => Math.round(gainDbi * GAIN_STEPS_PER_DB) / GAIN_STEPS_PER_DB),
+  ]);
+  return Object.fromEntries(entries);
 }
 
-/** Rounds the sphere's 13,320 gains to 0.001 dB, which keeps the largest result under 1 MB. */
+/** Rounds the large gain tables to 0.001 dB, which keeps the largest result under 1 MB. */
 export function createResultRecord(result: AnalysisResult): object {
-  const sphereEntries = Object.entries(result.sphere).map(([polarization, gainsDbi]) => [
-    polarization,
-    gainsDbi.map(roundGain),
-  ]);
   return {
     ...result,
-    sphere: Object.fromEntries(sphereEntries),
+    azimuthComponents: roundGains(result.azimuthComponents),
+    elevationComponents: roundGains(result.elevationComponents),
+    sphere: roundGains(result.sphere),
     sweep: result.sweep.map(point => ({ resultId: result.id, ...point })),
   };
 }
