@@ -1,0 +1,32 @@
+import { checkHermesAgreement } from './bundles/hermesAgreement';
+import { checkAutolinking, checkCodegen } from './bundles/nativeLibraries';
+import { PLATFORMS, type Platform } from './bundles/reactNativeCli';
+import { buildReleaseBundle, checkSourcePaths, compileBytecode } from './bundles/releaseBundle';
+import { runChecks } from './bundles/runChecks';
+import { SAMPLE_JOBS } from './bundles/sampleJobs';
+import { checkSolverWorklet } from './bundles/solverWorklet';
+import { checkUiWorklets } from './worklets/checkUiWorklets';
+
+async function checkReleaseBundle(platform: Platform): Promise<void> {
+  console.log(`Building the ${platform} release bundle`);
+  const bundle = buildReleaseBundle(platform);
+  await runChecks({
+    'it has nothing from dev/, test/ or scripts/': () => checkSourcePaths(bundle),
+    'hermesc compiles it': () => compileBytecode(bundle),
+    'its solver runs, reports and cancels without inline requires': () =>
+      checkSolverWorklet(bundle),
+  });
+}
+
+async function checkBundles(): Promise<void> {
+  await runChecks({
+    'native libraries are autolinked on both platforms': checkAutolinking,
+    'codegen accepts every native library': checkCodegen,
+    'UI worklets call only functions of the UI runtime': checkUiWorklets,
+    'solver jobs give the same numbers on Hermes and Node': () =>
+      checkHermesAgreement('scripts/bundles/jobsEntry.ts', SAMPLE_JOBS),
+  });
+  for (const platform of PLATFORMS) await checkReleaseBundle(platform);
+}
+
+void checkBundles();
