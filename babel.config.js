@@ -11,4 +11,12 @@ module.exports = {
       },
     ],
   ],
+  // Syntax in dependencies that neither React Native's preset nor Hermes supports.
+  overrides: [
+    { test: './node_modules/zod', plugins: ['@babel/plugin-transform-export-namespace-from'] },
+    {
+      test: './node_modules/filename-reserved-regex',
+      plugins: ['@babel/plugin-transform-unicode-sets-regex'],
+    },
+  ],
 };

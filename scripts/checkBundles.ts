@@ -3,6 +3,7 @@ import { checkAutolinking, checkCodegen } from './bundles/nativeLibraries';
 import { PLATFORMS, type Platform } from './bundles/reactNativeCli';
 import { buildReleaseBundle, checkSourcePaths, compileBytecode } from './bundles/releaseBundle';
 import { runChecks } from './bundles/runChecks';
+import { createSampleFiles } from './bundles/sampleFiles';
 import { SAMPLE_JOBS } from './bundles/sampleJobs';
 import { checkSolverWorklet } from './bundles/solverWorklet';
 import { checkUiWorklets } from './worklets/checkUiWorklets';
@@ -25,8 +26,13 @@ async function checkBundles(): Promise<void> {
     'UI worklets call only functions of the UI runtime': checkUiWorklets,
     'solver jobs give the same numbers on Hermes and Node': () =>
       checkHermesAgreement('scripts/bundles/jobsEntry.ts', SAMPLE_JOBS),
+    'import, export and storage give the same output on Hermes and Node': () =>
+      checkHermesAgreement('scripts/bundles/filesEntry.ts', createSampleFiles()),
   });
   for (const platform of PLATFORMS) await checkReleaseBundle(platform);
 }
 
-void checkBundles();
+checkBundles().catch((error: Error) => {
+  console.error(`FAIL ${error.message}`);
+  process.exitCode = 1;
+});

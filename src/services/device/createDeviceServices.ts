@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AppServices } from '../appServices';
-import { subscribeToFiles } from './fileOpenListener';
+import { createFileOpenListener } from './fileOpenListener';
 import { pickFile } from './filePicker';
 import { saveFile, shareFile } from './shareService';
 import { createWorkletSolver } from './workletSolver';
@@ -13,7 +13,7 @@ export function createDeviceServices(): AppServices {
     storage: createAsyncStorage(DATABASE_NAME),
     filePicker: { pickFile },
     shareService: { shareFile, saveFile },
-    fileOpenListener: { subscribeToFiles },
+    fileOpenListener: createFileOpenListener(),
     solver: createWorkletSolver(),
   };
 }

@@ -1,7 +1,7 @@
 import { documents } from '../../../test/fakes/nativeFileModules';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { Linking } from 'react-native';
-import { subscribeToFiles } from './fileOpenListener';
+import { createFileOpenListener } from './fileOpenListener';
 
 const FILE_URI = 'file:///var/mobile/Documents/Inbox/20%20m%20Yagi.maa';
 const CONTENT_URI = 'content://com.example.mail/attachments/1042';
@@ -11,7 +11,7 @@ function startListening(initialUrl) {
   const openedFiles = [];
   documents.set(FILE_URI, DOCUMENT_BYTES).set(CONTENT_URI, DOCUMENT_BYTES);
   Linking.getInitialURL.mockResolvedValueOnce(initialUrl);
-  const unsubscribe = subscribeToFiles(file => openedFiles.push(file));
+  const unsubscribe = createFileOpenListener().subscribeToFiles(file => openedFiles.push(file));
   return { openedFiles, unsubscribe };
 }
 
@@ -65,6 +65,15 @@ test('a file that is still being copied at unsubscription is not delivered', asy
   unsubscribe();
   await flushPromises();
   expect(openedFiles).toEqual([]);
+});
+
+test('a second subscription does not open the launch file again', () => {
+  const listener = createFileOpenListener();
+  Linking.getInitialURL.mockResolvedValueOnce(null);
+  const unsubscribe = listener.subscribeToFiles(jest.fn());
+  unsubscribe();
+  listener.subscribeToFiles(jest.fn());
+  expect(Linking.getInitialURL).toHaveBeenCalledTimes(1);
 });
 
 test('unsubscribing removes the link listener', () => {
