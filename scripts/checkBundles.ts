@@ -10,29 +10,28 @@ import { checkUiWorklets } from './worklets/checkUiWorklets';
 
 async function checkReleaseBundle(platform: Platform): Promise<void> {
   console.log(`Building the ${platform} release bundle`);
-  const bundle = buildReleaseBundle(platform);
+  const bundle = await buildReleaseBundle(platform);
   await runChecks({
-    'it has nothing from dev/, test/ or scripts/': () => checkSourcePaths(bundle),
-    'hermesc compiles it': () => compileBytecode(bundle),
-    'its solver runs, reports and cancels without inline requires': () =>
-      checkSolverWorklet(bundle),
+    [`${platform}: nothing from dev/, test/ or scripts/`]: () => checkSourcePaths(bundle),
+    [`${platform}: hermesc compiles the bundle`]: () => compileBytecode(bundle),
+    [`${platform}: solver jobs run without inline requires`]: () => checkSolverWorklet(bundle),
   });
 }
 
-async function checkBundles(): Promise<void> {
-  await runChecks({
-    'native libraries are autolinked on both platforms': checkAutolinking,
-    'codegen accepts every native library': checkCodegen,
-    'UI worklets call only functions of the UI runtime': checkUiWorklets,
-    'solver jobs give the same numbers on Hermes and Node': () =>
-      checkHermesAgreement('scripts/bundles/jobsEntry.ts', SAMPLE_JOBS),
-    'import, export and storage give the same output on Hermes and Node': () =>
-      checkHermesAgreement('scripts/bundles/filesEntry.ts', createSampleFiles()),
+// The builds take most of the time, so they run in parallel with the other checks.
+for (const platform of PLATFORMS) {
+  checkReleaseBundle(platform).catch((error: Error) => {
+    console.error(`FAIL ${platform}: ${error.message}`);
+    process.exitCode = 1;
   });
-  for (const platform of PLATFORMS) await checkReleaseBundle(platform);
 }
 
-checkBundles().catch((error: Error) => {
-  console.error(`FAIL ${error.message}`);
-  process.exitCode = 1;
+void runChecks({
+  'native libraries are autolinked on both platforms': checkAutolinking,
+  'codegen accepts every native library': checkCodegen,
+  'UI worklets call only functions of the UI runtime': checkUiWorklets,
+  'solver jobs give the same numbers on Hermes and Node': () =>
+    checkHermesAgreement('scripts/bundles/jobsEntry.ts', SAMPLE_JOBS),
+  'import, export and storage give the same output on Hermes and Node': () =>
+    checkHermesAgreement('scripts/bundles/filesEntry.ts', createSampleFiles()),
 });

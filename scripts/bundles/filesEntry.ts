@@ -1,5 +1,6 @@
 import './installTextEncoder';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { NIL as NIL_UUID } from 'uuid';
 import { exportSweepCsv } from '../../src/services/formats/exportSweepCsv';
 import { exportMaa } from '../../src/services/formats/maa/exportMaa';
 import { importMaa } from '../../src/services/formats/maa/importMaa';
@@ -23,7 +24,7 @@ function importProject(bytes: Uint8Array): Project {
   return {
     // A picked file arrives from the native side as base64.
     ...importMaa(fromBase64(toBase64(bytes)), 'sample.maa').draft,
-    id: 'sample',
+    id: NIL_UUID,
     createdAt,
     updatedAt: createdAt,
     lastResultId: null,
@@ -32,12 +33,18 @@ function importProject(bytes: Uint8Array): Project {
   };
 }
 
+function storeAndRead(project: Project): Project {
+  const outcome = parseRecord(serializeRecord(createProjectRecord(project)), projectRecordSchema);
+  if (outcome.status !== 'valid') throw new Error(`Unreadable record: status=${outcome.status}`);
+  return outcome.value;
+}
+
 /** Imports each .maa file, stores and reads its record, and exports it in every format. */
 export default function processFiles(files: number[][]): object[] {
   return files.map(bytes => {
-    const project = importProject(Uint8Array.from(bytes));
+    const project = storeAndRead(importProject(Uint8Array.from(bytes)));
     return {
-      record: parseRecord(serializeRecord(createProjectRecord(project)), projectRecordSchema),
+      project,
       summary: summarizeProject(project, null),
       modelHash: getModelHash(project),
       exports: [exportMaa(project), exportNec(project), exportSweepCsv(project.name, SWEEP_POINTS)],

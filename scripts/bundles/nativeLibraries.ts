@@ -11,18 +11,18 @@ function listNativeDependencyNames(): string[] {
   );
 }
 
-export function checkAutolinking(): string {
-  const linkedNames = listNativeLibraries()
+export async function checkAutolinking(): Promise<string> {
+  const linkedNames = (await listNativeLibraries())
     .filter(library => PLATFORMS.every(platform => library.platforms[platform]))
     .map(library => library.name);
   assert.deepEqual(linkedNames.sort(), listNativeDependencyNames().sort());
   return `${linkedNames.length} libraries`;
 }
 
-export function checkCodegen(): void {
+export async function checkCodegen(): Promise<void> {
   const outputDirectory = join(PROJECT_DIRECTORY, 'build/codegen');
   rmSync(outputDirectory, { recursive: true, force: true });
-  runReactNativeCli(['codegen', '--platform=all', `--outputPath=${outputDirectory}`]);
+  await runReactNativeCli(['codegen', '--platform=all', `--outputPath=${outputDirectory}`]);
   const outputPaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });
   for (const name of listNativeDependencyNames()) {
     const packagePath = join(PROJECT_DIRECTORY, 'node_modules', name, 'package.json');

@@ -1,5 +1,6 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 export const PLATFORMS = ['android', 'ios'] as const;
@@ -15,15 +16,13 @@ interface NativeLibrary {
 const CLI_PATH = join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js');
 
 /** Returns the standard output of `react-native` with the given arguments. */
-export function runReactNativeCli(cliArguments: string[]): string {
-  return execFileSync(process.execPath, [CLI_PATH, ...cliArguments], {
-    cwd: PROJECT_DIRECTORY,
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
+export async function runReactNativeCli(cliArguments: string[]): Promise<string> {
+  const options = { cwd: PROJECT_DIRECTORY };
+  const output = await promisify(execFile)(process.execPath, [CLI_PATH, ...cliArguments], options);
+  return output.stdout;
 }
 
 /** The libraries that autolinking adds to the Gradle and CocoaPods builds. */
-export function listNativeLibraries(): NativeLibrary[] {
-  return Object.values(JSON.parse(runReactNativeCli(['config'])).dependencies);
+export async function listNativeLibraries(): Promise<NativeLibrary[]> {
+  return Object.values(JSON.parse(await runReactNativeCli(['config'])).dependencies);
 }

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join, relative, sep } from 'node:path';
+import { promisify } from 'node:util';
 import { HERMES_COMPILER_PATH } from '../hermes/hermesExecutables';
 import { PROJECT_DIRECTORY } from '../projectDirectory';
-import { runReactNativeCli, type Platform } from './reactNativeCli';
+import { PLATFORMS, runReactNativeCli, type Platform } from './reactNativeCli';
 
 const APP_SOURCE_PATTERN = /^(src\/|node_modules\/|assets\/|index\.js$|(app|package)\.json$)/;
 const TEST_SOURCE_PATTERN = /^src\/.*\.test\./;
@@ -20,11 +22,19 @@ function convertToProjectPath(sourceName: string): string {
   return relative(PROJECT_DIRECTORY, sourceName.replace(/^virtual:/, '')).replaceAll(sep, '/');
 }
 
+/** Metro's source map has one section for its generated prelude, then one for each file. */
+function readSourcePaths(sourceMapPath: string): string[] {
+  const sourceMap: { sections: { map: { sources: [string] } }[] } = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  return sourceMap.sections.slice(1).map(({ map }) => convertToProjectPath(map.sources[0]));
+}
+
 /** Runs `react-native bundle` as Gradle and Xcode do for a release build with Hermes. */
-export function buildReleaseBundle(platform: Platform): ReleaseBundle {
+export async function buildReleaseBundle(platform: Platform): Promise<ReleaseBundle> {
   const outputDirectory = join(PROJECT_DIRECTORY, 'build/bundles', platform);
   const path = join(outputDirectory, 'main.jsbundle');
-  runReactNativeCli([
+  await runReactNativeCli([
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
@@ -33,15 +43,15 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
     `--bundle-output=${path}`,
     `--sourcemap-output=${path}.map`,
     `--assets-dest=${outputDirectory}`,
+    `--max-workers=${Math.ceil(availableParallelism() / PLATFORMS.length)}`,
   ]);
-  const sourceNames: string[] = JSON.parse(readFileSync(`${path}.map`, 'utf8')).sources;
-  const fileNames = sourceNames.filter(name => name !== '__prelude__');
-  return { path, sourcePaths: fileNames.map(convertToProjectPath) };
+  return { path, sourcePaths: readSourcePaths(`${path}.map`) };
 }
 
-export function compileBytecode({ path }: ReleaseBundle): string {
+export async function compileBytecode({ path }: ReleaseBundle): Promise<string> {
   const bytecodePath = `${path}.hbc`;
-  execFileSync(HERMES_COMPILER_PATH, ['-w', '-O', '-emit-binary', '-out', bytecodePath, path]);
+  const options = ['-w', '-O', '-emit-binary', '-out', bytecodePath];
+  await promisify(execFile)(HERMES_COMPILER_PATH, [...options, path]);
   return `${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB`;
 }
 

@@ -22,10 +22,11 @@ function findReleaseManifests(sourceDirectory) {
     .map(path => join(sourceDirectory, path));
 }
 
-test('the release manifest removes exactly the permissions that linked libraries declare', () => {
+test('the release manifest removes exactly the permissions that linked libraries declare', async () => {
+  const libraries = await listNativeLibraries();
   const sourceDirectories = [
     'node_modules/react-native/ReactAndroid',
-    ...listNativeLibraries().flatMap(library => library.platforms.android?.sourceDir ?? []),
+    ...libraries.flatMap(library => library.platforms.android?.sourceDir ?? []),
   ];
   const declared = sourceDirectories.flatMap(findReleaseManifests).flatMap(readPermissions);
   const removed = readPermissions('android/app/src/release/AndroidManifest.xml');
