@@ -11,6 +11,10 @@ export const test = baseTest.extend({
     });
     page.on('websocket', socket => externalUrls.push(socket.url()));
     page.on('pageerror', error => pageErrors.push(error.stack));
+    // Chromium only logs invalid SVG path data, which crashes the app on Android.
+    page.on('console', message => {
+      if (/^Error: <\w+> attribute/.test(message.text())) pageErrors.push(message.text());
+    });
 
     await page.goto('/');
     await runTest(page);
