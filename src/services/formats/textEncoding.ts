@@ -9,12 +9,17 @@ interface DecodedText {
   encoding: TextEncoding;
 }
 
+/** Bounds the time that detection takes. A .maa file of 2000 wires is smaller than this. */
+const SAMPLE_SIZE_BYTES = 200_000;
+
 function isTextEncoding(name: string): name is TextEncoding {
   return (TEXT_ENCODINGS as readonly string[]).includes(name);
 }
 
 export function decodeText(bytes: Uint8Array): DecodedText {
-  const names = analyse(bytes).map(match => match.name.toLowerCase());
+  const names = analyse(bytes.subarray(0, SAMPLE_SIZE_BYTES)).map(match =>
+    match.name.toLowerCase(),
+  );
   // chardet names windows-1252 only when a byte is in the range 0x80–0x9F.
   const encoding = names.find(isTextEncoding) ?? 'windows-1252';
   return { text: new TextDecoder(encoding).decode(bytes), encoding };

@@ -23,7 +23,7 @@ const MMANA_WAVELENGTH_M_MHZ = 299.8;
 /** MMANA accepts a segment of up to 1 / 0.85 times the target length before it adds another. */
 const SEGMENT_LENGTH_TOLERANCE = 0.85;
 /** Bounds the number of steps in a taper. */
-const MIN_GROWTH_FACTOR = 1.001;
+const MIN_GROWTH_FACTOR = 1.01;
 
 /** MMANA-GAL's settings for a new model. */
 const NEW_MODEL_SEGMENTATION: MmanaSegmentation = {
@@ -138,8 +138,7 @@ function divideSection(
   settings: MmanaSegmentation,
   wavelengthM: number,
 ): RunSize[] {
-  // MMANA-GAL rounds an odd count up, which puts a pulse at the centre.
-  if (segmentCode > 0) return [{ lengthM, segmentCount: 2 * Math.ceil(segmentCode / 2) }];
+  if (segmentCode > 0) return [{ lengthM, segmentCount: segmentCode }];
   const segmentation = resolveSegmentation(settings, segmentCode);
   switch (segmentCode) {
     case SEGMENT_CODES.uniform:

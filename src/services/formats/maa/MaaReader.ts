@@ -73,19 +73,25 @@ export class MaaReader {
     return this.isInBody(rowIndex) || isCutOffAfterHeader ? this.readRow(label) : null;
   }
 
-  /** Skips past the line that starts with `prefix`. Without one, stops at the comment, if any. */
-  skipToMarker(prefix: string): boolean {
-    this.skipUnknownLines(
-      this.findLineIndex(({ text }) => text.startsWith(prefix) || text.startsWith(COMMENT_PREFIX)),
-    );
-    if (!this.lines[this.lineIndex]?.text.startsWith(prefix)) return false;
-    this.lineIndex++;
-    return true;
+  /** Skips past the next `$$$` line that a count follows. Without one, skips to the comment. */
+  skipToTaperTable(): boolean {
+    for (;;) {
+      this.skipUnknownLines(this.findLineIndex(isMarker));
+      if (!this.lines[this.lineIndex]?.text.startsWith(TAPER_PREFIX)) return false;
+      const rowIndex = this.findLineIndex(line => !isHeader(line), this.lineIndex + 1);
+      if (/^\d\w*[\s,]*$/.test(this.lines[rowIndex]?.text ?? '')) {
+        this.lineIndex = rowIndex;
+        return true;
+      }
+      this.skipUnknownLines(rowIndex);
+    }
   }
 
-  /** The unread lines as written, blank ones included. */
-  getRemainingLines(): string[] {
-    return this.fileLines.slice(this.lines[this.lineIndex - 1].lineNumber).map(line => line.text);
+  /** The lines after `###` as written, blank ones included. */
+  readCommentLines(): string[] {
+    this.skipUnknownLines(this.findLineIndex(line => line.text.startsWith(COMMENT_PREFIX)));
+    if (this.lineIndex === this.lines.length) return [];
+    return this.fileLines.slice(this.lines[this.lineIndex].lineNumber).map(line => line.text);
   }
 
   private createRow(label: string, lineIndex: number): MaaRow {

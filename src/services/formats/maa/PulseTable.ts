@@ -1,5 +1,10 @@
 import { least, sum } from 'd3-array';
-import { computeConnectivity, isGrounded, type Connectivity } from '../../model/connectivity';
+import {
+  computeConnectivity,
+  isGrounded,
+  isInsulator,
+  type Connectivity,
+} from '../../model/connectivity';
 import { computeMmanaSegmentRuns, getMmanaSegmentation } from '../../model/mmanaSegmentation';
 import type { WireEnd } from '../../model/modelIssue';
 import type { Environment, Wire, WirePosition } from '../../model/types';
@@ -9,7 +14,6 @@ import { ANCHOR_POSITIONS_PCT, type PulseAnchor, type RelativePosition } from '.
 
 /** MMANA-GAL substitutes this for a frequency of 0. */
 const SUBSTITUTE_FREQUENCY_MHZ = 14.15;
-const ANCHORS: PulseAnchor[] = ['b', 'c', 'e'];
 
 /** Equally spaced pulses: those of a wire with indices from firstIndex. */
 interface PulseRun {
@@ -45,7 +49,21 @@ export class PulseTable {
     return group.ends[0].wireIndex < wireIndex || isGrounded(group.point, this.environment);
   }
 
-  /** 0 for an insulator and for a missing wire. */
+  /** False for an insulator, a zero-length wire and a missing wire. */
+  isConductor(wireIndex: number): boolean {
+    const wire: Wire | undefined = this.wires[wireIndex];
+    return wire !== undefined && !isInsulator(wire) && getWireLengthM(wire) > 0;
+  }
+
+  /**
+   * An odd segment count has no pulse at the centre. A bare `c` still means 50% on such a wire,
+   * which is what its author intends, and MMANA-GAL is reported to round the count up.
+   */
+  hasCenterSegment(wireIndex: number): boolean {
+    const wire: Wire | undefined = this.wires[wireIndex];
+    return wire?.segments % 2 === 1 && wire.taperSections?.origin !== 'end1';
+  }
+
   countPulses(wireIndex: number): number {
     return sum(this.getRuns(wireIndex), run => run.count);
   }
@@ -79,8 +97,11 @@ export class PulseTable {
   /** Names the nearest pulse with the smallest offset, which depends least on the mesh. */
   getRelativePosition(position: WirePosition): RelativePosition {
     const { wireIndex, positionPct } = position;
+    const hasCenterSegment = this.hasCenterSegment(wireIndex);
+    if (hasCenterSegment && positionPct === 50) return { wireIndex, anchor: 'c', offset: 0 };
     const pulse = this.findNearestPulse(position);
-    const candidates = ANCHORS.map(anchor => {
+    const anchors: PulseAnchor[] = hasCenterSegment ? ['b', 'e'] : ['b', 'c', 'e'];
+    const candidates = anchors.map(anchor => {
       const origin = { wireIndex, anchor, offset: 0 };
       const stepCount = pulse ? pulse.pulseIndex - this.getPulseIndex(origin) : 0;
       return { ...origin, offset: anchor === 'e' ? -stepCount : stepCount };

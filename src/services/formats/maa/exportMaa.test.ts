@@ -42,6 +42,15 @@ test('a file that uses every section is equal after export and import', () => {
   expect(reimportDraft(draft)).toEqual(draft);
 });
 
+test('the centre of 5 segments and the pulse beside it stay distinct', () => {
+  const wires = ['0, -5, 0, 0, 5, 0, 0.001, 5'];
+  const draft = importSections({ wires, sources: ['w1c, 0, 1', 'w1b2, 0, 1'] });
+  expect(reimportDraft(draft).geometry.sources).toMatchObject([
+    { positionPct: 50 },
+    { positionPct: 60 },
+  ]);
+});
+
 test('coordinates keep every digit, so that joined and grounded ends stay exact', () => {
   const wires = [{ ...DIPOLE.geometry.wires[0], x1: 0.1 + 0.2, z1: 1e-17, z2: Math.PI }];
   expect(reimportDraft(createDraft({ geometry: { wires } })).geometry.wires).toEqual(wires);

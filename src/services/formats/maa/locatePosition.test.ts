@@ -27,8 +27,8 @@ test.each([
   expect(locateSource(position)).toEqual([0, expectedPct]);
 });
 
-test('an odd segment count has its centre pulse at 50%', () => {
-  expect(locateSource('w1c', ['0, -5, 0, 0, 5, 0, 0.001, 15'])).toEqual([0, 50]);
+test.each([1, 15])('w1c on a wire of %i segments is at 50%%', segmentCount => {
+  expect(locateSource('w1c', [`0, -5, 0, 0, 5, 0, 0.001, ${segmentCount}`])).toEqual([0, 50]);
 });
 
 test('a wire owns the pulse where it touches an earlier wire', () => {

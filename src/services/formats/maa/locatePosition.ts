@@ -20,9 +20,13 @@ function locateRelativePosition(
   table: PulseTable,
   position: RelativePosition,
 ): WirePosition | null {
-  const { wireIndex } = position;
+  const { wireIndex, anchor, offset } = position;
+  if (!table.isConductor(wireIndex)) return null;
+  if (anchor === 'c' && offset === 0 && table.hasCenterSegment(wireIndex)) {
+    return { wireIndex, positionPct: 50 };
+  }
   const pulseCount = table.countPulses(wireIndex);
-  if (pulseCount === 0) return null;
+  if (pulseCount === 0) return { wireIndex, positionPct: ANCHOR_POSITIONS_PCT[anchor] };
   const pulseIndex = table.getPulseIndex(position);
   // One step beyond the owned pulses is the wire's own end, which is how converters name it.
   if (pulseIndex === -1 && !table.ownsEnd({ wireIndex, end: 1 })) {

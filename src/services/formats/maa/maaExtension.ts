@@ -23,8 +23,11 @@ const extensionSchema = z
 /** What .maa has no field for. It is written as one line of JSON at the end of the comment. */
 export type MaaExtension = z.infer<typeof extensionSchema>;
 
+function hasExtensionPrefix(line: string): boolean {
+  return line.startsWith(EXTENSION_PREFIX);
+}
+
 function parseExtensionLine(line: string): MaaExtension | null {
-  if (!line.startsWith(EXTENSION_PREFIX)) return null;
   try {
     return extensionSchema.parse(JSON.parse(line.slice(EXTENSION_PREFIX.length)));
   } catch {
@@ -32,17 +35,23 @@ function parseExtensionLine(line: string): MaaExtension | null {
   }
 }
 
-/** Takes the last extension line out of a comment. MMANA-GAL may have added lines after it. */
+/**
+ * Takes the last extension line out of a comment; MMANA-GAL may have added lines after it. An
+ * invalid one stays in the comment.
+ */
 export function extractExtension(lines: string[]): { comment: string; extension: MaaExtension } {
-  const extensions = lines.map(parseExtensionLine);
-  const lineIndex = extensions.map(extension => extension !== null).lastIndexOf(true);
-  const commentLines = lines.filter((_, index) => index !== lineIndex);
-  return { comment: commentLines.join('\n').trim(), extension: extensions[lineIndex] ?? {} };
+  const lineIndex = lines.map(hasExtensionPrefix).lastIndexOf(true);
+  const extension = lineIndex < 0 ? null : parseExtensionLine(lines[lineIndex]);
+  const commentLines = extension ? lines.filter((_, index) => index !== lineIndex) : lines;
+  return {
+    comment: commentLines.map(removeControlCharacters).join('\n').trim(),
+    extension: extension ?? {},
+  };
 }
 
 /** An empty extension is written only to stop a line of the user's from being read as one. */
 export function appendExtension(commentLines: string[], extension: MaaExtension): string[] {
   const json = JSON.stringify(extension);
-  const isNeeded = json !== '{}' || commentLines.some(parseExtensionLine);
+  const isNeeded = json !== '{}' || commentLines.some(hasExtensionPrefix);
   return isNeeded ? [...commentLines, EXTENSION_PREFIX + json] : commentLines;
 }

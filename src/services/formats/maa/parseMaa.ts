@@ -1,7 +1,7 @@
 import type { Wire } from '../../model/types';
 import { MaaError, type ForeignFormat } from './maaError';
 import { extractExtension, type MaaExtension } from './maaExtension';
-import { COMMENT_PREFIX, TAPER_PREFIX } from './maaHeaders';
+import { COMMENT_PREFIX } from './maaHeaders';
 import type { LoadCircuit } from './maaLoads';
 import { MaaReader } from './MaaReader';
 import type { MaaStack } from './maaStack';
@@ -46,10 +46,9 @@ function parseSections(reader: MaaReader): MaaDocument {
   const sources = parseSources(reader, stack.countY * stack.countZ);
   const loads = parseLoads(reader, stack.countY * stack.countZ);
   const settings = parseSettings(reader, sources.flag !== null || loads.flag !== null);
-  const tapers = reader.skipToMarker(TAPER_PREFIX) ? parseTaperTable(reader) : new Map();
+  const tapers = parseTapers(reader);
   const wires = wireRows.map(wireRow => applyTaper(wireRow, tapers));
-  const commentLines = reader.skipToMarker(COMMENT_PREFIX) ? reader.getRemainingLines() : [];
-  const { comment, extension } = extractExtension(commentLines);
+  const { comment, extension } = extractExtension(reader.readCommentLines());
   const { unknownLines } = reader;
   return {
     title,

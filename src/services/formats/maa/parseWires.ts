@@ -110,16 +110,17 @@ function parseTaper(row: MaaRow): TaperSections {
 }
 
 /** The tapers by key, in mm like the wire radii that refer to them. The first row of a key wins. */
-export function parseTaperTable(reader: MaaReader): Map<number, TaperSections> {
-  const countRow = reader.readRow('the taper count');
-  countRow.checkFieldCount(1);
-  const rowCount = countRow.readNumber(0, countRow.label, COUNT_RULE);
+export function parseTapers(reader: MaaReader): Map<number, TaperSections> {
   const tapers = new Map<number, TaperSections>();
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-    const row = reader.readRow(`taper ${rowIndex + 1}`);
-    const taper = parseTaper(row);
-    const keyMm = convertToMm(row.readNumber(0, `the key of ${row.label}`, DISTANCE_RULE));
-    if (!tapers.has(keyMm)) tapers.set(keyMm, taper);
+  while (reader.skipToTaperTable()) {
+    const countRow = reader.readRow('the taper count');
+    const rowCount = countRow.readNumber(0, countRow.label, COUNT_RULE);
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+      const row = reader.readRow(`taper ${rowIndex + 1}`);
+      const taper = parseTaper(row);
+      const keyMm = convertToMm(row.readNumber(0, `the key of ${row.label}`, DISTANCE_RULE));
+      if (!tapers.has(keyMm)) tapers.set(keyMm, taper);
+    }
   }
   return tapers;
 }

@@ -11,7 +11,7 @@ function findWireEnd({ wireIndex, positionPct }: WirePosition): WireEnd | null {
 /** The wire end at `position`, if the wire conducts but does not own a pulse there. */
 function findUnownedEnd(table: PulseTable, position: WirePosition): WireEnd | null {
   const wireEnd = findWireEnd(position);
-  if (!wireEnd || table.countPulses(wireEnd.wireIndex) === 0) return null;
+  if (!wireEnd || !table.isConductor(wireEnd.wireIndex)) return null;
   return table.ownsEnd(wireEnd) ? null : wireEnd;
 }
 
@@ -40,7 +40,7 @@ function reorderWires(geometry: Geometry, table: PulseTable): Geometry {
 
 /**
  * Where two wires meet, the later wire's end is the same point in the same circuit. Any other
- * unowned end has no pulse, and the nearest one is a segment inside the wire.
+ * unowned end has no pulse, and the nearest one is a segment inside the wire, or its centre.
  */
 function moveToOwnedPulse<Item extends WirePosition>(table: PulseTable, item: Item): Item {
   const wireEnd = findUnownedEnd(table, item);
@@ -50,7 +50,7 @@ function moveToOwnedPulse<Item extends WirePosition>(table: PulseTable, item: It
     const [{ wireIndex, end }] = joinedEnds;
     return { ...item, wireIndex, positionPct: end === 1 ? 0 : 100 };
   }
-  return { ...item, positionPct: table.findNearestPulse(item)?.positionPct ?? item.positionPct };
+  return { ...item, positionPct: table.findNearestPulse(item)?.positionPct ?? 50 };
 }
 
 function moveSource(table: PulseTable, source: Source): Source {

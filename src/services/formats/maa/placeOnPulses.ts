@@ -15,14 +15,18 @@ function isNear(firstPct: number, secondPct: number): boolean {
   return Math.abs(firstPct - secondPct) <= POSITION_TOLERANCE_PCT;
 }
 
+function isBetweenPulses(table: PulseTable, position: WirePosition): boolean {
+  const { wireIndex, positionPct } = position;
+  if (positionPct <= 0 || positionPct >= 100 || !table.isConductor(wireIndex)) return false;
+  if (positionPct === 50 && table.hasCenterSegment(wireIndex)) return false;
+  const pulse = table.findNearestPulse(position);
+  return !pulse || !isNear(pulse.positionPct, positionPct);
+}
+
 /** Loads come first: splitting at a symmetric pair of them leaves a centre source on a pulse. */
 function findPositionBetweenPulses({ geometry, environment }: Model): WirePosition | undefined {
   const table = new PulseTable(geometry.wires, environment);
-  return [...geometry.loads, ...geometry.sources].find(position => {
-    const { positionPct } = position;
-    const pulse = positionPct > 0 && positionPct < 100 && table.findNearestPulse(position);
-    return pulse && !isNear(pulse.positionPct, positionPct);
-  });
+  return [...geometry.loads, ...geometry.sources].find(item => isBetweenPulses(table, item));
 }
 
 function placeAtWireEnd(model: Model, { wireIndex, positionPct }: WirePosition): Model {
