@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CONDUCTOR_MATERIALS, type ConductorMaterialId } from '../../model/conductorMaterials';
+import { removeControlCharacters } from '../textLines';
 
 const EXTENSION_PREFIX = 'Wirelobe: ';
 

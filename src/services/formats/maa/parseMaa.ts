@@ -12,7 +12,7 @@ import {
   type Excitation,
 } from './parseAttachments';
 import { parseSettings, type SettingsSections } from './parseSettings';
-import { applyTaper, parseTaperTable, parseWireSection } from './parseWires';
+import { applyTaper, parseTapers, parseWireSection } from './parseWires';
 
 /** The content of a .maa file, before positions are located and the stack is expanded. */
 export interface MaaDocument {
