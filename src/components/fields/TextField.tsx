@@ -30,5 +30,5 @@ export function TextField({ label, errorText, hint, ...inputProps }: TextFieldPr
 }
 
 const styles = StyleSheet.create({
-  multiline: { height: 112, paddingVertical: 12, textAlignVertical: 'top' },
+  multiline: { height: 112, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
 });
