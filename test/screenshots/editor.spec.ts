@@ -2,13 +2,13 @@ import { test } from '../support/appTest';
 import { chooseMenuAction, getRow, openInEditor, setWireLength } from '../support/editorActions';
 import {
   fillNumberFields,
-  getButton,
   getField,
   saveScreenshot,
   selectOption,
   selectTab,
   tapButton,
 } from '../support/pageActions';
+import { calculateProject } from '../support/resultsActions';
 import { createTemplateProject } from '../support/templateActions';
 
 const FAULTY_MODEL = {
@@ -79,8 +79,7 @@ for (const [prefix, viewport] of [
 
     test('tubing and stale results', async ({ page }) => {
       await openInEditor(page, 'test/fixtures/reference/yagi-3-element-20m.maa');
-      await tapButton(page, 'Calculate');
-      await getButton(page, 'Build sheet').waitFor();
+      await calculateProject(page);
       await tapButton(page, 'Back');
       await setWireLength(page, 1, '10.6');
       await capture(page, 'stale');

@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { confirmImport, pickImportFile } from './importActions';
 import { createMaaText } from './maaFiles';
-import { fillNumberFields, getButton, selectTab, tapButton } from './pageActions';
+import { fillNumberFields, selectTab, tapButton } from './pageActions';
 
 /** `name` is for example "Wire 4". */
 export function getRow(page, name) {
@@ -25,17 +27,9 @@ export async function setWireLength(page, wireNumber, lengthText) {
 
 /** From the Project List to the editor. `file` is a path, or the sections for `createMaaText`. */
 export async function openInEditor(page, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Import .maa');
-  await (
-    await fileChooser
-  ).setFiles(
-    typeof file === 'string'
-      ? file
-      : { name: 'test.maa', mimeType: 'text/plain', buffer: Buffer.from(createMaaText(file)) },
-  );
-  await tapButton(page, 'Confirm import');
-  await getButton(page, 'Calculate').waitFor();
+  const content = typeof file === 'string' ? readFileSync(file) : createMaaText(file);
+  await pickImportFile(page, 'antenna.maa', content);
+  await confirmImport(page);
 }
 
 /** Real touch events. Each finger is [fromX, fromY, toX, toY] in page coordinates. */

@@ -26,7 +26,9 @@ const VIEW_OPTIONS: Option<ViewName>[] = [
 
 const MARGIN_X = 36;
 const MARGIN_Y = 22;
-const MARGIN_ABOVE_CHIPS = 62;
+/** The end numbers of a source's or load's wire are beyond its ends. */
+const MARGIN_Y_AROUND_END_NUMBERS = 34;
+const MARGIN_ABOVE_CHIPS = 70;
 
 interface WireViewProps {
   model: Model;
@@ -100,11 +102,13 @@ function WireCanvas({
     () => createWireScene({ geometry, environment }, showsGround),
     [geometry, environment, showsGround],
   );
+  const marginY =
+    isEditing && selectedItem?.type !== 'wire' ? MARGIN_Y_AROUND_END_NUMBERS : MARGIN_Y;
   const projection = useProjection(camera, scene.subject, {
     ...size,
     marginX: MARGIN_X,
-    marginTop: MARGIN_Y,
-    marginBottom: hasViewChips ? MARGIN_ABOVE_CHIPS : MARGIN_Y,
+    marginTop: marginY,
+    marginBottom: hasViewChips ? MARGIN_ABOVE_CHIPS : marginY,
   });
 
   return (

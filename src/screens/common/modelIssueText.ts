@@ -61,7 +61,7 @@ export function getModelErrorText(error: ModelError): IssueText {
     case 'tooManySegments':
       return {
         title: 'Too many segments',
-        message: `The limit is ${MAX_SEGMENT_COUNT}. Remove ${formatCount(error.segmentCount - MAX_SEGMENT_COUNT, 'segment')} to calculate.`,
+        message: `Remove ${formatCount(error.segmentCount - MAX_SEGMENT_COUNT, 'segment')} to reach the limit of ${MAX_SEGMENT_COUNT}.`,
       };
     case 'frequencyOutOfRange':
       return {

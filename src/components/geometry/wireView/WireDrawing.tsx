@@ -100,15 +100,18 @@ function Labels({
   ...size
 }: WireDrawingProps): ReactElement {
   const lengthQuantity = useUnits().getLengthQuantity(model.environment.frequencyMHz);
+  const selectedWireIndex = selection?.item.type === 'wire' ? selection.item.index : null;
   const heightLine = scene.ground?.heightLine;
   return (
     <>
-      <WireNumbers
-        projection={projection}
-        geometry={model.geometry}
-        center={scene.antennaCenter}
-        omittedWireIndex={selection?.item.type === 'wire' ? selection.item.index : null}
-      />
+      {!(isEditing && selectedWireIndex !== null) && (
+        <WireNumbers
+          projection={projection}
+          geometry={model.geometry}
+          center={scene.antennaCenter}
+          omittedWireIndex={selectedWireIndex}
+        />
+      )}
       {heightLine && <HeightLabel projection={projection} line={heightLine} />}
       {selection &&
         isEditing &&
@@ -117,6 +120,8 @@ function Labels({
             key={end}
             projection={projection}
             point={getEndpoint(selection.wire, end)}
+            oppositePoint={getEndpoint(selection.wire, end === 1 ? 2 : 1)}
+            clearsEnd={selectedWireIndex === null}
             end={end}
             isActive={end === activeEnd}
           />

@@ -18,6 +18,10 @@ const MAX_NUMBERED_WIRE_COUNT = 12;
 const MIN_NUMBERED_LENGTH = 20;
 const NUMBER_OFFSET = 12;
 const END_BADGE_SIZE = 22;
+const MIN_BADGE_SPACING = 30;
+const MARKER_CLEARANCE = 20;
+/** A wire that appears shorter is seen end on, and has no direction on the screen. */
+const MIN_DIRECTED_LENGTH = 0.01;
 
 /** The length of a wire on the screen, and its unit normal that points up. */
 export function measureProjectedWire(
@@ -29,7 +33,7 @@ export function measureProjectedWire(
   const x = right.x * deltaX + right.y * deltaY;
   const y = down.x * deltaX + down.y * deltaY + down.z * deltaZ;
   const length = Math.hypot(x, y);
-  if (length < 1) return { length, normal: { x: 0, y: -1 } };
+  if (length < MIN_DIRECTED_LENGTH) return { length, normal: { x: 0, y: -1 } };
   const signedLength = x < 0 ? -length : length;
   return { length, normal: { x: y / signedLength, y: -x / signedLength } };
 }
@@ -80,14 +84,35 @@ function WireNumber({ projection, wire, anchor, center, number }: WireNumberProp
 
 interface EndBadgeProps extends ProjectedProps {
   point: Vector3;
+  oppositePoint: Vector3;
+  /** Puts the badge beyond the end, where it cannot cover a source or load. */
+  clearsEnd: boolean;
   end: 1 | 2;
   isActive: boolean;
 }
 
 /** The number of a wire's end. The end that is being edited is filled. */
-export function EndBadge({ projection, point, end, isActive }: EndBadgeProps): ReactElement {
+export function EndBadge({
+  projection,
+  point,
+  oppositePoint,
+  clearsEnd,
+  end,
+  isActive,
+}: EndBadgeProps): ReactElement {
   const styles = useStyles();
-  const position = useDerivedValue<ScreenPoint | null>(() => projectPoint(projection.get(), point));
+  const position = useDerivedValue<ScreenPoint | null>(() => {
+    const { x, y } = projectPoint(projection.get(), point);
+    const opposite = projectPoint(projection.get(), oppositePoint);
+    const length = Math.hypot(x - opposite.x, y - opposite.y);
+    // The badges of a short wire move apart until they no longer overlap.
+    const offset = clearsEnd ? MARKER_CLEARANCE : Math.max((MIN_BADGE_SPACING - length) / 2, 0);
+    if (length < MIN_DIRECTED_LENGTH) return { x: x + (end === 1 ? -offset : offset), y };
+    return {
+      x: x + ((x - opposite.x) * offset) / length,
+      y: y + ((y - opposite.y) * offset) / length,
+    };
+  });
   return (
     <FloatingLabel
       position={position}

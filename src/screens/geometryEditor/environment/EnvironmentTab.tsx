@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { Columns } from '../../../components/layout/Columns';
@@ -35,7 +36,7 @@ const METHOD_OPTIONS: SheetOption<SolverMethod>[] = [
 
 export const EnvironmentTab = observer(function EnvironmentTab() {
   return (
-    <ScrollArea>
+    <ScrollArea contentStyle={styles.content}>
       <Fragment key={useEditor().formRevision}>
         <SignalFields />
         <Divider />
@@ -103,3 +104,5 @@ const NotesField = observer(function NotesField() {
     />
   );
 });
+
+const styles = StyleSheet.create({ content: { paddingTop: 10 } });

@@ -45,6 +45,12 @@ export const LoadForm = observer(function LoadForm({ index }: { index: number })
 
   return (
     <>
+      {!environment.loadsEnabled && (
+        <InlineAlert
+          tone="warning"
+          message="Loads are left out of the calculation. Include them on the Loads tab."
+        />
+      )}
       <PositionFields
         position={load}
         onKeystroke={changes => onKeystroke({ ...load, ...changes })}

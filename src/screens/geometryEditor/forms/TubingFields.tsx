@@ -20,6 +20,7 @@ import {
 import { useGuardedAction } from '../editorContext';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
+import { TubingProfile } from './TubingProfile';
 import type { WireChangeProps } from './wireFieldProps';
 
 const ORIGIN_OPTIONS = [
@@ -39,6 +40,7 @@ export function TubingFields(props: TubingFieldsProps): ReactElement {
   const isStepped = sections.length > 1;
   return (
     <>
+      {isStepped && <TubingProfile wire={wire} />}
       {isStepped && (
         <ChipGroup
           label="Steps"

@@ -27,7 +27,7 @@ export const EmptyTab = observer(function EmptyTab({ type }: { type: ItemType })
     return (
       <EmptyState
         title="Start with a wire"
-        message="Set the frequency under Environment, add your wires and a source, then tap Calculate."
+        message="Set the frequency under Environment, then add your wires and a source."
       >
         <Button
           title="Start from a dipole"

@@ -48,5 +48,5 @@ const TabContent = observer(function TabContent() {
 });
 
 const styles = StyleSheet.create({
-  top: { gap: CONTROL_GAP, paddingTop: 16, paddingHorizontal: SCREEN_GUTTER },
+  top: { gap: CONTROL_GAP, paddingTop: 16, paddingBottom: 2, paddingHorizontal: SCREEN_GUTTER },
 });

@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/controls/Checkbox';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
 import {
   rescaleModel,
   scaleModel,
   type ScaleOptions,
 } from '../../../services/model/edits/transforms';
 import type { Model } from '../../../services/model/types';
+import { getAmateurBands } from '../../../services/rf/bands';
+import { useStores } from '../../../services/stores/storesContext';
 import { QUANTITIES } from '../../../services/units/quantities';
 import { formatQuantity } from '../../../services/units/quantity';
 import { FREQUENCY_RANGE, isInRange } from '../../../services/units/valueRange';
@@ -38,6 +41,11 @@ export function ScaleForm({ model }: { model: Model }): ReactElement {
 }
 
 export function RescaleForm({ model }: { model: Model }): ReactElement {
+  const { iaruRegion } = useStores().settingsStore.settings;
+  const bandOptions = getAmateurBands(iaruRegion).map(band => ({
+    label: band.name,
+    value: band.designMHz,
+  }));
   const currentMHz = model.environment.frequencyMHz;
   const [frequencyMHz, setFrequencyMHz] = useState(currentMHz);
   const [options, setOptions] = useState({ scalesRadii: true, scalesHeight: true });
@@ -61,6 +69,12 @@ export function RescaleForm({ model }: { model: Model }): ReactElement {
         range={FREQUENCY_RANGE}
         value={frequencyMHz}
         onChangeValue={setFrequencyMHz}
+      />
+      <ChipGroup
+        label="Band"
+        options={bandOptions}
+        value={frequencyMHz}
+        onChange={setFrequencyMHz}
       />
       <ScaleCheckboxes model={model} options={options} onChange={setOptions} />
     </TransformSheet>

@@ -23,9 +23,12 @@ function findEndsAt(wires: Wire[], point: Vector3): WireEnd[] {
   );
 }
 
+/** In either direction. */
 export function haveSameEndpoints(first: WireEndpoints, second: WireEndpoints): boolean {
+  const runsBetween = (start: Vector3, end: Vector3): boolean =>
+    isSamePoint(getEnd1(first), start) && isSamePoint(getEnd2(first), end);
   return (
-    isSamePoint(getEnd1(first), getEnd1(second)) && isSamePoint(getEnd2(first), getEnd2(second))
+    runsBetween(getEnd1(second), getEnd2(second)) || runsBetween(getEnd2(second), getEnd1(second))
   );
 }
 

@@ -1,6 +1,6 @@
 import { getEndpoint, isGrounded, isInsulator } from '../connectivity';
 import type { Load, Model, WirePosition } from '../types';
-import { updateGeometry } from './itemEdits';
+import { updateEnvironment, updateGeometry } from './itemEdits';
 
 /** Typical of an air-wound coil. */
 const DEFAULT_COIL_QUALITY_FACTOR = 200;
@@ -71,5 +71,7 @@ export function addLoad(model: Model, wireIndex: number): Model {
     c: 0,
     qualityFactor: DEFAULT_COIL_QUALITY_FACTOR,
   };
-  return updateGeometry(model, { loads: [...loads, load] });
+  // A file without loads can have them switched off, which would leave the first one without effect.
+  const loadsEnabled = model.environment.loadsEnabled || loads.length === 0;
+  return updateEnvironment(updateGeometry(model, { loads: [...loads, load] }), { loadsEnabled });
 }

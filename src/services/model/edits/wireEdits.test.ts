@@ -6,7 +6,7 @@ import {
 } from '../../../../test/support/editorModels';
 import { validateModel } from '../../solver/validation/validateModel';
 import { findElements } from '../connectivity';
-import { addSource } from './positionEdits';
+import { addLoad, addSource } from './positionEdits';
 import { addWire, duplicateWire, extendWire, mirrorWire } from './wireEdits';
 
 const LEG = buildModel([[0, 0, 10, 0, 7, 3]], {
@@ -33,6 +33,11 @@ test.each([
 test('a new source feeds a grounded wire at its base', () => {
   const model = addSource(buildModel([[0, 0, 5, 0, 0, 0]], { groundType: 'perfect' }), 0);
   expect(model.geometry.sources[0].positionPct).toBe(100);
+});
+
+test('the first load switches the loads on', () => {
+  const model = addLoad(buildModel([DIPOLE_ROW], { loadsEnabled: false }), 0);
+  expect(model.environment.loadsEnabled).toBe(true);
 });
 
 test('an extension is joined to its wire', () => {
