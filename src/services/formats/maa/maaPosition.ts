@@ -16,7 +16,7 @@ export const ANCHOR_POSITIONS_PCT: Record<PulseAnchor, number> = { b: 0, c: 50, 
  * Authors type a Cyrillic "с" for "c". It is often the file's only non-ASCII byte, and can then be
  * decoded as any non-ASCII character.
  */
-const RELATIVE_PATTERN = /^w(\d{1,6})([bce]|[\u0080-\uffff])([+-]?\d{1,6})?$/;
+const RELATIVE_PATTERN = /^w(\d{1,6})([bce]|[\u0080-\uffff])([+-]?\d{1,12})?$/;
 const CYRILLIC_E = '\u0435';
 
 /** Parses `w2c`, `w1b3`, `w1c-1` or a bare pulse number; returns null for any other token. */
