@@ -1,4 +1,5 @@
 import { test } from '../support/appTest';
+import { openInEditor, setWireLength } from '../support/editorActions';
 import {
   fillNumberFields,
   getVisibleText,
@@ -24,6 +25,16 @@ const TEMPLATE_CASES = {
   helix: ['Helical'],
   'magnetic-loop': ['Magnetic loop'],
   vertical: ['Ground-mounted vertical'],
+};
+
+/** 2000 segments without symmetry. */
+const SLOW_MODEL_SECTIONS = {
+  title: 'Large loop',
+  wires: [
+    '0, 0, 0, 90, 0, 0, 0.001, 700',
+    '90, 0, 0, 30, 80, 9, 0.001, 700',
+    '30, 80, 9, 0, 0, 0, 0.001, 600',
+  ],
 };
 
 async function saveEveryTab(page, name) {
@@ -130,4 +141,42 @@ test('Results: measurement states', async ({ page }) => {
   await saveScreenshot(page, 'results-measurement-file');
   await selectOption(page, 'Smith');
   await saveScreenshot(page, 'results-measurement-smith');
+});
+
+test('Results: every tab out of date', async ({ page }) => {
+  await calculateMoxon(page);
+  await runSweep(page);
+  await tapButton(page, 'Back');
+  await setWireLength(page, 4, '5');
+  await tapButton(page, 'Results');
+  for (const tabName of ['Summary', 'Pattern', 'Sweep', 'Currents']) {
+    await selectTab(page, tabName);
+    await saveScreenshot(page, `results-stale-${tabName.toLowerCase()}`);
+  }
+});
+
+test('Results: an imported model', async ({ page }) => {
+  await openInEditor(page, 'test/fixtures/reference/phased-dipoles.maa');
+  await calculateProject(page);
+  await getVisibleText(page, 'Tap a figure').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'results-two-sources');
+  await tapButton(page, 'Compare with MMANA');
+  await saveScreenshot(page, 'results-compare-with-mmana');
+});
+
+test('Results: calculating', async ({ page }) => {
+  await openInEditor(page, SLOW_MODEL_SECTIONS);
+  await tapButton(page, 'Calculate');
+  await getVisibleText(page, /About .* left/).waitFor();
+  await saveScreenshot(page, 'results-calculating');
+});
+
+test('Results: sweeping', async ({ page }) => {
+  await createTemplateProject(page, ...TEMPLATE_CASES['long-yagi']);
+  await calculateProject(page);
+  await selectTab(page, 'Sweep');
+  await fillNumberFields(page, { Steps: '201' });
+  await tapButton(page, 'Run sweep');
+  await getVisibleText(page, /^[1-9]\d* of 201 steps/).waitFor();
+  await saveScreenshot(page, 'results-sweeping');
 });

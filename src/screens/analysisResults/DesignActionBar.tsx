@@ -6,10 +6,10 @@ import { ResultsActionBar } from './ResultsActionBar';
 import { useResultsNavigation } from './useResultsNavigation';
 
 /** The action bar of every tab but Sweep. */
-export function DesignActionBar(): ReactElement {
+export function DesignActionBar({ hasDivider }: { hasDivider?: boolean }): ReactElement {
   const navigation = useResultsNavigation();
   return (
-    <ResultsActionBar>
+    <ResultsActionBar hasDivider={hasDivider}>
       <Button
         title="Tune"
         icon={SlidersHorizontal}

@@ -12,12 +12,14 @@ import { CalculationFailureAlert } from './calculation/CalculationFailureAlert';
 interface ResultsActionBarProps {
   /** Defaults to running the analysis. */
   onRecalculate?: () => void;
+  hasDivider?: boolean;
   /** The buttons for a current result. A running sweep or the stale banner replaces them. */
   children: ReactNode;
 }
 
 export const ResultsActionBar = observer(function ResultsActionBar({
   onRecalculate,
+  hasDivider,
   children,
 }: ResultsActionBarProps) {
   const { openProjectStore, calculationStore } = useStores();
@@ -63,7 +65,11 @@ export const ResultsActionBar = observer(function ResultsActionBar({
       />
     );
   }
-  return <ActionBar alerts={alerts}>{children}</ActionBar>;
+  return (
+    <ActionBar alerts={alerts} hasDivider={hasDivider}>
+      {children}
+    </ActionBar>
+  );
 });
 
 const styles = StyleSheet.create({ progress: { flex: 2 } });

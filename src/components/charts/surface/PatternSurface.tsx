@@ -7,6 +7,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
+import type { ViewAngles } from '../../../services/model/projection';
 import type { Model } from '../../../services/model/types';
 import type { Direction } from '../../../services/rf/patternSampling';
 import type { Analysis, Polarization } from '../../../services/solver/resultTypes';
@@ -20,13 +21,15 @@ import { IsStaleContext } from '../chartStyle';
 import { PointCallout } from '../PointCallout';
 import { isHalfCircleCut } from '../polar/polarLayout';
 import { AntennaInset, INSET_HEIGHT } from './AntennaInset';
-import { COARSE_STRIDE, createSurfaceMesh, FINE_STRIDE, getSurfacePoint } from './surfaceMesh';
+import {
+  COARSE_RESOLUTION,
+  createSurfaceMesh,
+  FINE_RESOLUTION,
+  getSurfacePoint,
+} from './surfaceMesh';
 import { createSurfacePaths, SURFACE_PATH_COLORS, UNITS_PER_POINT } from './surfacePaths';
 import { createSurfaceSubject } from './surfaceSubject';
 
-/** Relative to the peak, so that the main lobe points right and a little toward the viewer. */
-const CAMERA_AZIMUTH_OFFSET_DEG = -62;
-const CAMERA_ELEVATION_DEG = 20;
 const GROUND = { center: { x: 0, y: 0, z: 0 }, radiusM: 1.3, heightLine: null };
 const STALE_OPACITY = 0.4;
 
@@ -40,6 +43,15 @@ interface PatternSurfaceProps extends Size {
   label: string;
 }
 
+/**
+ * The main lobe points right and toward the viewer. A pattern that is round in elevation is seen from
+ * nearer its peak, because from the side a dipole's torus looks like a sphere.
+ */
+function getInitialAngles({ azimuthMaxDeg, elevationBeamwidthDeg }: Analysis): ViewAngles {
+  const azimuthOffsetDeg = elevationBeamwidthDeg === null ? 32 : 64;
+  return { azimuthDeg: azimuthMaxDeg - azimuthOffsetDeg, elevationDeg: 20 };
+}
+
 /** The 3D pattern on the polar plots' scale. Every polarization is drawn to the total's scale. */
 export function PatternSurface({
   analysis,
@@ -49,14 +61,11 @@ export function PatternSurface({
   label,
   ...size
 }: PatternSurfaceProps): ReactElement {
-  const { sphere, gainDbi, azimuthMaxDeg, patternEl } = analysis;
+  const { sphere, gainDbi, patternEl } = analysis;
   const isStale = useContext(IsStaleContext);
-  const camera = useCamera({
-    azimuthDeg: azimuthMaxDeg + CAMERA_AZIMUTH_OFFSET_DEG,
-    elevationDeg: CAMERA_ELEVATION_DEG,
-  });
+  const camera = useCamera(getInitialAngles(analysis));
   const subject = useMemo(
-    () => createSurfaceSubject(createSurfaceMesh(sphere.total, gainDbi, COARSE_STRIDE)),
+    () => createSurfaceSubject(createSurfaceMesh(sphere.total, gainDbi, COARSE_RESOLUTION)),
     [sphere, gainDbi],
   );
   const projection = useProjection(camera, subject, {
@@ -108,8 +117,8 @@ const SurfaceShapes = memo(function SurfaceShapes({
 }: SurfaceShapesProps): ReactElement {
   const [fineMesh, coarseMesh] = useMemo(
     () =>
-      [FINE_STRIDE, COARSE_STRIDE].map(stride =>
-        createSurfaceMesh(gainsDbi, referenceGainDbi, stride),
+      [FINE_RESOLUTION, COARSE_RESOLUTION].map(resolution =>
+        createSurfaceMesh(gainsDbi, referenceGainDbi, resolution),
       ),
     [gainsDbi, referenceGainDbi],
   );

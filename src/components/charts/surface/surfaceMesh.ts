@@ -22,14 +22,14 @@ export interface SurfaceMesh {
   radii: Float32Array;
 }
 
-/** The number of grid steps between the mesh's vertices. */
-interface MeshStride {
-  row: number;
-  column: number;
+/** The number of quads from the zenith to the nadir or the ground, and around the horizon. */
+interface MeshResolution {
+  rowCount: number;
+  columnCount: number;
 }
 
-export const FINE_STRIDE: MeshStride = { row: 1, column: 1 };
-export const COARSE_STRIDE: MeshStride = { row: 2, column: 3 };
+export const FINE_RESOLUTION: MeshResolution = { rowCount: 36, columnCount: 72 };
+export const COARSE_RESOLUTION: MeshResolution = { rowCount: 18, columnCount: 24 };
 
 export function getSurfacePoint(
   { azimuthDeg, elevationDeg }: Direction,
@@ -45,26 +45,43 @@ export function getSurfacePoint(
   };
 }
 
+/**
+ * The gain in a grid column at a whole row, or midway between two rows. There it is a cubic in
+ * power, kept above a quarter of the weaker neighbour because the cubic undershoots beside a null.
+ */
+function sampleColumnGain(gainsDbi: number[], row: number, column: number): number {
+  const getGainDbi = (rowIndex: number): number =>
+    gainsDbi[rowIndex * SPHERE_COLUMN_COUNT + column];
+  if (Number.isInteger(row)) return getGainDbi(row);
+  // Beyond the first or last row, the nearer neighbour stands in.
+  const [farAbove, above, below, farBelow] = [-1.5, -0.5, 0.5, 1.5].map(
+    offset => 10 ** ((getGainDbi(row + offset) ?? getGainDbi(row + Math.sign(offset) / 2)) / 10),
+  );
+  const power = (9 * (above + below) - farAbove - farBelow) / 16;
+  return 10 * Math.log10(Math.max(power, Math.min(above, below) / 4));
+}
+
 /** Rows of vertices from the zenith down. They include the peak, so a narrow beam keeps its length. */
 function sampleVertexRows(
   gainsDbi: number[],
   referenceGainDbi: number,
-  stride: MeshStride,
+  resolution: MeshResolution,
 ): Vector3[][] {
   const lastRow = gainsDbi.length / SPHERE_COLUMN_COUNT - 1;
+  const rowStride = lastRow / resolution.rowCount;
+  const columnStride = SPHERE_COLUMN_COUNT / resolution.columnCount;
   const peakIndex = maxIndex(gainsDbi);
   const peakRow = Math.floor(peakIndex / SPHERE_COLUMN_COUNT);
-  const columns = range(peakIndex % stride.column, SPHERE_COLUMN_COUNT, stride.column);
-  const vertexRows = range(lastRow + 1)
-    .filter(row => row === 0 || row === lastRow || (row - peakRow) % stride.row === 0)
-    .map(row =>
-      columns.map(column =>
-        getSurfacePoint(
-          { azimuthDeg: column * SPHERE_STEP_DEG, elevationDeg: 90 - row * SPHERE_STEP_DEG },
-          gainsDbi[row * SPHERE_COLUMN_COUNT + column] - referenceGainDbi,
-        ),
+  const rows = new Set([0, ...range(peakRow % rowStride, lastRow, rowStride), lastRow]);
+  const columns = range(peakIndex % columnStride, SPHERE_COLUMN_COUNT, columnStride);
+  const vertexRows = [...rows].map(row =>
+    columns.map(column =>
+      getSurfacePoint(
+        { azimuthDeg: column * SPHERE_STEP_DEG, elevationDeg: 90 - row * SPHERE_STEP_DEG },
+        Math.min(sampleColumnGain(gainsDbi, row, column) - referenceGainDbi, 0),
       ),
-    );
+    ),
+  );
   // A pattern over ground ends at the horizon; a row at the origin closes its underside.
   const isHemisphere = lastRow * SPHERE_STEP_DEG === 90;
   return isHemisphere ? [...vertexRows, columns.map(() => ({ x: 0, y: 0, z: 0 }))] : vertexRows;
@@ -84,9 +101,9 @@ function packVectors(vectors: Vector3[]): Float32Array {
 export function createSurfaceMesh(
   gainsDbi: number[],
   referenceGainDbi: number,
-  stride: MeshStride,
+  resolution: MeshResolution,
 ): SurfaceMesh {
-  const vertexRows = sampleVertexRows(gainsDbi, referenceGainDbi, stride);
+  const vertexRows = sampleVertexRows(gainsDbi, referenceGainDbi, resolution);
   const columnCount = vertexRows[0].length;
   const vertices = vertexRows.flat();
   const vertexRadii = vertices.map(computeNorm);

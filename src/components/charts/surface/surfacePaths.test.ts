@@ -1,6 +1,6 @@
 import { max, range, sum } from 'd3-array';
 import { createProjection, VIEW_ANGLES } from '../../../services/model/projection';
-import { COARSE_STRIDE, createSurfaceMesh, FINE_STRIDE } from './surfaceMesh';
+import { COARSE_RESOLUTION, createSurfaceMesh, FINE_RESOLUTION } from './surfaceMesh';
 import { createSurfacePaths, SURFACE_PATH_COLORS, UNITS_PER_POINT } from './surfacePaths';
 
 const ISOTROPIC_GAINS_DBI = new Array(37 * 72).fill(0);
@@ -17,14 +17,14 @@ function computeQuadArea([x1, y1, x2, y2, x3, y3, x4, y4]) {
 
 test('the visible faces of a sphere cover its disc once', () => {
   const paths = createSurfacePaths(
-    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, FINE_STRIDE),
+    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, FINE_RESOLUTION),
     PROJECTION,
   );
   expect(sum(parseQuads(paths), computeQuadArea) / (Math.PI * 100 ** 2)).toBeCloseTo(1, 2);
 });
 
 test('a hemisphere is closed when seen from below', () => {
-  const mesh = createSurfaceMesh(ISOTROPIC_GAINS_DBI.slice(0, 19 * 72), 0, FINE_STRIDE);
+  const mesh = createSurfaceMesh(ISOTROPIC_GAINS_DBI.slice(0, 19 * 72), 0, FINE_RESOLUTION);
   const paths = createSurfacePaths(
     mesh,
     createProjection({ azimuthDeg: 0, elevationDeg: -90 }, 100),
@@ -34,7 +34,7 @@ test('a hemisphere is closed when seen from below', () => {
 
 test('the near side of a sphere is the last layer to be drawn', () => {
   const paths = createSurfacePaths(
-    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, FINE_STRIDE),
+    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, FINE_RESOLUTION),
     PROJECTION,
   );
   expect(paths.at(-1)).toContain('z');
@@ -46,7 +46,7 @@ test('a surface needs at most 150 native paths', () => {
 
 test('a frame of a gesture draws at most 250 quads', () => {
   const paths = createSurfacePaths(
-    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, COARSE_STRIDE),
+    createSurfaceMesh(ISOTROPIC_GAINS_DBI, 0, COARSE_RESOLUTION),
     PROJECTION,
   );
   expect(parseQuads(paths).length).toBeLessThanOrEqual(250);
@@ -54,7 +54,7 @@ test('a frame of a gesture draws at most 250 quads', () => {
 
 test('the coarse mesh keeps a beam that is one grid point wide', () => {
   const gainsDbi = ISOTROPIC_GAINS_DBI.map((_, index) => (index === 17 * 72 + 7 ? 20 : 0));
-  const { vertices } = createSurfaceMesh(gainsDbi, 20, COARSE_STRIDE);
+  const { vertices } = createSurfaceMesh(gainsDbi, 20, COARSE_RESOLUTION);
   const radii = range(0, vertices.length, 3).map(offset =>
     Math.hypot(...vertices.slice(offset, offset + 3)),
   );

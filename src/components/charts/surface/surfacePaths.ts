@@ -19,8 +19,8 @@ const PATH_COUNT = 2 * SHELL_COUNT * SHADE_COUNT;
 /** Path coordinates are whole numbers of this many per point: Hermes formats fractions slowly. */
 export const UNITS_PER_POINT = 4;
 
-const SHADOW_COLOR = '#04141C';
-const SHADOW_PER_SHADE = 0.09;
+const SHADOW_COLOR = '#063A4A';
+const SHADOW_PER_SHADE = 0.11;
 const MESH_LINE_SHADOW = 0.2;
 
 const getRampColor = piecewise(interpolateRgb, GAIN_RAMP);
@@ -45,13 +45,13 @@ function computePackedDotProduct(vectors: Float32Array, index: number, other: Ve
   return vectors[offset] * other.x + vectors[offset + 1] * other.y + vectors[offset + 2] * other.z;
 }
 
-/** A unit vector toward a light above the viewer's left shoulder. */
+/** A unit vector toward a light above the viewer's right shoulder. */
 function getLightDirection({ right, down, toward }: Projection): Vector3 {
   'worklet';
   const scale = Math.hypot(right.x, right.y);
   return {
-    x: 0.8 * toward.x - (0.56 * down.x + 0.2 * right.x) / scale,
-    y: 0.8 * toward.y - (0.56 * down.y + 0.2 * right.y) / scale,
+    x: 0.8 * toward.x - (0.56 * down.x - 0.2 * right.x) / scale,
+    y: 0.8 * toward.y - (0.56 * down.y - 0.2 * right.y) / scale,
     z: 0.8 * toward.z - (0.56 * down.z) / scale,
   };
 }
@@ -81,7 +81,7 @@ export function createSurfacePaths(mesh: SurfaceMesh, projection: Projection): s
     const isNear = computePackedDotProduct(directions, quadIndex, projection.toward) > 0;
     const layerIndex = isNear ? SHELL_COUNT + shellIndex : SHELL_COUNT - 1 - shellIndex;
     const darkness = 1 - computePackedDotProduct(normals, quadIndex, light);
-    const shadeIndex = Math.min(Math.round(darkness * SHADE_COUNT), SHADE_COUNT - 1);
+    const shadeIndex = Math.min(Math.round(darkness * (SHADE_COUNT - 1)), SHADE_COUNT - 1);
     const offset = 4 * quadIndex;
     paths[layerIndex * SHADE_COUNT + shadeIndex] +=
       `M${texts[corners[offset]]}${texts[corners[offset + 1]]}` +

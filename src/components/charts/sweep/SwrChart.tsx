@@ -93,6 +93,7 @@ export function SwrChart({
             key={bandwidth.startMHz}
             bandwidth={bandwidth}
             hasLabel={bandwidths.length === 1}
+            designFrequencyMHz={designFrequencyMHz}
             frequencyScale={frequencyScale}
             y={getY(BANDWIDTH_SWR)}
           />

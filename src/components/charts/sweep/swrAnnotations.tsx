@@ -15,6 +15,10 @@ const FONT_SIZE = 12;
 const LABEL_GAP = 5;
 const MIN_ARROW_LENGTH = 6;
 
+function isWithinPlot(x: number, halfWidth: number, frequencyScale: LinearScale): boolean {
+  return x - halfWidth > PLOT_LEFT - 1 && x + halfWidth < getPlotRight(frequencyScale) + 1;
+}
+
 function createEndBarPath(x: number, y: number): string {
   return `M${x},${y - 5}v10`;
 }
@@ -53,12 +57,15 @@ interface AnnotationProps {
 interface BandwidthBracketProps extends AnnotationProps {
   bandwidth: SwrBandwidth;
   hasLabel: boolean;
+  /** The label avoids this frequency, where the cursor starts. */
+  designFrequencyMHz: number;
 }
 
 /** An end that lies beyond the sweep is an arrowhead. */
 export function BandwidthBracket({
   bandwidth: { startMHz, stopMHz, isStartOpen, isStopOpen },
   hasLabel,
+  designFrequencyMHz,
   frequencyScale,
   y,
 }: BandwidthBracketProps): ReactElement {
@@ -74,9 +81,16 @@ export function BandwidthBracket({
   // The trace is below the bracket between its ends, and above it outside them.
   function placeLabel(): ScreenPoint {
     const offset = estimateTextWidth(text) / 2 + LABEL_GAP;
-    if (right - left > 2 * offset) return { x: right - offset, y: y - 9 };
-    const fitsRight = right + 2 * offset < getPlotRight(frequencyScale);
-    return { x: fitsRight ? right + offset : left - offset, y: y + 14 };
+    const insidePoints = [right - offset, left + offset].map(x => ({ x, y: y - 9 }));
+    const outsidePoints = [right + offset, left - offset].map(x => ({ x, y: y + 14 }));
+    const candidates = [
+      ...(right - left > 2 * offset ? insidePoints : []),
+      ...outsidePoints,
+    ].filter(({ x }) => isWithinPlot(x, offset, frequencyScale));
+    const designX = frequencyScale(designFrequencyMHz);
+    return (
+      candidates.find(({ x }) => Math.abs(x - designX) > offset) ?? candidates[0] ?? insidePoints[0]
+    );
   }
 
   return (
@@ -111,8 +125,8 @@ export function OffsetArrow({
   const text = `${span} ${measuredMHz < targetMHz ? 'low' : 'high'}`;
   const offset = estimateTextWidth(text) / 2 + LABEL_GAP;
   const outwardOffset = offset * Math.sign(tail - head);
-  const labelX = [tail + outwardOffset, head - outwardOffset].find(
-    x => x - offset > PLOT_LEFT && x + offset < getPlotRight(frequencyScale),
+  const labelX = [tail + outwardOffset, head - outwardOffset].find(x =>
+    isWithinPlot(x, offset, frequencyScale),
   );
   const labelPoint =
     labelX === undefined ? { x: (tail + head) / 2, y: y - 6 } : { x: labelX, y: y + 4 };

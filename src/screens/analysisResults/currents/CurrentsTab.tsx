@@ -1,5 +1,4 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { maxIndex } from 'd3-array';
 import { useContext, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IsStaleContext } from '../../../components/charts/chartStyle';
@@ -15,7 +14,12 @@ import { QUANTITIES } from '../../../services/units/quantities';
 import { formatQuantity, type Quantity } from '../../../services/units/quantity';
 import { DesignActionBar } from '../DesignActionBar';
 import type { ResultTabProps } from '../resultTabProps';
-import { createCurrentQuantity, createCurrentRows, type CurrentRow } from './currentRows';
+import {
+  createCurrentQuantity,
+  createCurrentRows,
+  findKeyRowIndex,
+  type CurrentRow,
+} from './currentRows';
 import { CurrentsTable } from './CurrentsTable';
 
 /** The chips are not virtualized. With more wires, the drawing and the list select one. */
@@ -37,9 +41,7 @@ export function CurrentsTab({ project, result }: ResultTabProps): ReactElement {
   const listRef = useRef<FlashListRef<CurrentRow>>(null);
   const rows = useMemo(() => createCurrentRows(currents, sources), [currents, sources]);
   const currentQuantity = useMemo(() => createCurrentQuantity(currents), [currents]);
-  const [selectedIndex, setSelectedIndex] = useState(() =>
-    maxIndex(currents, segment => segment.mag),
-  );
+  const [selectedIndex, setSelectedIndex] = useState(() => findKeyRowIndex(rows));
   const selectedSegment = currents[selectedIndex];
   const calloutText = `Wire ${selectedSegment.wireIndex + 1} · ${formatQuantity(currentQuantity, selectedSegment.mag)}`;
   const wireOptions = [...new Set(currents.map(segment => segment.wireIndex))].map(
@@ -52,12 +54,6 @@ export function CurrentsTab({ project, result }: ResultTabProps): ReactElement {
   function revealSegment(index: number): void {
     setSelectedIndex(index);
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  }
-
-  function selectWire(wireIndex: number): void {
-    revealSegment(
-      maxIndex(currents, segment => (segment.wireIndex === wireIndex ? segment.mag : -1)),
-    );
   }
 
   return (
@@ -86,7 +82,7 @@ export function CurrentsTab({ project, result }: ResultTabProps): ReactElement {
               label="Wire"
               options={wireOptions}
               value={selectedSegment.wireIndex}
-              onChange={selectWire}
+              onChange={wireIndex => revealSegment(findKeyRowIndex(rows, wireIndex))}
             />
           </View>
         )}
@@ -99,7 +95,7 @@ export function CurrentsTab({ project, result }: ResultTabProps): ReactElement {
           onSelect={setSelectedIndex}
         />
       </ContentPanel>
-      <DesignActionBar />
+      <DesignActionBar hasDivider />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { groups, max } from 'd3-array';
+import { groups, max, maxIndex } from 'd3-array';
 import type { Source } from '../../../services/model/types';
 import { findSegmentIndex } from '../../../services/rf/segmentLookup';
 import type { SegmentCurrent } from '../../../services/solver/resultTypes';
@@ -49,4 +49,14 @@ export function createCurrentRows(currents: SegmentCurrent[], sources: Source[])
       isAtSource: sourceSegments.has(segment),
     })),
   );
+}
+
+/** The row at a source, or else the one with the largest current. wireIndex limits the search. */
+export function findKeyRowIndex(rows: CurrentRow[], wireIndex?: number): number {
+  const isCandidate = (row: CurrentRow): boolean =>
+    wireIndex === undefined || row.segment.wireIndex === wireIndex;
+  const sourceIndex = rows.findIndex(row => isCandidate(row) && row.isAtSource);
+  return sourceIndex >= 0
+    ? sourceIndex
+    : maxIndex(rows, row => (isCandidate(row) ? row.relativeMagnitude : -1));
 }

@@ -65,7 +65,7 @@ export function SummaryTab({ project, result }: ResultTabProps): ReactElement {
           means.
         </AppText>
       </ScrollingTab>
-      <DesignActionBar />
+      <DesignActionBar hasDivider />
     </>
   );
 }
