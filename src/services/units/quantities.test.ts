@@ -44,7 +44,8 @@ test('a dipole has 0 dBd', () => {
 test.each([
   [{ zR: 52.24, zX: 5.16 }, '52.2 + j5.2'],
   [{ zR: 32.2, zX: -4.2 }, '32.2 − j4.2'],
-  [{ zR: 0.098, zX: -0.01 }, '0.098 + j0.0'],
+  [{ zR: 0.098, zX: -0.01 }, '0.098 − j0.010'],
+  [{ zR: 0.2005, zX: 266.3 }, '0.20 + j266.3'],
   [{ zR: 2623.4, zX: 282.2 }, '2623 + j282'],
 ])('formatImpedance writes %j as "%s"', (impedance, expected) => {
   expect(formatImpedance(impedance).number).toBe(expected);

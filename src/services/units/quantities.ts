@@ -25,10 +25,16 @@ export function formatSwr(swr: number): string {
   return isSwrInfinite(swr) ? '∞' : formatDecimal(swr, getDecimalCount(swr, 3));
 }
 
-/** "52.2 + j5.2". A resistance under 1 Ω keeps two significant digits. */
+/** The decimals that show two significant digits of valueOhm, down to 0.1 mΩ. */
+function getOhmDecimalCount(valueOhm: number, minDecimalCount: number): number {
+  return Math.min(Math.max(minDecimalCount, getDecimalCount(valueOhm, 2)), 4);
+}
+
+/** "52.2 + j5.2". A resistance or an impedance under 1 Ω keeps two significant digits. */
 export function formatImpedance({ zR, zX }: { zR: number; zX: number }): FormattedValue {
-  const decimalCount = Math.max(Math.abs(zR), Math.abs(zX)) >= 1000 ? 0 : 1;
-  const resistanceDecimalCount = Math.min(Math.max(decimalCount, getDecimalCount(zR, 2)), 4);
+  const magnitudeOhm = Math.hypot(zR, zX);
+  const decimalCount = getOhmDecimalCount(magnitudeOhm, magnitudeOhm >= 1000 ? 0 : 1);
+  const resistanceDecimalCount = getOhmDecimalCount(zR, decimalCount);
   const reactance = formatDecimal(Math.abs(zX), decimalCount);
   const sign = zX < 0 && Number(reactance) !== 0 ? MINUS_SIGN : '+';
   return {
