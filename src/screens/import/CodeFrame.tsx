@@ -113,7 +113,7 @@ const useStyles = createStylesHook(colors => ({
   faultyLine: { paddingVertical: 11, backgroundColor: colors.surface },
   text: { flex: 1 },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  word: { marginRight: 4, paddingVertical: 3 },
+  word: { paddingVertical: 3 },
   value: {
     flexShrink: 1,
     marginRight: 1,

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../components/theme/theme';
 
 const PAGE_PATH =
-  'M14 1H78L111 34V129A14 14 0 0 1 97 143H15A14 14 0 0 1 1 129V15A14 14 0 0 1 15 1Z M78 1V22A12 12 0 0 0 90 34H111';
+  'M15 1H78L111 34V129A14 14 0 0 1 97 143H15A14 14 0 0 1 1 129V15A14 14 0 0 1 15 1Z M111 34H90A12 12 0 0 1 78 22V1';
 const TEXT_LINES_PATH = 'M22 38H54M22 60H90M22 78H44M56 78H90M22 96H66M78 96H90M22 114H52';
 
 /** A sheet of text. It fills the space above a panel, and shrinks when there is little. */

@@ -46,6 +46,13 @@ test('Confirm replaces the screens that were open with the editor', async () => 
   expect(getRouteNames(app)).toEqual(['ProjectList', 'GeometryEditor']);
 });
 
+test('a second opened file replaces the preview and its name', async () => {
+  const app = await openFile(MAA_FILE);
+  const secondFile = createPickedFile('dipole.maa', createMaaText({ title: 'Second' }));
+  await act(async () => app.services.fileOpenListener.openFile(secondFile));
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Second');
+});
+
 test('Cancel creates no project', async () => {
   const app = await openFile(MAA_FILE);
   await pressButton('Cancel');

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { ImportContent } from '../../services/formats/readImportFile';
@@ -78,7 +78,9 @@ export const ImportScreen = observer(function ImportScreen({
         onBack={navigation.goBack}
       />
       {state.status === 'reading' && <ReadingFile onCancel={navigation.goBack} />}
-      {state.status === 'parsed' && renderContent(state.content)}
+      {state.status === 'parsed' && (
+        <Fragment key={state.requestId}>{renderContent(state.content)}</Fragment>
+      )}
       {state.status === 'failed' && (
         <ImportFailure
           error={state.error}

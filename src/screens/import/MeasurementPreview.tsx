@@ -86,7 +86,7 @@ export const MeasurementPreview = observer(function MeasurementPreview({
       <ContentPanel>
         <ScrollArea>
           <View>
-            <ValueRow label="Measured sweep" value={{ number: rangeText, unit: 'MHz' }} />
+            <ValueRow label="Sweep" value={{ number: rangeText, unit: 'MHz' }} />
             <ValueRow label="Readings" value={String(points.length)} />
             <ValueRow
               label="Lowest SWR"

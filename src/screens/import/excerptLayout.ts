@@ -13,19 +13,19 @@ interface MarkedLine {
 
 /** Collapses tabs and spaces, and shortens a long text with an ellipsis. */
 export function formatLineText(text: string, maxLength = MAX_DISPLAY_LENGTH): string {
-  const collapsedText = text.replace(/\s+/g, ' ').trim();
+  const collapsedText = text.replace(/\s+/g, ' ');
   return collapsedText.length > maxLength ? `${collapsedText.slice(0, maxLength)}…` : collapsedText;
 }
 
+/** A word keeps its trailing space, as a no-break space so that layout does not drop it. */
 function splitWords(text: string): string[] {
-  return text.match(/[^\s,]{1,20},?|,/g) ?? [];
+  return (text.match(/\S{1,20} ?/g) ?? []).map(word => word.replace(' ', '\u00a0'));
 }
 
 export function splitAtValue(text: string, { startIndex, endIndex }: FileExcerpt): MarkedLine {
+  const textBefore = formatLineText(text.slice(0, startIndex), Infinity);
   return {
-    wordsBefore: splitWords(
-      text.slice(0, startIndex).replace(/\s+/g, ' ').slice(-MAX_DISPLAY_LENGTH),
-    ),
+    wordsBefore: splitWords(textBefore.slice(-MAX_DISPLAY_LENGTH)),
     value: formatLineText(text.slice(startIndex, endIndex), MAX_VALUE_LENGTH),
     wordsAfter: splitWords(formatLineText(text.slice(endIndex))),
   };

@@ -16,7 +16,7 @@ const FOREIGN_FORMAT_TEXTS: Record<ForeignFormat, FileErrorText> = {
   binary: {
     title: 'This is not a text file',
     message:
-      'It holds binary data, and a .maa file is plain text. If it is a ZIP archive, unpack it first.',
+      'It holds binary data. Unpack it if it is a ZIP archive, or save it again as plain text in the UTF-8 encoding.',
   },
   nec: {
     title: 'This is a NEC file',

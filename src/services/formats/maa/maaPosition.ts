@@ -22,7 +22,9 @@ const CYRILLIC_E = '\u0435';
 /** Parses `w2c`, `w1b3`, `w1c-1` or a bare pulse number; returns null for any other token. */
 export function parseMaaPosition(token: string): MaaPosition | null {
   if (/^\d{1,9}$/.test(token)) return { pulseIndex: Number(token) - 1 };
-  const match = RELATIVE_PATTERN.exec(token.toLowerCase().replace(CYRILLIC_E, 'e'));
+  const match = RELATIVE_PATTERN.exec(
+    token.replace(/\s/g, '').toLowerCase().replace(CYRILLIC_E, 'e'),
+  );
   if (!match || Number(match[1]) === 0) return null;
   const [, wireNumber, letter, offset = '0'] = match;
   const anchor = letter === 'b' || letter === 'e' ? letter : 'c';

@@ -42,6 +42,12 @@ test.each(['Wires', 'Source', 'Load', 'Segmentation', 'G/H/M'])(
   },
 );
 
+test('an unknown $$$ section is set aside', () => {
+  const tail = ['$$$Other$$$', 'gain, 50'];
+  const { unknownLines } = importMaaText(createMaaText({ tail })).draft.environment.maaSettings;
+  expect(unknownLines).toEqual(tail);
+});
+
 describe('a mutated file', () => {
   const tokens = FULL_FEATURED_MAA_TEXT.split(/(, |\r\n)/);
   const replacement = fc.oneof(

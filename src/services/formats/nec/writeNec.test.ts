@@ -48,6 +48,10 @@ test('a source’s phase becomes a complex voltage', () => {
   expect(readCards(createDraft({ sources: ['w1c, 90, 2'] }), 'EX')[0].slice(4)).toEqual([0, 2]);
 });
 
+test('a source of 0 V is left out', () => {
+  expect(readCards(createDraft({ sources: ['w1c, 0, 1', 'w1c5, 0, 0'] }), 'EX')).toHaveLength(1);
+});
+
 test('each tube of a stepped element is a wire', () => {
   expect(readCards(createDraft(STEPPED_DIPOLE), 'GW').map(fields => fields[8])).toEqual([
     0.01, 0.015, 0.01,

@@ -67,7 +67,8 @@ function formatWireCard({ ends, radiusMm, segmentCount }: NecWire, meshIndex: nu
 function formatSourceCards(sources: Source[], mesh: NecWire[]): string[] {
   return sources.flatMap(source => {
     const segment = findNecSegment(mesh, source);
-    if (!segment) return [];
+    // NEC-2 replaces 0 V with 1 V.
+    if (!segment || source.voltage === 0) return [];
     const phaseRad = (source.phaseDeg * Math.PI) / 180;
     const voltages = [Math.cos(phaseRad), Math.sin(phaseRad)].map(
       component => source.voltage * roundToMicro(component),
