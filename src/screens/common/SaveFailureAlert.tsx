@@ -10,7 +10,7 @@ export const SaveFailureAlert = observer(function SaveFailureAlert() {
     <InlineAlert
       tone="danger"
       title="Could not save"
-      message="Your changes last until Wirelobe closes. Free some storage space."
+      message="Free some storage space before you close Wirelobe."
       action={{ title: 'Try again', onPress: () => openProjectStore.flushSave() }}
     />
   );

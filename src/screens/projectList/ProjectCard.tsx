@@ -20,7 +20,7 @@ import { QUANTITIES } from '../../services/units/quantities';
 import { formatQuantity } from '../../services/units/quantity';
 import { formatModifiedTime } from './formatModifiedTime';
 
-const MIN_WINDOW_WIDTH_FOR_LARGE_THUMBNAIL = 360;
+const MIN_WINDOW_WIDTH_FOR_SWR_COLUMN = 360;
 const NO_RESULT_TEXT = 'Not calculated';
 
 const FAILURE_TEXTS: Record<ReadFailure, string> = {
@@ -56,12 +56,12 @@ export function describeEntry(entry: IndexEntry): string {
 export function ProjectCard({ entry }: { entry: IndexEntry }): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_LARGE_THUMBNAIL;
+  const isCompact = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_SWR_COLUMN || isLargeText;
   const [firstLine, secondLine] = getDetailLines(entry);
   const swrStatus = isReadable(entry) && <SwrStatus summary={entry} />;
   return (
     <View style={styles.card}>
-      <View style={[styles.thumbnail, (isNarrow || isLargeText) && styles.smallThumbnail]}>
+      <View style={[styles.thumbnail, isCompact && styles.smallThumbnail]}>
         {isReadable(entry) ? (
           <GeometryThumbnail sketch={entry.sketch} />
         ) : (
@@ -72,15 +72,17 @@ export function ProjectCard({ entry }: { entry: IndexEntry }): ReactElement {
         <AppText variant="headline" numberOfLines={2}>
           {getEntryName(entry)}
         </AppText>
-        <AppText variant="label" color={isReadable(entry) ? 'text' : 'danger'}>
-          {firstLine}
-        </AppText>
+        <View style={styles.firstLine}>
+          <AppText variant="label" color={isReadable(entry) ? 'text' : 'danger'}>
+            {firstLine}
+          </AppText>
+          {isCompact && swrStatus}
+        </View>
         <AppText variant="caption" color="textSecondary">
           {secondLine}
         </AppText>
-        {isLargeText && <View style={styles.stackedStatus}>{swrStatus}</View>}
       </View>
-      {!isLargeText && swrStatus}
+      {!isCompact && swrStatus}
     </View>
   );
 }
@@ -101,6 +103,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: HEIGHTS.projectRow,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 6,
     paddingVertical: 11,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
@@ -114,6 +117,12 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.background,
   },
   smallThumbnail: { width: 56 },
-  text: { flex: 1, marginLeft: 14, marginRight: 6 },
-  stackedStatus: { alignItems: 'flex-start', marginTop: 4 },
+  text: { flex: 1, marginLeft: 8 },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 6,
+  },
 }));
