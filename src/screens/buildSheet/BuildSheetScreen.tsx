@@ -11,6 +11,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Viewport } from '../../components/layout/Viewport';
 import { UnitsContext, useUnits } from '../../components/theme/units';
+import { computeBoundingBox } from '../../services/drawing/boxes';
+import type { Drawing } from '../../services/drawing/drawing';
 import { createBuildSheet, preventsBuildSheet } from '../../services/fabrication/buildSheet';
 import { describeBuildSheet } from '../../services/fabrication/buildSheetText';
 import { exportBuildSheet } from '../../services/fabrication/printablePage';
@@ -51,6 +53,12 @@ export const BuildSheetScreen = observer(function BuildSheetScreen({
   );
 });
 
+/** An upright antenna needs more height than a wide one to be drawn at a useful size. */
+function getViewportHeight({ wires }: Drawing): number {
+  const { left, top, right, bottom } = computeBoundingBox(wires.flat());
+  return bottom - top > (right - left) / 2 ? 244 : 176;
+}
+
 function BuildSheetContent({ project }: { project: Project }): ReactElement {
   const { openProjectStore } = useStores();
   const { gainUnit, lengthUnit: preferredLengthUnit } = useUnits();
@@ -62,7 +70,7 @@ function BuildSheetContent({ project }: { project: Project }): ReactElement {
   const text = useMemo(() => describeBuildSheet(sheet, units), [sheet, units]);
   return (
     <>
-      <Viewport height={176}>
+      <Viewport height={getViewportHeight(sheet.drawing)}>
         <View style={styles.drawing}>
           <UnitsContext value={units}>
             <DimensionDrawing
@@ -85,7 +93,7 @@ function BuildSheetContent({ project }: { project: Project }): ReactElement {
           footer={<BuildDetails text={text} feedAdvice={sheet.feedAdvice} />}
         />
       </ContentPanel>
-      <ActionBar alerts={<SaveFailureAlert />}>
+      <ActionBar hasDivider alerts={<SaveFailureAlert />}>
         <Button
           title="Share build sheet"
           icon={Share}

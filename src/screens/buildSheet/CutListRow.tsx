@@ -19,6 +19,8 @@ interface CutListRowProps {
 
 export function CutListRow({ item, isCompleted, onChange }: CutListRowProps): ReactElement {
   const { id, name, count, length, note, spans, startsAtFeed } = item;
+  // At this size one space is so narrow that 5 1/2″ reads as 51/2″.
+  const spacedLength = { ...length, number: length.number.replaceAll(' ', '  ') };
   return (
     <>
       <View style={styles.row}>
@@ -33,7 +35,7 @@ export function CutListRow({ item, isCompleted, onChange }: CutListRowProps): Re
             </AppText>
             <View style={styles.amount}>
               <AppText color="textSecondary">{count} ×</AppText>
-              <ValueText variant="metricLarge" value={length} />
+              <ValueText variant="metricLarge" value={spacedLength} />
             </View>
           </View>
         </Checkbox>
@@ -52,9 +54,15 @@ export function CutListRow({ item, isCompleted, onChange }: CutListRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 5 },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  row: { paddingVertical: 3 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingVertical: 7,
+  },
+  name: { flexGrow: 1, flexBasis: 88 },
   amount: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   details: { marginTop: -8, marginLeft: DETAIL_INDENT, paddingBottom: 6, pointerEvents: 'none' },
 });

@@ -8,8 +8,12 @@ import { AppText } from '../../components/theme/AppText';
 import { Icon } from '../../components/theme/Icon';
 import { MIN_TOUCH_TARGET } from '../../components/theme/metrics';
 import { useColors } from '../../components/theme/theme';
+import { MIN_GAIN_DBI } from '../../services/solver/resultTypes';
 import { formatDecimal } from '../../services/units/decimal';
 import type { AnalysisComparison } from './ComparisonFigures';
+
+/** Draws as a point at the centre of the full circle. */
+const EMPTY_PATTERN_DBI = Array<number>(360).fill(MIN_GAIN_DBI);
 
 const PLANES = {
   azimuth: {
@@ -45,7 +49,8 @@ export function ComparisonPlot({
           <PolarPlot
             {...size}
             plane={plane}
-            gainsDbi={analysis?.[gainsField] ?? []}
+            gainsDbi={analysis?.[gainsField] ?? EMPTY_PATTERN_DBI}
+            referenceGainDbi={analysis ? undefined : 0}
             comparisonGainsDbi={startAnalysis?.[gainsField]}
             markerAngleDeg={analysis?.[peakField]}
             label={`${name} pattern, ${peakText}`}

@@ -30,7 +30,7 @@ function describeStatus(store: OptimizeStore): string {
   const ending = status === 'completed' ? 'Finished.' : 'Stopped.';
   return best === null
     ? `${ending} ${designsText} tried, and none beats the start.`
-    : `${ending} Best of ${designsText}. SWR is at most ${formatSwr(best.bandSwr)} over the band.`;
+    : `${ending} Best of ${designCount}; band SWR up to ${formatSwr(best.bandSwr)}.`;
 }
 
 export const OptimizationStatus = observer(function OptimizationStatus({

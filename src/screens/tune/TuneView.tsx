@@ -41,14 +41,16 @@ export const TuneView = observer(function TuneView({ store, onApply, onOptimize 
         isBusy={isSolveSlow}
       />
       <ContentPanel>
-        <View style={styles.tabs}>
-          <SegmentedControl
-            label="What to tune"
-            options={tabs.map(tab => ({ label: tab.label, value: tab }))}
-            value={selectedTab}
-            onChange={setSelectedTab}
-          />
-        </View>
+        {tabs.length > 1 && (
+          <View style={styles.tabs}>
+            <SegmentedControl
+              label="What to tune"
+              options={tabs.map(tab => ({ label: tab.label, value: tab }))}
+              value={selectedTab}
+              onChange={setSelectedTab}
+            />
+          </View>
+        )}
         <FlatList
           key={selectedTab.label}
           data={selectedTab.variables}
@@ -111,6 +113,6 @@ const VariableRow = observer(function VariableRow({ store, variable }: VariableR
 
 const styles = StyleSheet.create({
   tabs: { paddingTop: 16, paddingHorizontal: SCREEN_GUTTER },
-  list: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: 8 },
+  list: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: 2 },
   alert: { paddingTop: 16 },
 });

@@ -24,10 +24,15 @@ const TAB_LABELS: Record<DesignVariable['kind'], string> = {
   frequency: 'Frequency',
 };
 
+/** This many sliders fit on the screen together. */
+const MAX_SINGLE_TAB_VARIABLE_COUNT = 4;
+
 export function createVariableTabs(variables: DesignVariable[]): VariableTab[] {
-  return TAB_KINDS.map(kinds =>
+  const tabs = TAB_KINDS.map(kinds =>
     kinds.flatMap(kind => variables.filter(variable => variable.kind === kind)),
   )
     .filter(tabVariables => tabVariables.length > 0)
     .map(tabVariables => ({ label: TAB_LABELS[tabVariables[0].kind], variables: tabVariables }));
+  if (variables.length > MAX_SINGLE_TAB_VARIABLE_COUNT) return tabs;
+  return [{ label: 'All', variables: tabs.flatMap(tab => tab.variables) }];
 }

@@ -2,12 +2,11 @@ import type { Drawing } from '../drawing/drawing';
 import { computeBounds } from '../model/bounds';
 import type { ModelError } from '../model/modelIssue';
 import type { Environment, Geometry, Model, ParametricModel } from '../model/types';
-import type { Vector3 } from '../model/vector';
 import { getPointOnWire } from '../model/wireGeometry';
 import { computeElementLayout, type AxisLayout } from '../optimization/derived/elementLayout';
 import { nameElementGroups } from '../optimization/derived/elementNames';
 import { groupByKey } from '../optimization/derived/groupByKey';
-import { getTemplateModel } from '../templates/templateModel';
+import { getTemplateModel, type TemplateModel } from '../templates/templateModel';
 import { convertToConductor, traceConductors, type Conductor } from './conductors';
 import { createCutList, createSpacer, listConductorPieces, type CutItem } from './cutList';
 import { listSpacerLengthsM } from './gapSpacers';
@@ -23,12 +22,12 @@ interface ElementPosition {
 export interface BuildSheet {
   environment: Environment;
   drawing: Drawing;
-  /** Lengths include boomCorrectionM. */
   cutItems: CutItem[];
-  boomCorrectionM: number;
+  /** Whether the lengths include one. `drawing` lists its size. */
+  hasBoomCorrection: boolean;
   loadParts: LoadPart[];
-  /** The outer size of each part that the model represents by a grid of wires. */
-  sheetParts: { name: string; sizeM: Vector3 }[];
+  /** The parts that the model represents by a grid of wires. */
+  sheetNames: string[];
   /** From the first element. */
   positions: ElementPosition[];
   isStackedVertically: boolean;
@@ -65,16 +64,6 @@ function listPositions(
   }));
 }
 
-function listSheetParts(conductors: Conductor[], { wires }: Geometry): BuildSheet['sheetParts'] {
-  const sheets = conductors.filter(({ shape }) => shape === 'sheet');
-  return groupByKey(sheets, ({ name }) => name).map(group => ({
-    name: group[0].name,
-    sizeM: computeBounds(
-      group.flatMap(({ entries }) => entries.map(({ wireIndex }) => wires[wireIndex])),
-    ).size,
-  }));
-}
-
 /** The feed point, and the highest and lowest points where they differ from it. */
 function listHeights({ geometry: { wires, sources }, environment }: Model): BuildSheet['heights'] {
   if (environment.groundType === 'free') return [];
@@ -93,6 +82,21 @@ function listHeights({ geometry: { wires, sources }, environment }: Model): Buil
   }));
 }
 
+/** Omits the sources and loads at which a builder does not cut the wire. */
+function selectBuiltGeometry(
+  { geometry, environment }: Model,
+  templateModel: TemplateModel | null,
+): Geometry {
+  // A template's RX load stands for the loss of the earth connection, and is not a part.
+  const loads = geometry.loads.filter(
+    load =>
+      environment.loadsEnabled && !isShortCircuit(load) && !(templateModel && load.type === 'RX'),
+  );
+  // A magnetic loop is not cut at its source, which stands for a separate coupling loop.
+  const sources = templateModel?.template.usesResonantResistance ? [] : geometry.sources;
+  return { wires: geometry.wires, sources, loads };
+}
+
 /** Other errors, such as a missing source, prevent only a calculation. */
 export function preventsBuildSheet({ code }: ModelError): boolean {
   return GEOMETRY_ERROR_CODES.includes(code);
@@ -102,12 +106,7 @@ export function preventsBuildSheet({ code }: ModelError): boolean {
 export function createBuildSheet(model: ParametricModel): BuildSheet {
   const { environment } = model;
   const templateModel = getTemplateModel(model);
-  // A template's RX load stands for the loss of the earth connection, and is not a part.
-  const loads = model.geometry.loads.filter(
-    load =>
-      environment.loadsEnabled && !isShortCircuit(load) && !(templateModel && load.type === 'RX'),
-  );
-  const geometry = { ...model.geometry, loads };
+  const geometry = selectBuiltGeometry(model, templateModel);
   const layout = computeElementLayout(model);
   const [boom] = layout.axes;
   const groups = nameElementGroups(layout);
@@ -124,9 +123,11 @@ export function createBuildSheet(model: ParametricModel): BuildSheet {
     environment,
     drawing,
     cutItems: createCutList(pieces, layout.toleranceM),
-    boomCorrectionM,
-    loadParts: listLoadParts(loads),
-    sheetParts: listSheetParts(conductors, geometry),
+    hasBoomCorrection: boomCorrectionM > 0,
+    loadParts: listLoadParts(geometry),
+    sheetNames: [
+      ...new Set(conductors.filter(({ shape }) => shape === 'sheet').map(({ name }) => name)),
+    ],
     positions: listPositions(drawing, boom, conductors),
     isStackedVertically: boom.axis === 'z',
     heights: listHeights(model),

@@ -4,7 +4,7 @@ import type { Dimension } from '../drawing/drawing';
 import { CONDUCTOR_MATERIALS } from '../model/conductorMaterials';
 import type { Environment } from '../model/types';
 import type { Units } from '../units/quantities';
-import { formatQuantity, type FormattedValue } from '../units/quantity';
+import { formatQuantity, type FormattedValue, type Quantity } from '../units/quantity';
 import type { BuildSheet } from './buildSheet';
 import { describeCutItem, type CutItemFormat, type CutItemText } from './cutItemText';
 
@@ -44,21 +44,25 @@ function listTotals({ cutItems, environment }: BuildSheet, units: Units): TableR
     ({ diameterMm }) => diameterMm,
   ).map(([diameterMm, lengthM]) => ({
     label: `Total, ${formatQuantity(units.wireDiameter, diameterMm)} ${describeConductor(environment)}`,
-    value: units.distance.formatValue(lengthM),
+    value: units.distance.formatValue(Number(lengthM.toFixed(3))),
   }));
 }
 
-function listParts({ loadParts, sheetParts, environment }: BuildSheet, units: Units): TableRow[] {
-  const lengthQuantity = units.getLengthQuantity(environment.frequencyMHz);
-  const loadRows = loadParts.map(({ name, count, valueText }) => ({
-    label: `${count} × ${name}`,
+function describeLocation(feedDistanceM: number | null, lengthQuantity: Quantity): string {
+  if (feedDistanceM === null) return '';
+  const distanceText = formatQuantity(lengthQuantity, feedDistanceM);
+  return feedDistanceM === 0 ? ' at the feed point' : `, ${distanceText} from the feed point`;
+}
+
+function listParts({ loadParts, sheetNames }: BuildSheet, lengthQuantity: Quantity): TableRow[] {
+  const loadRows = loadParts.map(({ name, count, valueText, feedDistanceM }) => ({
+    label: `${count} × ${name}${describeLocation(feedDistanceM, lengthQuantity)}`,
     value: { number: valueText, unit: '' },
   }));
-  const sheetRows = sheetParts.map(({ name, sizeM: { x, y, z } }) => {
-    const sides = [x, y, z].filter(sideM => sideM > 0).map(lengthQuantity.formatValue);
-    const number = sides.map(side => side.number).join(' × ');
-    return { label: `${name}, sheet or mesh`, value: { number, unit: sides[0].unit } };
-  });
+  const sheetRows = sheetNames.map(label => ({
+    label,
+    value: { number: 'Sheet or mesh, as drawn', unit: '' },
+  }));
   return [...loadRows, ...sheetRows];
 }
 
@@ -85,17 +89,16 @@ function listOtherDimensions(
     }));
 }
 
-function writeCuttingNote({ cutItems, boomCorrectionM }: BuildSheet, units: Units): string {
-  const sentences = ['Lengths are finished sizes. Cut a little long for fixing and trimming.'];
-  if (cutItems.some(({ endTypes }) => endTypes?.includes('diameterStep'))) {
-    sentences.push('Where one tube slides into another, add the overlap.');
-  }
-  if (boomCorrectionM > 0) {
-    sentences.push(
-      `Each element includes ${formatQuantity(units.thickness, 1000 * boomCorrectionM)} of boom correction.`,
-    );
-  }
-  return sentences.join(' ');
+function writeCuttingNote({ cutItems, hasBoomCorrection }: BuildSheet): string {
+  const endTypes = cutItems.flatMap(item => item.endTypes);
+  return [
+    `Lengths are finished sizes${endTypes.includes('feed') ? ', from the middle of the feed gap' : ''}.`,
+    hasBoomCorrection && 'They include the boom correction.',
+    'Cut a little long for fixing and trimming.',
+    endTypes.includes('diameterStep') && 'Where one tube slides into another, add the overlap.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function describeBuildSheet(sheet: BuildSheet, units: Units): BuildSheetText {
@@ -115,7 +118,7 @@ export function describeBuildSheet(sheet: BuildSheet, units: Units): BuildSheetT
     value: units.distance.formatValue(heightM),
   }));
   const tables = [
-    { title: 'Parts', rows: listParts(sheet, units) },
+    { title: 'Parts', rows: listParts(sheet, lengthQuantity) },
     {
       title: sheet.isStackedVertically ? 'Vertical positions' : 'Positions along the boom',
       rows: positionRows,
@@ -127,6 +130,6 @@ export function describeBuildSheet(sheet: BuildSheet, units: Units): BuildSheetT
     cutItems: sheet.cutItems.map(item => describeCutItem(item, itemFormat)),
     totals,
     tables: tables.filter(({ rows }) => rows.length > 0),
-    cuttingNote: writeCuttingNote(sheet, units),
+    cuttingNote: writeCuttingNote(sheet),
   };
 }

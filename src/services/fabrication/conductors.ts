@@ -113,7 +113,7 @@ export function traceConductors(wires: Wire[], groups: NamedGroup[]): Conductor[
       if (gridIndices.size === 0) return conductors;
       return [
         ...conductors,
-        convertToConductor({ name, shape: 'sheet', wireIndices: [...gridIndices] }),
+        convertToConductor({ name: 'Wire grid', shape: 'sheet', wireIndices: [...gridIndices] }),
       ];
     }),
   );

@@ -1,4 +1,7 @@
-import type { Load, RlcLoad } from '../model/types';
+import { dequal } from 'dequal';
+import type { Geometry, Load, RlcLoad, WirePosition } from '../model/types';
+import { computeDistance, type Vector3 } from '../model/vector';
+import { getPointOnWire } from '../model/wireGeometry';
 import { groupByKey } from '../optimization/derived/groupByKey';
 import { formatImpedance, QUANTITIES } from '../units/quantities';
 import { formatQuantity, joinFormattedValue } from '../units/quantity';
@@ -6,6 +9,7 @@ import { formatQuantity, joinFormattedValue } from '../units/quantity';
 export interface LoadPart {
   name: string;
   valueText: string;
+  feedDistanceM: number | null;
   count: number;
 }
 
@@ -16,7 +20,7 @@ function nameCircuit({ topology, l, c, r }: RlcLoad): string {
   return r === 0 ? 'Capacitor' : `Capacitor and resistor in ${topology}`;
 }
 
-function describeLoad(load: Load): Omit<LoadPart, 'count'> {
+function describeLoad(load: Load): Pick<LoadPart, 'name' | 'valueText'> {
   if (load.type === 'Laplace')
     return { name: 'Network', valueText: `On wire ${load.wireIndex + 1}` };
   if (load.type === 'RX') {
@@ -44,11 +48,18 @@ export function isShortCircuit(load: Load): boolean {
   return load.r === 0 && (load.type === 'RX' ? load.x === 0 : load.l === 0 && load.c === 0);
 }
 
-export function listLoadParts(loads: Load[]): LoadPart[] {
-  return groupByKey(loads.map(describeLoad), ({ name, valueText }) => name + valueText).map(
-    parts => ({
-      ...parts[0],
-      count: parts.length,
-    }),
-  );
+/** Different loads are told apart by their distance from the first source. */
+export function listLoadParts({ wires, sources, loads }: Geometry): LoadPart[] {
+  const getPoint = ({ wireIndex, positionPct }: WirePosition): Vector3 =>
+    getPointOnWire(wires[wireIndex], positionPct);
+  const descriptions = loads.map(describeLoad);
+  const needsDistance =
+    sources.length > 0 && descriptions.some(other => !dequal(other, descriptions[0]));
+  const parts = loads.map((load, index) => ({
+    ...descriptions[index],
+    feedDistanceM: needsDistance ? computeDistance(getPoint(load), getPoint(sources[0])) : null,
+  }));
+  return groupByKey(parts, part =>
+    [part.name, part.valueText, part.feedDistanceM?.toFixed(3)].join(),
+  ).map(group => ({ ...group[0], count: group.length }));
 }

@@ -1,6 +1,12 @@
-import { pairs } from 'd3-array';
+import { pairs, zip } from 'd3-array';
 import { drawLength, listLength } from '../drawing/dimensions';
-import type { Dimension, Drawing, DrawingCaption, DrawingPoint } from '../drawing/drawing';
+import type {
+  Dimension,
+  Drawing,
+  DrawingCaption,
+  DrawingPoint,
+  Polyline,
+} from '../drawing/drawing';
 import { computeBounds, type Bounds } from '../model/bounds';
 import { findJunctions, isInsulator } from '../model/connectivity';
 import type { Geometry, Wire, WirePosition } from '../model/types';
@@ -20,6 +26,7 @@ interface View {
 
 /** Of the model's longest side. A smaller extent is listed but not drawn. */
 const MIN_DRAWN_FRACTION = 0.02;
+const MIN_LISTED_FRACTION = 1e-4;
 const OBLIQUE_DEPTH_DIRECTION = [0.45, 0.3];
 /** More gaps than this are listed as positions along the boom only. */
 const MAX_DRAWN_GAP_COUNT = 3;
@@ -55,13 +62,34 @@ function drawExtents({ minimum, maximum, size, longestSideM }: Bounds, view: Vie
     { axis: depth, placement: 'aligned', ends: [topCorner, { ...topCorner, [depth]: far[depth] }] },
   ] as const;
   return edges
-    .filter(({ axis }) => size[axis] > 1e-4 * longestSideM)
+    .filter(({ axis }) => size[axis] > MIN_LISTED_FRACTION * longestSideM)
     .map(({ axis, placement, ends }) => {
       const label = `Size along ${axis.toUpperCase()}`;
       return size[axis] < MIN_DRAWN_FRACTION * longestSideM
         ? listLength(label, size[axis])
         : drawLength(label, size[axis], placement, ends.map(project));
     });
+}
+
+/** In an oblique view, the box shows what the overall dimensions measure. */
+function drawBoundingBox(
+  { minimum, maximum }: Bounds,
+  { across, up, isFlat, project }: View,
+): Polyline[] {
+  if (isFlat) return [];
+  const corners = [
+    [minimum, minimum],
+    [maximum, minimum],
+    [maximum, maximum],
+    [minimum, maximum],
+    [minimum, minimum],
+  ];
+  const faces = [minimum, maximum].map(face =>
+    corners.map(([horizontal, vertical]) =>
+      project({ ...face, [across]: horizontal[across], [up]: vertical[up] }),
+    ),
+  );
+  return [...faces, ...zip(...faces).slice(1)];
 }
 
 function drawSpacings({ axis, planes }: AxisLayout, { maximum }: Bounds, view: View): Dimension[] {
@@ -95,7 +123,9 @@ function listCaptions(wires: Wire[], groups: NamedGroup[], view: View): DrawingC
   if (findJunctions(wires).some(({ ends }) => ends.length > 2)) {
     return wires.map((wire, wireIndex) => captionWire(String(wireIndex + 1), wire, 50, view));
   }
-  if (groups.length === 1 || groups.length > MAX_DRAWN_GAP_COUNT + 1 || !view.isFlat) return [];
+  // A name between nested loops or oblique elements could belong to either of them.
+  const isUnambiguous = view.isFlat && groups.every(({ elements }) => elements[0].tips.length > 0);
+  if (groups.length === 1 || groups.length > MAX_DRAWN_GAP_COUNT + 1 || !isUnambiguous) return [];
   return groups.map(({ name, elements: [{ innerWireIndices, wireIndices }] }) =>
     captionWire(name, wires[innerWireIndices[0] ?? wireIndices[0]], 25, view),
   );
@@ -115,7 +145,7 @@ export function drawModel(
     view.project(getPointOnWire(wires[wireIndex], positionPct));
   return {
     wires: wires.filter(wire => !isInsulator(wire)).map(projectWire),
-    supports: wires.filter(isInsulator).map(projectWire),
+    supports: [...wires.filter(isInsulator).map(projectWire), ...drawBoundingBox(bounds, view)],
     sources: sources.map(projectPosition),
     loads: loads.map(projectPosition),
     captions: listCaptions(wires, groups, view),

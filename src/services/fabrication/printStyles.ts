@@ -2,14 +2,14 @@
 export const PRINT_STYLES = `
 @page { margin: 16mm; }
 body { max-width: 180mm; margin: 0 auto; padding: 16px; color: #0B1C21; background: #FFFFFF;
-  font: 15px/1.35 "IBM Plex Sans", system-ui, sans-serif; font-variant-numeric: tabular-nums; }
+  font: 15px/1.35 "IBM Plex Sans", Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; }
 @media print { body { padding: 0; font-size: 10.5pt; } }
 h1 { margin: 0; font-size: 1.7em; overflow-wrap: anywhere; }
 h2 { margin: 1.3em 0 0.3em; font-size: 1.15em; break-after: avoid; }
 p { margin: 0.5em 0; }
 small, .secondary { color: #44575D; }
 small { display: block; font-size: 0.87em; }
-svg { display: block; width: 100%; margin: 1em 0; text-anchor: middle; fill: #0B1C21; }
+svg { display: block; width: 100%; margin: 1em 0; overflow: visible; text-anchor: middle; fill: #0B1C21; }
 path { fill: none; stroke-linecap: round; stroke-linejoin: round; }
 .guide { stroke: #9AABAF; }
 .dimension { stroke: #44575D; }
