@@ -6,8 +6,9 @@ import {
   getRow,
   openInEditor,
   setWireLength,
+  tapSheetAction,
 } from '../support/editorActions';
-import { buildHelixRows, LOOP_ROWS } from '../support/editorModels';
+import { buildHelixRows } from '../support/editorModels';
 import {
   fillNumberFields,
   getButton,
@@ -95,11 +96,12 @@ test.describe('touch gestures', () => {
   });
 });
 
-test('a tap on a wire selects its row', async ({ page }) => {
-  await openInEditor(page, { wires: formatWireRows(LOOP_ROWS), sources: ['w3c, 0, 1'] });
-  const { centerX, centerY } = await measureDrawnWire(page);
-  await page.touchscreen.tap(centerX, centerY);
-  await expect(getRow(page, 'Wire 1')).toHaveAttribute('aria-selected', 'true');
+test('a tap on one of 2000 wires selects its row and brings it into view', async ({ page }) => {
+  await openInEditor(page, { wires: formatWireRows(buildHelixRows(2000)), sources: ['w2b, 0, 1'] });
+  await getDrawing(page).tap({ position: { x: 200, y: 70 } });
+  await expect(
+    getRow(page, 'Wire \\d{4}').and(page.locator('[aria-selected=true]')),
+  ).toBeInViewport({ ratio: 1 });
 });
 
 test('the Side view shows a dipole along Y end on', async ({ page }) => {
@@ -141,7 +143,7 @@ test('a frequency can be typed with a decimal comma or point', async ({ page }) 
 test('a rescale to twice the frequency can be applied, undone and redone', async ({ page }) => {
   await openInEditor(page, {});
   await chooseMenuAction(page, 'Move, rotate or scale');
-  await tapButton(page, 'Rescale to a frequency');
+  await tapSheetAction(page, 'Rescale to a frequency');
   await fillNumberFields(page, { 'New frequency': '28.4' });
 
   await tapButton(page, 'Apply');

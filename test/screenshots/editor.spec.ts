@@ -1,5 +1,11 @@
 import { test } from '../support/appTest';
-import { chooseMenuAction, getRow, openInEditor, setWireLength } from '../support/editorActions';
+import {
+  chooseMenuAction,
+  getRow,
+  openInEditor,
+  setWireLength,
+  tapSheetAction,
+} from '../support/editorActions';
 import {
   fillNumberFields,
   getField,
@@ -69,11 +75,11 @@ for (const [prefix, viewport] of [
       await tapButton(page, 'Done');
       await capture(page, 'loads');
       await chooseMenuAction(page, 'Move, rotate or scale');
-      await tapButton(page, 'Rotate');
+      await tapSheetAction(page, 'Rotate');
       await selectOption(page, '45°');
       await capture(page, 'rotate');
       await chooseMenuAction(page, 'Move, rotate or scale');
-      await tapButton(page, 'Rescale to a frequency');
+      await tapSheetAction(page, 'Rescale to a frequency');
       await capture(page, 'rescale');
     });
 
@@ -101,12 +107,14 @@ for (const [prefix, viewport] of [
       await fillNumberFields(page, { Z2: '5' });
       await tapButton(page, 'More');
       await capture(page, 'wire-actions');
+      await tapSheetAction(page, 'Split in two');
+      await capture(page, 'split');
     });
 
     test('validation results', async ({ page }) => {
       await openInEditor(page, FAULTY_MODEL);
       await capture(page, 'too-many-segments');
-      await tapButton(page, 'Use automatic segments');
+      await tapButton(page, 'Use auto');
       await selectTab(page, 'Wires');
       await capture(page, 'warnings');
     });

@@ -1,7 +1,8 @@
+import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { confirmImport, pickImportFile } from './importActions';
 import { createMaaText } from './maaFiles';
-import { fillNumberFields, selectTab, tapButton } from './pageActions';
+import { fillNumberFields, getButton, selectTab, tapButton } from './pageActions';
 
 /** `name` is for example "Wire 4". */
 export function getRow(page, name) {
@@ -12,9 +13,16 @@ export function getDrawing(page) {
   return page.getByRole('img', { name: /^Antenna drawing/ });
 }
 
+/** Waits until the sheet has opened, because a tap on a moving row can hit its neighbour. */
+export async function tapSheetAction(page, title) {
+  const sheet = page.getByRole('dialog').filter({ has: getButton(page, title) });
+  await expect(sheet).toBeInViewport({ ratio: 0.99 });
+  await tapButton(sheet, title);
+}
+
 export async function chooseMenuAction(page, title) {
   await tapButton(page, 'Menu');
-  await tapButton(page.getByRole('dialog'), title);
+  await tapSheetAction(page, title);
 }
 
 /** From the Wires tab, and back to it. */

@@ -124,7 +124,7 @@ function WireCanvas({
         projection={projection}
         model={model}
         scene={scene}
-        selection={selectedItem && resolveSelection(geometry, selectedItem)}
+        selection={selectedItem && resolveSelection(geometry, selectedItem, scene.antennaCenter)}
         isEditing={isEditing}
         activeEnd={activeEnd}
       />

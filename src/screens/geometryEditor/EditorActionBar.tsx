@@ -17,6 +17,10 @@ import { getIssueText } from '../common/modelIssueText';
 import { SaveFailureAlert } from '../common/SaveFailureAlert';
 import { IssueAlert, NoticeAlert } from './editorAlerts';
 import { useEditor, useEditorNavigation } from './editorContext';
+import { useIsNarrow } from './useIsNarrow';
+
+/** In a narrower window, stale results open from the menu only. */
+const MIN_WIDTH_FOR_RESULTS_BESIDE_RECALCULATE = 340;
 
 /** Hidden behind the keypad, where it would take the fields' room and hash the model on every key. */
 export function EditorActionBar(): ReactElement | null {
@@ -28,7 +32,9 @@ const Actions = observer(function Actions() {
   const editor = useEditor();
   const navigation = useEditorNavigation();
   const { project, issues } = editor.modelStore;
-  const hasResult = openProjectStore.result !== null;
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_RESULTS_BESIDE_RECALCULATE);
+  const hasResultsButton =
+    openProjectStore.result !== null && !(isNarrow && openProjectStore.isStale);
   const segmentLimitIssue = issues.find(({ issue }) => issue.code === 'tooManySegments');
   const isDisabled = segmentLimitIssue !== undefined || editor.inputGuard.hasInvalidInput;
 
@@ -56,10 +62,10 @@ const Actions = observer(function Actions() {
       {editor.tab !== 'environment' && (
         <AddButton
           type={project.geometry.wires.length === 0 ? 'wire' : editor.tab}
-          isCompact={hasResult}
+          isCompact={hasResultsButton}
         />
       )}
-      {hasResult && (
+      {hasResultsButton && (
         <Button
           title="Results"
           variant="secondary"

@@ -7,12 +7,14 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/theme/AppText';
 import { MAX_SEGMENT_COUNT } from '../../services/model/limits';
 import { useStores } from '../../services/stores/storesContext';
+import { formatCount } from '../../services/units/formatCount';
 import { QUANTITIES } from '../../services/units/quantities';
 import { formatQuantity } from '../../services/units/quantity';
 import { RenameSheet } from '../common/RenameSheet';
 import { ExportSheet } from '../export/ExportSheet';
 import { useEditor, useEditorNavigation, useGuardedAction } from './editorContext';
 import { EditorMenu, TransformMenu, type HeaderSheet } from './EditorMenu';
+import { useIsNarrow } from './useIsNarrow';
 
 export const EditorHeader = observer(function EditorHeader() {
   const { openProjectStore } = useStores();
@@ -23,6 +25,9 @@ export const EditorHeader = observer(function EditorHeader() {
   const closeSheet = (): void => setSheet(null);
   const { project, validation } = editor.modelStore;
   const isOverLimit = validation.segmentCount > MAX_SEGMENT_COUNT;
+  const segmentText = useIsNarrow()
+    ? formatCount(validation.segmentCount, 'segment')
+    : `${validation.segmentCount} of ${MAX_SEGMENT_COUNT} segments`;
 
   const subtitle = (
     <>
@@ -33,7 +38,7 @@ export const EditorHeader = observer(function EditorHeader() {
         color={isOverLimit ? 'danger' : 'textSecondary'}
         weight={isOverLimit ? 'semiBold' : undefined}
       >
-        {validation.segmentCount} of {MAX_SEGMENT_COUNT} segments
+        {segmentText}
       </AppText>
     </>
   );

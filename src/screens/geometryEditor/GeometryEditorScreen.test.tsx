@@ -5,6 +5,7 @@ import {
   buildSource,
   DIPOLE_ROW,
   LOOP_ROWS,
+  STEPPED_DIPOLE_ROW,
 } from '../../../test/support/editorModels';
 import { pressControl, renderEditor, typeKeys } from '../../../test/support/editorScreen';
 import { restartStores } from '../../../test/support/testStores';
@@ -57,6 +58,38 @@ describe('typing a coordinate', () => {
     await typeKeys('Z2', '9');
     expect(getWires()[0]).toMatchObject({ y1: 5, z2: 9 });
   });
+});
+
+test('a new length moves only the free end of a joined wire', async () => {
+  const { getWires } = await editFirstWire(buildFedModel(LOOP_ROWS.slice(0, 2)));
+  await pressControl('Length and direction', 'tab');
+  await typeKeys('Length', '0.75');
+  expect(getWires()[0]).toMatchObject({ y1: 4.25, y2: 5 });
+});
+
+test('Split divides the wire at its centre', async () => {
+  const { getWires } = await editFirstWire();
+  for (const name of ['More', 'Split in two', 'Split']) await pressControl(name);
+  expect(getWires()).toMatchObject([{ y2: 0 }, { y1: 0 }]);
+});
+
+test('a typed tube diameter is stored as a radius', async () => {
+  const { getWires } = await editFirstWire(buildFedModel([STEPPED_DIPOLE_ROW]));
+  await pressControl('Tubing', 'tab');
+  await typeKeys('Tube 2 diameter', '15');
+  expect(getWires()[0].taperSections.sections[1].radiusMm).toBe(7.5);
+});
+
+test('a trap can be added at a distance from end 1', async () => {
+  const { getModel } = await renderEditor(buildFedModel([DIPOLE_ROW]));
+  await pressControl('Loads', 'tab');
+  await pressControl('Add load');
+  await pressControl('Parallel (trap)', 'tab');
+  await typeKeys('From end 1', '1.5');
+  await typeKeys('Capacitance', '60');
+  expect(getModel().geometry.loads).toMatchObject([
+    { positionPct: 15, topology: 'parallel', c: 60 },
+  ]);
 });
 
 describe('invalid text', () => {
@@ -117,7 +150,7 @@ test.each([
   ['Split and join', 'Wires', buildFedModel([DIPOLE_ROW, [0, 2, 0, 0, 2, -2]])],
   ['Delete wire 2', 'Wires', buildFedModel([DIPOLE_ROW, DIPOLE_ROW])],
   ['Use automatic', 'Wires', buildFedModel([[...DIPOLE_ROW, { radiusMm: 20, segments: 200 }]])],
-  ['Use automatic segments', 'Wires', buildFedModel([[...DIPOLE_ROW, { segments: 2010 }]])],
+  ['Use auto', 'Wires', buildFedModel([[...DIPOLE_ROW, { segments: 2010 }]])],
 ])('“%s” on the %s tab leaves no validation result', async (fixTitle, tabName, model) => {
   const { openProjectStore } = await renderEditor(model);
   await pressControl(tabName, 'tab');

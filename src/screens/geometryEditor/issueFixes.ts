@@ -42,7 +42,7 @@ function createCenterFix(item: GeometryItem): IssueFix {
 
 function findSegmentLimitFix({ geometry, environment }: Model): IssueFix | null {
   if (geometry.wires.some(({ segments }) => segments > 0)) {
-    return createEditFix('Use automatic segments', 'Every wire now has automatic segments', model =>
+    return createEditFix('Use auto', 'Every wire now has automatic segments', model =>
       updateGeometry(model, {
         wires: geometry.wires.map(wire => ({ ...wire, segments: AUTOMATIC_SEGMENTATION })),
       }),

@@ -80,7 +80,8 @@ export class EditorStore {
 
   /** Highlights the item in the drawing and in its table. */
   selectItem(item: GeometryItem): void {
-    this.requestedItem = item;
+    // A new object, so that selecting the same item again brings its row back into view.
+    this.requestedItem = { ...item };
     this.showTab(item.type);
   }
 

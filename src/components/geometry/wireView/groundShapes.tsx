@@ -19,6 +19,8 @@ const CELLS_PER_RADIUS = 11;
 const DISC_RADII = [0.58, 0.74, 0.88, 1];
 /** A height line that appears shorter, in points, is seen from above and is hidden. */
 const MIN_HEIGHT_LINE_LENGTH = 16;
+const MIN_LABELED_HALF_LENGTH = 36;
+const LABEL_OFFSET = 10;
 const BREAK_HALF_GAP = 2.5;
 
 function createGridCoordinates({ center, radiusM }: SceneGround, discRadius: number): Float64Array {
@@ -94,7 +96,11 @@ export function HeightLabel({ projection, line }: HeightLineProps): ReactElement
   const units = useUnits();
   const position = useDerivedValue(() => {
     const middle = projectMiddle(projection.get(), line);
-    return middle && { x: middle.x + 10, y: middle.y };
+    if (middle === null) return null;
+    const bottom = projectPoint(projection.get(), line.bottom);
+    // Beside the middle of a short line, the label would cover the antenna.
+    const isShort = bottom.y - middle.y < MIN_LABELED_HALF_LENGTH;
+    return { x: middle.x + LABEL_OFFSET, y: isShort ? bottom.y : middle.y };
   });
   return (
     <FloatingLabel position={position} isLeftAligned color="text" backgroundColor="surface">

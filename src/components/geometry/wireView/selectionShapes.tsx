@@ -27,23 +27,33 @@ export interface SceneSelection {
   item: GeometryItem;
   wire: Wire;
   anchor: Vector3;
+  /** The callout goes on the side of the wire that faces away from this point. */
+  center: Vector3;
 }
 
 const HALO_OPACITY = 0.17;
 /** Off centre, where a source usually is. */
-const WIRE_ANCHOR_POSITION_PCT = 38;
+const WIRE_ANCHOR_POSITION_PCT = 27;
 const CALLOUT_DISTANCE = 34;
 const CALLOUT_HALF_WIDTH = 50;
-const CALLOUT_EDGE_MARGIN = 14;
+const CALLOUT_TOP_MARGIN = 14;
+/** Clears the view chips. */
+const CALLOUT_BOTTOM_MARGIN = 62;
 
 /** null when the item, or its wire, does not exist. */
-export function resolveSelection(geometry: Geometry, item: GeometryItem): SceneSelection | null {
+export function resolveSelection(
+  geometry: Geometry,
+  item: GeometryItem,
+  center: Vector3,
+): SceneSelection | null {
   const position =
     item.type === 'wire'
       ? { wireIndex: item.index, positionPct: WIRE_ANCHOR_POSITION_PCT }
       : geometry[`${item.type}s`].at(item.index);
   const anchor = position && findPositionPoint(geometry.wires, position);
-  return position && anchor ? { item, wire: geometry.wires[position.wireIndex], anchor } : null;
+  return position && anchor
+    ? { item, wire: geometry.wires[position.wireIndex], anchor, center }
+    : null;
 }
 
 interface SelectionProps extends ProjectedProps {
@@ -81,17 +91,20 @@ export function SelectionHighlight({ projection, selection }: SelectionProps): R
   );
 }
 
-/** Above the wire where there is room. null while the anchor is outside the drawing. */
+/** Outside the antenna where there is room. null while the anchor is outside the drawing. */
 function placeCallout(
   projection: Projection,
-  { wire, anchor }: SceneSelection,
+  { wire, anchor, center }: SceneSelection,
   { width, height }: Size,
 ): ScreenPoint | null {
   'worklet';
   const { x, y } = projectPoint(projection, anchor);
   if (x < 0 || x > width || y < 0 || y > height) return null;
-  const { normal } = measureProjectedWire(projection, wire);
-  const side = y + normal.y * CALLOUT_DISTANCE < CALLOUT_EDGE_MARGIN ? -1 : 1;
+  const { normal } = measureProjectedWire(projection, wire, center);
+  const outerY = y + normal.y * CALLOUT_DISTANCE;
+  const hasRoom =
+    normal.y < 0 ? outerY > CALLOUT_TOP_MARGIN : outerY < height - CALLOUT_BOTTOM_MARGIN;
+  const side = hasRoom ? 1 : -1;
   return {
     x: x + side * normal.x * (CALLOUT_DISTANCE + CALLOUT_HALF_WIDTH),
     y: y + side * normal.y * CALLOUT_DISTANCE,

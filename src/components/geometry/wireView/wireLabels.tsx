@@ -23,19 +23,25 @@ const MARKER_CLEARANCE = 20;
 /** A wire that appears shorter is seen end on, and has no direction on the screen. */
 const MIN_DIRECTED_LENGTH = 0.01;
 
-/** The length of a wire on the screen, and its unit normal that points up. */
+/**
+ * The length of a wire on the screen, and its unit normal on the side away from `center`. For a
+ * wire that passes through `center`, the normal points up.
+ */
 export function measureProjectedWire(
-  { right, down }: Projection,
+  projection: Projection,
   wire: WireEndpoints,
+  center: Vector3,
 ): { length: number; normal: ScreenPoint } {
   'worklet';
-  const [deltaX, deltaY, deltaZ] = [wire.x2 - wire.x1, wire.y2 - wire.y1, wire.z2 - wire.z1];
-  const x = right.x * deltaX + right.y * deltaY;
-  const y = down.x * deltaX + down.y * deltaY + down.z * deltaZ;
-  const length = Math.hypot(x, y);
+  const start = projectPoint(projection, { x: wire.x1, y: wire.y1, z: wire.z1 });
+  const end = projectPoint(projection, { x: wire.x2, y: wire.y2, z: wire.z2 });
+  const length = Math.hypot(end.x - start.x, end.y - start.y);
   if (length < MIN_DIRECTED_LENGTH) return { length, normal: { x: 0, y: -1 } };
-  const signedLength = x < 0 ? -length : length;
-  return { length, normal: { x: y / signedLength, y: -x / signedLength } };
+  const signedLength = end.x < start.x ? -length : length;
+  const up = { x: (end.y - start.y) / signedLength, y: (start.x - end.x) / signedLength };
+  const origin = projectPoint(projection, center);
+  const isCenterAbove = up.x * (origin.x - start.x) + up.y * (origin.y - start.y) > 1;
+  return { length, normal: isCenterAbove ? { x: -up.x, y: -up.y } : up };
 }
 
 interface WireNumbersProps extends ProjectedProps {
@@ -71,13 +77,10 @@ interface WireNumberProps extends ProjectedProps {
 
 function WireNumber({ projection, wire, anchor, center, number }: WireNumberProps): ReactElement {
   const position = useDerivedValue(() => {
-    const { length, normal } = measureProjectedWire(projection.get(), wire);
+    const { length, normal } = measureProjectedWire(projection.get(), wire, center);
     if (length < MIN_NUMBERED_LENGTH) return null;
     const { x, y } = projectPoint(projection.get(), anchor);
-    const origin = projectPoint(projection.get(), center);
-    const facesCenter = normal.x * (x - origin.x) + normal.y * (y - origin.y) < -1;
-    const offset = facesCenter ? -NUMBER_OFFSET : NUMBER_OFFSET;
-    return { x: x + normal.x * offset, y: y + normal.y * offset };
+    return { x: x + normal.x * NUMBER_OFFSET, y: y + normal.y * NUMBER_OFFSET };
   });
   return <FloatingLabel position={position}>{number}</FloatingLabel>;
 }

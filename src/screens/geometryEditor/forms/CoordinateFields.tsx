@@ -6,9 +6,22 @@ import { getWireLengthM } from '../../../services/model/wireGeometry';
 import { useEditor } from '../editorContext';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
+import { useIsNarrow } from '../useIsNarrow';
 import type { PlacementProps } from './wireFieldProps';
 
 type CoordinateName = keyof WireEndpoints;
+
+const ROWS_BY_END: CoordinateName[][] = [
+  ['x1', 'y1', 'z1'],
+  ['x2', 'y2', 'z2'],
+];
+const ROWS_BY_AXIS: CoordinateName[][] = [
+  ['x1', 'x2'],
+  ['y1', 'y2'],
+  ['z1', 'z2'],
+];
+/** The most characters that fit in a row of three fields. */
+const MAX_COMPACT_TEXT_LENGTH = 7;
 
 /** Typed coordinates that the model does not get, because they give a zero-length wire. */
 interface Rejection {
@@ -19,6 +32,13 @@ interface Rejection {
 export function CoordinateFields({ wire, frequencyMHz, onMove }: PlacementProps): ReactElement[] {
   const { inputGuard, setActiveEnd } = useEditor();
   const quantity = useUnits().getCoordinateQuantity(frequencyMHz);
+  // Decided once, so that the fields do not move while the user types.
+  const [hasLongValue] = useState(() =>
+    ROWS_BY_END.flat().some(
+      name => quantity.formatValue(wire[name]).number.length > MAX_COMPACT_TEXT_LENGTH,
+    ),
+  );
+  const needsWideFields = useIsNarrow() || hasLongValue;
   const wireAtFocus = useRef(wire);
   const [rejection, setRejection] = useState<Rejection | null>(null);
   const endpoints = rejection?.endpoints ?? wire;
@@ -38,7 +58,8 @@ export function CoordinateFields({ wire, frequencyMHz, onMove }: PlacementProps)
     onMove(hasLength ? typedEndpoints : wireAtFocus.current);
   }
 
-  function renderField(name: CoordinateName, end: 1 | 2): ReactElement {
+  function renderField(name: CoordinateName): ReactElement {
+    const end = name.endsWith('1') ? 1 : 2;
     const label = name.toUpperCase();
     return (
       <EditorField
@@ -57,9 +78,7 @@ export function CoordinateFields({ wire, frequencyMHz, onMove }: PlacementProps)
     );
   }
 
-  return ([1, 2] as const).map(end => (
-    <Columns key={end}>
-      {(['x', 'y', 'z'] as const).map(axis => renderField(`${axis}${end}`, end))}
-    </Columns>
+  return (needsWideFields ? ROWS_BY_AXIS : ROWS_BY_END).map(names => (
+    <Columns key={names.join()}>{names.map(renderField)}</Columns>
   ));
 }

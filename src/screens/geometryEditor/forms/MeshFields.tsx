@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '../../../components/controls/Checkbox';
 import { Touchable } from '../../../components/controls/Touchable';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
@@ -12,10 +12,8 @@ import { AUTOMATIC_SEGMENTATION } from '../../../services/model/defaults';
 import { QUANTITIES } from '../../../services/units/quantities';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
+import { useIsNarrow } from '../useIsNarrow';
 import type { WireChangeProps } from './wireFieldProps';
-
-/** The window width, divided by the font scale, below which the checkbox needs its own row. */
-const MIN_WIDTH_FOR_THREE_COLUMNS = 375;
 
 interface MeshFieldsProps extends WireChangeProps {
   solvedSegmentCount: number | undefined;
@@ -31,8 +29,7 @@ export function MeshFields({
   onShowTubing,
 }: MeshFieldsProps): ReactElement {
   const units = useUnits();
-  const { width, fontScale } = useWindowDimensions();
-  const hasThirdColumn = width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS;
+  const hasThirdColumn = !useIsNarrow();
   const segmentCount = wire.segments > 0 ? wire.segments : solvedSegmentCount || 1;
   const stateAtFocus = useRef({ segmentCount, segments: wire.segments });
 

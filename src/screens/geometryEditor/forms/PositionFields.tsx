@@ -9,12 +9,12 @@ import { QUANTITIES } from '../../../services/units/quantities';
 import { useEditor } from '../editorContext';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
+import { useIsNarrow } from '../useIsNarrow';
 import { POSITION_OPTIONS } from './positionOptions';
+import type { ItemEdits } from './useItemEdits';
 
-interface PositionFieldsProps {
+interface PositionFieldsProps extends ItemEdits<Partial<WirePosition>> {
   position: WirePosition;
-  onKeystroke: (changes: Partial<WirePosition>) => void;
-  onChoice: (changes: Partial<WirePosition>) => void;
 }
 
 /** Where a source or load is: its wire, and a percentage or a distance along it. */
@@ -30,6 +30,21 @@ export const PositionFields = observer(function PositionFields({
   // Converting the percentage back to a distance would not give exactly the typed value.
   const [typedDistanceM, setTypedDistanceM] = useState(NaN);
   const isTypedDistance = convertToPct(typedDistanceM) === positionPct;
+
+  const isNarrow = useIsNarrow();
+
+  const distanceField = lengthM > 0 && (
+    <EditorField
+      label="From end 1"
+      quantity={units.getCoordinateQuantity(environment.frequencyMHz)}
+      range={{ minimum: 0, maximum: lengthM }}
+      value={isTypedDistance ? typedDistanceM : lengthM * (positionPct / 100)}
+      onChangeValue={distanceM => {
+        setTypedDistanceM(distanceM);
+        onKeystroke({ positionPct: convertToPct(distanceM) });
+      }}
+    />
+  );
 
   return (
     <>
@@ -48,19 +63,9 @@ export const PositionFields = observer(function PositionFields({
           value={positionPct}
           onChangeValue={value => onKeystroke({ positionPct: value })}
         />
-        {lengthM > 0 && (
-          <EditorField
-            label="From end 1"
-            quantity={units.getCoordinateQuantity(environment.frequencyMHz)}
-            range={{ minimum: 0, maximum: lengthM }}
-            value={isTypedDistance ? typedDistanceM : lengthM * (positionPct / 100)}
-            onChangeValue={distanceM => {
-              setTypedDistanceM(distanceM);
-              onKeystroke({ positionPct: convertToPct(distanceM) });
-            }}
-          />
-        )}
+        {!isNarrow && distanceField}
       </Columns>
+      {isNarrow && distanceField}
       <ChipGroup
         label="Position"
         options={POSITION_OPTIONS}

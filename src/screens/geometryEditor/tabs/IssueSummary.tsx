@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { InlineAlert } from '../../../components/layout/InlineAlert';
 import type { LocatedIssue } from '../../../services/model/issueLookup';
+import { MAX_SEGMENT_COUNT } from '../../../services/model/limits';
 import { formatCount } from '../../../services/units/formatCount';
 import { getIssueText } from '../../common/modelIssueText';
 import { useEditor, useGuardedAction } from '../editorContext';
@@ -11,14 +12,15 @@ export const IssueSummary = observer(function IssueSummary() {
   const editor = useEditor();
   const runGuarded = useGuardedAction();
   const [tapCount, setTapCount] = useState(0);
-  const { project, issues: allIssues } = editor.modelStore;
+  const { project, validation, issues: allIssues } = editor.modelStore;
 
   // The action bar states the segment limit, and an empty tab states what is missing.
+  if (validation.segmentCount > MAX_SEGMENT_COUNT || project.geometry.wires.length === 0)
+    return null;
   const issues = allIssues.filter(
-    ({ issue: { code } }) =>
-      code !== 'tooManySegments' && (code !== 'noSource' || editor.tab !== 'source'),
+    ({ issue }) => issue.code !== 'noSource' || editor.tab !== 'source',
   );
-  if (issues.length === 0 || project.geometry.wires.length === 0) return null;
+  if (issues.length === 0) return null;
 
   function showNextIssue(): void {
     editor.showIssue(issues[tapCount % issues.length]);

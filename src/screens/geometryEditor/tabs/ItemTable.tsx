@@ -1,18 +1,20 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { group } from 'd3-array';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/controls/Checkbox';
-import { SCREEN_GUTTER } from '../../../components/theme/metrics';
+import { HEIGHTS, SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { createStylesHook } from '../../../components/theme/theme';
 import { useUnits } from '../../../components/theme/units';
 import { updateEnvironment } from '../../../services/model/edits/itemEdits';
 import { isSameItem, listItems, type ItemType } from '../../../services/model/geometryItem';
-import { findItemIssues } from '../../../services/model/issueLookup';
+import type { LocatedIssue } from '../../../services/model/issueLookup';
 import { useEditor } from '../editorContext';
 import { RowIssue } from './RowIssue';
 import { createColumns } from './tableColumns';
 import { HeaderRow, ItemRow } from './tableRows';
+import { useListStart } from './useListStart';
 
 /** Later ones appear as these are fixed. */
 const MAX_ISSUE_COUNT_PER_ROW = 3;
@@ -25,12 +27,13 @@ export const ItemTable = observer(function ItemTable({ type }: { type: ItemType 
   const { project, validation, issues } = modelStore;
   const columns = createColumns(type, project, validation.wireSegmentCounts, units);
   const listRef = useRef<FlashListRef<object>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
-
-  useEffect(() => {
-    if (!isLoaded || selectedItem?.type !== type) return;
-    void listRef.current?.scrollToIndex({ index: selectedItem.index, viewPosition: 0.5 });
-  }, [isLoaded, selectedItem, type]);
+  const listStart = useListStart(listRef, selectedItem?.type === type ? selectedItem : null);
+  const issuesByRow = group(
+    issues.filter(({ item }) => item?.type === type),
+    ({ item }) => item?.index,
+  );
+  const getRowIssues = (index: number): LocatedIssue[] =>
+    issuesByRow.get(index)?.slice(0, MAX_ISSUE_COUNT_PER_ROW) ?? [];
 
   function renderRow({ index }: { index: number }): ReactElement {
     const item = { type, index };
@@ -43,11 +46,9 @@ export const ItemTable = observer(function ItemTable({ type }: { type: ItemType 
           isSelected={isSelected}
           onPress={() => editItem(item)}
         />
-        {findItemIssues(issues, item)
-          .slice(0, MAX_ISSUE_COUNT_PER_ROW)
-          .map((issue, issueIndex) => (
-            <RowIssue key={issueIndex} issue={issue} model={project} />
-          ))}
+        {getRowIssues(index).map((issue, issueIndex) => (
+          <RowIssue key={issueIndex} issue={issue} model={project} />
+        ))}
       </View>
     );
   }
@@ -56,12 +57,16 @@ export const ItemTable = observer(function ItemTable({ type }: { type: ItemType 
     <>
       <HeaderRow columns={columns} />
       <FlashList<object>
+        key={listStart.revision}
         ref={listRef}
         data={listItems(project.geometry, type)}
         renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={(_, index) => String(index)}
+        // The list estimates heights by type, so a tall row must not count toward the plain ones.
+        getItemType={(_, index) => getRowIssues(index).length}
         ListFooterComponent={type === 'load' ? <LoadsSwitch /> : null}
-        onLoad={() => setIsLoaded(true)}
+        initialScrollIndex={listStart.index}
+        initialScrollIndexParams={{ viewOffset: listStart.index > 0 ? -HEIGHTS.wireRow : 0 }}
       />
     </>
   );

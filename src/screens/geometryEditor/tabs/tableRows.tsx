@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/theme/AppText';
 import { HEIGHTS, RADII, SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { createStylesHook } from '../../../components/theme/theme';
 import { getItemName, type GeometryItem } from '../../../services/model/geometryItem';
+import { useIsNarrow } from '../useIsNarrow';
 import { describeRow, type TableCell, type TableColumn } from './tableColumns';
 
-// Window widths divided by the font scale.
 const MIN_WIDTH_FOR_BODY_TEXT = 355;
 const MIN_WIDTH_FOR_COLUMNS = 310;
 
 /** With large text the columns no longer fit, and each row becomes a sentence that wraps. */
 function useTableLayout(): 'regular' | 'narrow' | 'sentence' {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale >= MIN_WIDTH_FOR_BODY_TEXT) return 'regular';
-  return width / fontScale >= MIN_WIDTH_FOR_COLUMNS ? 'narrow' : 'sentence';
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_BODY_TEXT);
+  if (useIsNarrow(MIN_WIDTH_FOR_COLUMNS)) return 'sentence';
+  return isNarrow ? 'narrow' : 'regular';
 }
 
 export function HeaderRow({ columns }: { columns: TableColumn[] }): ReactElement | null {
