@@ -1,5 +1,6 @@
 import { TEMPLATES } from '../../src/services/templates/templateRegistry';
 import { test } from '../support/appTest';
+import { chooseMenuAction, setWireLength } from '../support/editorActions';
 import {
   fillNumberFields,
   getField,
@@ -8,12 +9,19 @@ import {
   tapButton,
 } from '../support/pageActions';
 import {
+  createTemplateProject,
   openTemplateForm,
   openTemplatePicker,
   selectFieldOption,
 } from '../support/templateActions';
 
 const SMALL_PHONE_SIZE = { width: 320, height: 568 };
+
+function stubSolverResponse(page, workerResponse) {
+  return page.evaluate(response => {
+    Worker.prototype.postMessage = (_request, [responsePort]) => responsePort.postMessage(response);
+  }, workerResponse);
+}
 
 test('template picker', async ({ page }) => {
   await openTemplatePicker(page);
@@ -69,4 +77,29 @@ test('a small phone, in feet', async ({ page }) => {
   await getField(page, 'Wire diameter').fill('22');
   await getField(page, 'Height above ground').fill('12');
   await saveScreenshot(page, 'form-small-keypad');
+});
+
+test('a reopened form with manual edits', async ({ page }) => {
+  await createTemplateProject(page, 'Inverted V', {
+    'Design frequency': '7.1',
+    'Height above ground': '8',
+  });
+  await saveScreenshot(page, 'form-generated');
+  await setWireLength(page, 1, '9');
+  await chooseMenuAction(page, 'Template settings');
+  await saveScreenshot(page, 'form-reopened');
+  await tapButton(page, 'Generate');
+  await saveScreenshot(page, 'form-replace-edits');
+});
+
+test('a trim that fails, and one in progress', async ({ page }) => {
+  await openTemplateForm(page, 'J-pole');
+  await stubSolverResponse(page, { type: 'error', error: 'Injected solver failure' });
+  await tapButton(page, 'Generate');
+  await saveScreenshot(page, 'form-trim-failed');
+  await stubSolverResponse(page, { type: 'progress', progress: { fraction: 0.62 } });
+  await tapButton(page, 'Try again');
+  await saveScreenshot(page, 'form-trimming');
+  await page.setViewportSize(SMALL_PHONE_SIZE);
+  await saveScreenshot(page, 'form-small-trimming');
 });

@@ -31,11 +31,11 @@ export function useGroupScrolling(): GroupScrolling {
     const offset = nativeEvent.contentOffset.y;
     const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
     // The last groups cannot scroll to the top, so they share the end of the list.
-    const getReachableOffset = (groupId: TemplateGroupId): number =>
-      Math.min(getOffset(groupId), maxOffset);
-    if (Math.abs(offset - getReachableOffset(currentGroupId)) < OFFSET_TOLERANCE) return;
+    const currentGroupOffset = Math.min(getOffset(currentGroupId), maxOffset);
+    if (Math.abs(offset - currentGroupOffset) < OFFSET_TOLERANCE) return;
+    const isAtEnd = offset > maxOffset - OFFSET_TOLERANCE;
     const reachedGroups = TEMPLATE_GROUPS.filter(
-      group => getReachableOffset(group.value) <= offset + ACTIVATION_DISTANCE,
+      group => isAtEnd || getOffset(group.value) <= offset + ACTIVATION_DISTANCE,
     );
     setCurrentGroupId((reachedGroups.at(-1) ?? TEMPLATE_GROUPS[0]).value);
   }

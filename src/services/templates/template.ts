@@ -82,7 +82,7 @@ export interface Template<Parameters = AnyParameters, VariableId extends string 
   createDrawing(values: Record<VariableId, number>, parameters: Parameters): Drawing;
   /** Omitted for a design that must not be trimmed. `frequencyMHz` is the model's. */
   getTrimPlan?(parameters: Parameters, frequencyMHz: number): TrimStep<NoInfer<VariableId>>[];
-  /** Omitted for a wideband design, which has no single resonance to move. */
+  /** Omitted where no single part sets the resonance, so that all lengths change together. */
   getLengthCorrection?(
     parameters: Parameters,
     frequencyMHz: number,
