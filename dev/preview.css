@@ -37,3 +37,8 @@ body {
   border: 0;
   border-radius: 28px;
 }
+
+/* As on a phone, selected text keeps its colour. */
+::selection {
+  background: #14a9b855;
+}
