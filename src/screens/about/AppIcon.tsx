@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { useColors } from '../../components/theme/theme';
 
 // The artwork of assets/icon.svg. Its colours are the same in both themes.
 const BACKGROUND_COLOR = '#0B1C21';
@@ -24,10 +25,18 @@ const LOBES = [
 ];
 
 export function AppIcon({ size }: { size: number }): ReactElement {
+  const colors = useColors();
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 1024 1024">
-        <Rect width={1024} height={1024} rx={230} fill={BACKGROUND_COLOR} />
+      <Svg width={size} height={size} viewBox="-8 -8 1040 1040">
+        <Rect
+          width={1024}
+          height={1024}
+          rx={230}
+          fill={BACKGROUND_COLOR}
+          stroke={colors.divider}
+          strokeWidth={16}
+        />
         <G transform="translate(244 752)">
           {LOBES.map(lobe => (
             <Path key={lobe.fill} {...lobe} />
