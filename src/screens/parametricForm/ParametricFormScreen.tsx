@@ -18,6 +18,7 @@ import { getTemplate } from '../../services/templates/templateRegistry';
 import type { RouteParams, ScreenProps } from '../routes';
 import { FormViewport } from './FormViewport';
 import { ParameterFields } from './ParameterFields';
+import { TrimProgress } from './TrimProgress';
 import { useSaveGenerated } from './useSaveGenerated';
 
 function useFormStore({
@@ -74,7 +75,7 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
         subtitle={template.description}
         onBack={navigation.goBack}
       />
-      <FormViewport store={store} isProgressVisible={isProgressVisible} />
+      <FormViewport store={store} />
       <ContentPanel>
         {isProgressVisible && generation.status === 'running' ? (
           <TrimProgress fraction={generation.fraction} />
