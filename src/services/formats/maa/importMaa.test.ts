@@ -166,6 +166,10 @@ describe('notes', () => {
   test.each([
     ['no source', { sources: [] }],
     ['stack of 4', { wireCount: '1, 2, 2, 12, 8, 0' }],
+    [
+      'wire number has changed',
+      { wires: [DIPOLE_WIRE_ROW, '0, 5, 0, 0, 6, 0, 0.001, 2'], sources: ['w1c5, 0, 1'] },
+    ],
     ['average soil', { ground: '2, 10' }],
     ['copper is assumed', { ground: '0, 0, 7' }],
     ['switched off', { loads: ['w1c, 1, 50, 0'], loadsEnabled: 0 }],

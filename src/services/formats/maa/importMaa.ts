@@ -31,7 +31,7 @@ export function importMaa(
   const content = parseMaa(text);
   const file = { ...content, fileName, encoding: getExportEncoding(content, encoding) };
   const draft = createDraft(file, file.frequencyMHz || fallbackFrequencyMHz);
-  return { file, draft, notes: getImportNotes(file) };
+  return { file, draft, notes: getImportNotes(file, draft.geometry) };
 }
 
 /**

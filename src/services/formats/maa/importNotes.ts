@@ -1,17 +1,30 @@
 import { isInsulator } from '../../model/connectivity';
 import { MAX_NAME_LENGTH } from '../../model/limits';
+import type { Geometry, WirePosition } from '../../model/types';
 import { formatCount } from '../../units/formatCount';
 import { MAA_MATERIALS } from './maaMaterials';
+import type { AttachmentRow } from './parseAttachments';
 import type { MaaDocument } from './parseMaa';
 
+/** A position beyond the pulses of its wire is located on another wire. */
+function hasChangedWire(rows: AttachmentRow<unknown>[], located: WirePosition[]): boolean {
+  return rows.some(
+    ({ position }, index) =>
+      'wireIndex' in position && position.wireIndex !== located[index].wireIndex,
+  );
+}
+
 /** The user's text for everything that import changed or assumed. */
-export function getImportNotes(file: MaaDocument): string[] {
+export function getImportNotes(file: MaaDocument, geometry: Geometry): string[] {
   const { settings, stack, sources, loads, extension } = file;
   const copyCount = stack.countY * stack.countZ;
   const insulatorCount = file.wires.filter(isInsulator).length * copyCount;
   const assumesSoil = settings.groundType === 'real' && !extension.soil && !settings.converterSoil;
   const notes = [
     sources.rows.length === 0 && 'This file has no source. Add one before you calculate.',
+    (hasChangedWire(sources.rows, geometry.sources) ||
+      hasChangedWire(loads.rows, geometry.loads)) &&
+      'A source or load is at or beyond the end of its wire, so its wire number has changed. Check it in the drawing.',
     copyCount > 1 &&
       `The stack of ${copyCount} antennas was expanded into separate wires, sources and loads.`,
     settings.converterSoil !== null &&

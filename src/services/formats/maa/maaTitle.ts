@@ -5,7 +5,7 @@ import { removeControlCharacters } from '../textLines';
 const DEFAULT_NAME = 'Imported antenna';
 
 /** Never ends in half of a surrogate pair. */
-export function shortenName(text: string): string {
+function shortenName(text: string): string {
   return text
     .slice(0, MAX_NAME_LENGTH)
     .replace(/[\ud800-\udbff]$/, '')

@@ -41,7 +41,8 @@ function chooseSegmentCount(
   const lengthM = section.endM - section.startM;
   const radiusLimit = Math.floor((lengthM * 1000) / (MIN_SEGMENT_RADIUS_COUNT * section.radiusMm));
   // NEC-2 joins wires wherever segment ends meet. An odd count keeps those that cross midway apart.
-  const minCount = Math.min(Math.ceil(lengthM / targetLengthM - 1e-6), radiusLimit) | 1;
+  const minCount =
+    Math.min(Math.ceil(lengthM / targetLengthM - 1e-6), Math.max(radiusLimit - 1, 0)) | 1;
   const maxCount = Math.max(Math.min(MAX_REFINEMENT_FACTOR * minCount, radiusLimit), minCount);
   const getExcessOffsetM = (count: number): number => {
     const offset = max(fractions, fraction =>
