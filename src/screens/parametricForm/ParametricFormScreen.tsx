@@ -1,4 +1,3 @@
-import Cable from 'lucide-react-native/icons/cable';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/controls/Button';
@@ -13,9 +12,10 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { DURATIONS_MS } from '../../components/theme/metrics';
 import { useStores } from '../../services/stores/storesContext';
 import { TemplateFormStore } from '../../services/stores/TemplateFormStore';
-import { getTemplateModel } from '../../services/templates/templateModel';
+import { hasManualEdits } from '../../services/templates/reopenedForm';
 import { getTemplate } from '../../services/templates/templateRegistry';
 import type { RouteParams, ScreenProps } from '../routes';
+import { FormNotes } from './FormNotes';
 import { FormViewport } from './FormViewport';
 import { ParameterFields } from './ParameterFields';
 import { TrimProgress } from './TrimProgress';
@@ -51,8 +51,7 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
     generation.status === 'running',
     DURATIONS_MS.progressDelay,
   );
-  const hasManualEdits = (): boolean =>
-    reopenedModel !== null && getTemplateModel(reopenedModel) === null;
+  const needsConfirmation = (): boolean => reopenedModel !== null && hasManualEdits(reopenedModel);
 
   async function generateAndSave(): Promise<void> {
     const generated = await store.generateProject();
@@ -72,7 +71,7 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
     <Screen>
       <ScreenHeader
         title={template.name}
-        subtitle={template.description}
+        subtitle={reopenedModel ? 'Replaces this antenna’s dimensions' : template.description}
         onBack={navigation.goBack}
       />
       <FormViewport store={store} />
@@ -82,13 +81,7 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
         ) : (
           <ScrollArea>
             <ParameterFields store={store} />
-            <InlineAlert
-              icon={Cable}
-              message={template.getFeed(store.lastValidParameters).advice}
-            />
-            {reopenedModel !== null && (
-              <InlineAlert message="Generate replaces this antenna’s dimensions, including any that you tuned. Undo brings them back." />
-            )}
+            <FormNotes template={template} parameters={store.lastValidParameters} />
           </ScrollArea>
         )}
       </ContentPanel>
@@ -105,7 +98,7 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
             title="Generate"
             flexGrow={1}
             isDisabled={!store.form.isValid}
-            onPress={() => (hasManualEdits() ? setIsConfirming(true) : generateAndSave())}
+            onPress={() => (needsConfirmation() ? setIsConfirming(true) : generateAndSave())}
           />
         )}
       </ActionBar>

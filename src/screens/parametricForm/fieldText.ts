@@ -7,6 +7,8 @@ import type { Quantity } from '../../services/units/quantity';
 import { getRangeErrorText } from '../../services/units/valueRange';
 
 const LIMIT_DIGIT_COUNT = 3;
+/** Made non-breaking, because a half-width field wraps its message. */
+const SPACE_INSIDE_VALUE = /([\d′]) (?!to |or )/g;
 
 export function getFieldQuantity({ quantity }: NumberParameterField, units: Units): Quantity {
   return { ...QUANTITIES, ...units }[quantity];
@@ -30,5 +32,8 @@ export function getFieldErrorText({ range, reasonText }: FieldError, quantity: Q
     minimum: roundLimit(range.minimum, quantity, Math.ceil),
     maximum: roundLimit(range.maximum, quantity, Math.floor),
   };
-  return [reasonText, getRangeErrorText(null, shownRange, quantity)].filter(Boolean).join(' ');
+  const text = [reasonText, getRangeErrorText(null, shownRange, quantity)]
+    .filter(Boolean)
+    .join(' ');
+  return text.replace(SPACE_INSIDE_VALUE, '$1\u00a0');
 }

@@ -58,6 +58,11 @@ test('a default ground starts the form at a height above that ground', async () 
   });
 });
 
+test('in feet, the default wire is 12 AWG', () => {
+  const store = createStore('half-wave-dipole', { lengthUnit: 'imperial' });
+  expect(store.form.parameters.wireDiameterMm).toBeCloseTo(2.053, 3);
+});
+
 describe('a reopened form', () => {
   test('shows the frequency, height and insulation that the editor has since set', () => {
     const insulation = { thicknessMm: 0.3, permittivity: 2 };

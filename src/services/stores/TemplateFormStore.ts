@@ -8,7 +8,7 @@ import { createClosedFormDrawing } from '../templates/closedFormModel';
 import { resolveForm, type EnteredValues, type FormState } from '../templates/formParameters';
 import { generateProject, type GeneratedProject } from '../templates/generateProject';
 import type { AnyParameters, ParameterValue } from '../templates/parameterField';
-import { getReopenedValues } from '../templates/reopenedValues';
+import { getReopenedValues } from '../templates/reopenedForm';
 import type { Template } from '../templates/template';
 
 type FinalStatus = 'idle' | 'failed' | 'completed';
@@ -30,7 +30,9 @@ export class TemplateFormStore {
     private readonly settings: Settings,
     readonly reopenedModel: ParametricModel | null,
   ) {
-    this.enteredValues = reopenedModel ? getReopenedValues(template, reopenedModel) : {};
+    this.enteredValues = reopenedModel
+      ? getReopenedValues(template, reopenedModel, settings.lengthUnit)
+      : {};
     this.form = this.resolveEnteredValues();
     this.lastValidParameters = this.form.parameters;
     makeObservable<this, 'setGeneration'>(this, {
@@ -95,8 +97,9 @@ export class TemplateFormStore {
   }
 
   private resolveEnteredValues(): FormState {
-    const startsOverGround = !this.reopenedModel && this.settings.defaultGroundType !== 'free';
-    return resolveForm(this.template, this.enteredValues, { startsOverGround });
+    const { defaultGroundType, lengthUnit } = this.settings;
+    const startsOverGround = !this.reopenedModel && defaultGroundType !== 'free';
+    return resolveForm(this.template, this.enteredValues, { startsOverGround, lengthUnit });
   }
 
   private getBaseEnvironment(): Environment {

@@ -1,12 +1,14 @@
 import { min } from 'd3-array';
 import { MAX_FREQUENCY_MHZ, MIN_FREQUENCY_MHZ } from '../model/limits';
 import { getWavelengthM } from '../model/wavelength';
+import type { LengthUnit } from '../units/lengthQuantities';
 import { computeClosedFormValues } from './closedFormModel';
 import { getGroundClearanceM } from './groundClearance';
 import type { AnyParameters, NumberParameterField, ParameterField } from './parameterField';
 import { clampToRoundValue, roundToDigits, type Limits } from './rounding';
 import type { Template } from './template';
 import { getWavelengthMm } from './wireFormulas';
+import { selectWireDiameterMm } from './wireSizes';
 
 const MIN_WIRE_DIAMETER_MM = 0.05;
 const MAST_HEIGHT_LIMITS_M = { minimum: 5, maximum: 10 };
@@ -26,7 +28,10 @@ export function createFrequencyField(template: Template): NumberParameterField {
   };
 }
 
-export function createWireDiameterField(template: Template): NumberParameterField {
+export function createWireDiameterField(
+  template: Template,
+  lengthUnit: LengthUnit,
+): NumberParameterField {
   function getRange(parameters: AnyParameters): Limits {
     const [thinnestMm, thickestMm] = template.relativeDiameterRange.map(
       relativeDiameter => relativeDiameter * getWavelengthMm(parameters.frequencyMHz),
@@ -44,7 +49,7 @@ export function createWireDiameterField(template: Template): NumberParameterFiel
     belowMinimumText: 'Too thin for this design.',
     aboveMaximumText: 'Too thick for this design.',
     getDefault: parameters =>
-      clampToRoundValue(template.defaultWireDiameterMm, getRange(parameters), 1),
+      selectWireDiameterMm(template.defaultWireDiameterMm, getRange(parameters), lengthUnit),
     getRange,
   };
 }

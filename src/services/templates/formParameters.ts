@@ -1,3 +1,4 @@
+import type { LengthUnit } from '../units/lengthQuantities';
 import { isInRange, type ValueRange } from '../units/valueRange';
 import {
   createFrequencyField,
@@ -37,12 +38,21 @@ export interface FormState {
   isValid: boolean;
 }
 
+/** The settings that affect default values. */
+interface FormPreferences {
+  startsOverGround?: boolean;
+  lengthUnit?: LengthUnit;
+}
+
 /** A field's range depends only on those before it. */
-function listFields(template: Template, startsOverGround: boolean): ParameterField[] {
+function listFields(
+  template: Template,
+  { startsOverGround = false, lengthUnit = 'metric' }: FormPreferences,
+): ParameterField[] {
   const { fields = [] } = template;
   const isInherited = ({ id }: ParameterField): boolean => !fields.some(field => field.id === id);
   const laterFields = [
-    createWireDiameterField(template),
+    createWireDiameterField(template, lengthUnit),
     ...createInsulationFields(template),
     createHeightField(template, startsOverGround),
   ];
@@ -83,12 +93,12 @@ function validateNumber(
 export function resolveForm(
   template: Template,
   enteredValues: EnteredValues,
-  { startsOverGround = false } = {},
+  preferences: FormPreferences = {},
 ): FormState {
   const parameters: EnteredValues = {};
   const resolvedParameters = parameters as AnyParameters;
   const fieldStates: FieldState[] = [];
-  for (const field of listFields(template, startsOverGround)) {
+  for (const field of listFields(template, preferences)) {
     const defaultValue = getDefaultValue(field, resolvedParameters, enteredValues);
     parameters[field.id] = defaultValue;
     if (field.isVisible?.(resolvedParameters) === false) continue;

@@ -5,7 +5,7 @@ import { findBand, type IaruRegion } from '../rf/bands';
 import { formatSignificant } from '../units/decimal';
 import { createClosedFormModel } from './closedFormModel';
 import type { AnyParameters } from './parameterField';
-import type { Template, TrimStep } from './template';
+import { getTrimSteps, type Template, type TrimStep } from './template';
 
 export interface GenerateRequest {
   template: Template;
@@ -59,7 +59,7 @@ export async function generateProject(
   const details = { name: createProjectName(template, frequencyMHz, iaruRegion), comment: '' };
   const model = createClosedFormModel(template, parameters, baseEnvironment);
   const feedAdvice = template.getFeed(parameters).advice;
-  const trimPlan = template.getTrimPlan?.(parameters, frequencyMHz) ?? [];
+  const trimPlan = getTrimSteps(template, parameters);
   if (trimPlan.length > 0) {
     const trim = await solver.submitJob('resonateModel', { model }, signal, onProgress);
     if (isTrimNeeded(trim, trimPlan))

@@ -100,6 +100,14 @@ export function defineTemplate<Parameters extends CommonParameters, VariableId e
   return template as unknown as Template;
 }
 
+export function getTrimSteps(
+  template: Template,
+  parameters: AnyParameters,
+  frequencyMHz = parameters.frequencyMHz,
+): TrimStep[] {
+  return template.getTrimPlan?.(parameters, frequencyMHz) ?? [];
+}
+
 export function defineLength(label: string, valueM: number): VariableDefinition {
   return { label, kind: 'length', value: valueM };
 }

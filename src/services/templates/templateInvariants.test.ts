@@ -78,6 +78,19 @@ describe.each(TEMPLATES)('$id', template => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
+  test('a meaningless entry is an error of its field, and leaves a finite drawing', () => {
+    const fields = resolveForm(template, {}).fieldStates.map(state => state.field);
+    for (const { id } of fields.filter(field => field.type === 'number')) {
+      for (const value of [NaN, -1, Infinity]) {
+        const { fieldStates, parameters } = resolveForm(template, { [id]: value });
+        const invalidIds = fieldStates.filter(state => state.error).map(state => state.field.id);
+        const { dimensions } = createClosedFormDrawing(template, parameters);
+        expect(invalidIds).toEqual([id]);
+        expect(dimensions.filter(dimension => !Number.isFinite(dimension.value))).toEqual([]);
+      }
+    }
+  });
+
   test('its labels in feet and inches neither overlap nor leave a small drawing', () => {
     const units = createUnits({ lengthUnit: 'imperial', gainUnit: 'dBi' });
     const { width, height } = SMALL_PHONE_DRAWING_SIZE;

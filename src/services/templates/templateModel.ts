@@ -4,7 +4,13 @@ import type { DesignVariable } from '../model/designVariable';
 import type { Geometry, ParametricModel, TemplateParams } from '../model/types';
 import { buildGeometry, listNamedElements, type NamedElement } from './elements';
 import type { AnyParameters } from './parameterField';
-import type { LengthCorrection, Template, TrimStep, VariableDefinition } from './template';
+import {
+  getTrimSteps,
+  type LengthCorrection,
+  type Template,
+  type TrimStep,
+  type VariableDefinition,
+} from './template';
 import { findTemplate } from './templateRegistry';
 
 type VariableValues = TemplateParams['variableValues'];
@@ -60,7 +66,7 @@ export function getTemplateModel(model: ParametricModel): TemplateModel | null {
     variables: Object.entries(template.computeVariables(parameters)).map(([id, definition]) =>
       createDesignVariable(id, definition, values[id]),
     ),
-    trimPlan: template.getTrimPlan?.(parameters, environment.frequencyMHz) ?? [],
+    trimPlan: getTrimSteps(template, parameters, environment.frequencyMHz),
     lengthCorrection: template.getLengthCorrection?.(parameters, environment.frequencyMHz) ?? null,
     elements: listNamedElements(template.createElements(values, parameters)),
     drawing: template.createDrawing(values, parameters),

@@ -5,7 +5,7 @@ import { getWavelengthMm } from '../wireFormulas';
 const MOUNTING_FACTORS = { bonded: 1, insulatedThrough: 0.5, insulatedAbove: 0, nonMetal: 0 };
 
 export type BoomParameters = CommonParameters & {
-  /** null is a boom that is not metal. */
+  /** null needs no correction. */
   boomDiameterMm: number | null;
   boomMounting: keyof typeof MOUNTING_FACTORS;
 };
@@ -18,7 +18,7 @@ export const BOOM_FIELDS: ParameterField<BoomParameters>[] = [
     id: 'boomDiameterMm',
     label: 'Boom diameter',
     quantity: 'thickness',
-    emptyText: 'Non-metal',
+    emptyText: 'None',
     aboveMaximumText: 'Too thick to correct for.',
     getDefault: () => null,
     getRange: ({ frequencyMHz }) => ({
