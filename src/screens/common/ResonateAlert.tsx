@@ -60,7 +60,7 @@ export const ResonateAlert = observer(function ResonateAlert() {
         <InlineAlert
           icon={Scissors}
           title="Resonating…"
-          message={`Seeking the lowest SWR at ${frequencyText}.`}
+          message={`Trimming it to ${frequencyText}.`}
           action={{ title: 'Cancel', onPress: job.cancelJob }}
         />
       );
@@ -80,7 +80,7 @@ export const ResonateAlert = observer(function ResonateAlert() {
         <InlineAlert
           icon={Scissors}
           title="Off resonance?"
-          message={`Trim for the lowest SWR at ${frequencyText}.`}
+          message={`Trim it to ${frequencyText}.`}
           action={{ title: 'Resonate', onPress }}
         />
       );

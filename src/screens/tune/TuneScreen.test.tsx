@@ -2,6 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/support/renderApp';
 import { createDipoleDraft } from '../../../test/support/testStores';
 
+// FlatList renders in batches on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 /** The Tune screen of a solved dipole. Later jobs have solverBehavior. */

@@ -8,13 +8,13 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ContentPanel } from '../../components/layout/ContentPanel';
 import { InlineAlert } from '../../components/layout/InlineAlert';
-import { SCREEN_GUTTER } from '../../components/theme/metrics';
+import { useDelayedFlag } from '../../components/layout/useDelayedFlag';
+import { DURATIONS_MS, SCREEN_GUTTER } from '../../components/theme/metrics';
 import type { DesignVariable } from '../../services/model/designVariable';
 import type { VariableValues } from '../../services/optimization/designSpace';
 import type { TuneStore } from '../../services/stores/TuneStore';
 import { ComparisonViewport } from './ComparisonViewport';
 import { TuneAlert } from './TuneAlert';
-import { useDelayedFlag } from './useDelayedFlag';
 import { VariableSlider } from './VariableSlider';
 import { createVariableTabs } from './variableTabs';
 
@@ -28,7 +28,9 @@ export const TuneView = observer(function TuneView({ store, onApply, onOptimize 
   const tabs = useMemo(() => createVariableTabs(store.space.variables), [store]);
   const [selectedTab, setSelectedTab] = useState(tabs[0]);
   const { status, analysis, isChanged } = store;
-  const isSolveSlow = useDelayedFlag(status === 'solving', analysis);
+  // A fast model is solving throughout a drag, but its figures are never out of date for long.
+  const mayBeSlow = analysis === null || store.solveDurationMs > DURATIONS_MS.progressDelay;
+  const isSolveSlow = useDelayedFlag(status === 'solving' && mayBeSlow, DURATIONS_MS.progressDelay);
   const isUnsolvable = status === 'invalid' || status === 'failed';
   return (
     <>

@@ -1,8 +1,7 @@
 import type { Model } from '../model/types';
 import { analyzeModel } from '../solver/analyzeModel';
 import type { JobControl } from '../solver/jobControl';
-import type { AnalysisByDetail, PatternDetail, SweepPoint } from '../solver/resultTypes';
-import { solveModel } from '../solver/solveModel';
+import type { AnalysisByDetail, PatternDetail } from '../solver/resultTypes';
 import { SolverError } from '../solver/solverError';
 import { validateModel } from '../solver/validation/validateModel';
 import type { DesignSpace, VariableValues } from './designSpace';
@@ -17,7 +16,6 @@ export interface DesignAnalyzer {
     frequencyMHz: number,
     patternDetail: Detail,
   ): AnalysisByDetail[Detail];
-  sweepModel(model: Model, frequenciesMHz: number[]): SweepPoint[];
 }
 
 /** Passes cancellation on to a solve that is only one part of a job, and discards its progress. */
@@ -46,11 +44,6 @@ export function createDesignAnalyzer(
     analyzeAt({ geometry, environment }, frequencyMHz, patternDetail) {
       const model = { geometry, environment: { ...environment, frequencyMHz } };
       return analyzeModel(model, patternDetail, omitProgress(control));
-    },
-    sweepModel(model, frequenciesMHz) {
-      const input = { ...model, frequenciesMHz, patternDetail: 'none' } as const;
-      const result = solveModel(input, omitProgress(control));
-      return result.type === 'sweep' ? result.points : [];
     },
   };
 }

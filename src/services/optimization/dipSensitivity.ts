@@ -2,17 +2,19 @@ import { MAX_FREQUENCY_MHZ, MIN_FREQUENCY_MHZ } from '../model/limits';
 import type { Model } from '../model/types';
 import type { DesignAnalyzer } from './designAnalyzer';
 import type { VariableValues } from './designSpace';
-import type { SearchSpace } from './searchSpace';
-import { findSwrDipMHz } from './swrDip';
+import { minimizeResiduals } from './minimizeResiduals';
+import { computeMismatchResiduals } from './objectives';
+import { createProportionalSpace, type SearchSpace } from './searchSpace';
 
 /** The SWR minimum of a model. */
-export interface ModelDip {
+interface ModelDip {
   frequencyMHz: number;
   swr: number;
 }
 
-const SWEEP_HALF_SPAN = 0.15;
-const SWEEP_POINT_COUNT = 120;
+const MAX_DIP_OFFSET = 0.15;
+const DIP_COST_TOLERANCE = 1e-6;
+const MAX_DIP_STEP_COUNT = 16;
 /** In units of the SearchSpace. */
 const PROBE_COORDINATE = 1;
 const MAX_SECANT_STEP_COUNT = 4;
@@ -21,22 +23,28 @@ const SECANT_TOLERANCE = 0.1;
 /** A change that raises the lowest SWR by more than this factor spoils the match. */
 const MAX_SWR_FACTOR = 1.15;
 
-function listSweepFrequencies(centerMHz: number): number[] {
-  const startMHz = Math.max(centerMHz * (1 - SWEEP_HALF_SPAN), MIN_FREQUENCY_MHZ);
-  const stopMHz = Math.min(centerMHz * (1 + SWEEP_HALF_SPAN), MAX_FREQUENCY_MHZ);
-  const stepMHz = (stopMHz - startMHz) / SWEEP_POINT_COUNT;
-  return Array.from({ length: SWEEP_POINT_COUNT }, (_, index) => startMHz + index * stepMHz);
-}
-
+/** Descends the SWR curve from expectedMHz. Returns null if it is still falling 15% away. */
 export function findModelDip(
   analyzer: DesignAnalyzer,
   model: Model,
   expectedMHz: number,
 ): ModelDip | null {
-  const points = analyzer.sweepModel(model, listSweepFrequencies(expectedMHz));
-  const frequencyMHz = findSwrDipMHz(points, model.environment.refImpedanceOhm, expectedMHz);
-  if (frequencyMHz === null) return null;
-  return { frequencyMHz, swr: analyzer.analyzeAt(model, frequencyMHz, 'none').swr };
+  const limitFrequency = (factor: number): number =>
+    Math.min(Math.max(factor * expectedMHz, MIN_FREQUENCY_MHZ), MAX_FREQUENCY_MHZ);
+  const [minimum, value, maximum] = [1 - MAX_DIP_OFFSET, 1, 1 + MAX_DIP_OFFSET].map(limitFrequency);
+  const { values, isAtLimit } = minimizeResiduals({
+    space: createProportionalSpace([{ id: 'frequencyMHz', minimum, value, maximum }]),
+    computeResiduals: ({ frequencyMHz }) =>
+      computeMismatchResiduals(
+        analyzer.analyzeAt(model, frequencyMHz, 'none'),
+        model.environment.refImpedanceOhm,
+      ),
+    costTolerance: DIP_COST_TOLERANCE,
+    maxStepCount: MAX_DIP_STEP_COUNT,
+  });
+  if (isAtLimit) return null;
+  const { frequencyMHz, swr } = analyzer.analyzeAt(model, values.frequencyMHz, 'none');
+  return { frequencyMHz, swr };
 }
 
 interface DipShift {

@@ -5,8 +5,6 @@ import { findSwrDipMHz } from './swrDip';
 export type MeasuredDip = { status: 'found'; frequencyMHz: number } | { status: 'noMinimum' };
 
 const ANALYZER_IMPEDANCE_OHM = 50;
-/** A minimum above this SWR is cable ripple or noise, not a resonance to trim. */
-const MAX_DIP_SWR = 10;
 
 /**
  * A sweep is taken either at the feed point or through the antenna's transformer or balun, where
@@ -32,11 +30,6 @@ export function findMeasuredDip(measurement: Measurement, environment: Environme
     measurement.points,
     environment.refImpedanceOhm,
   );
-  const frequencyMHz = findSwrDipMHz(
-    measurement.points,
-    refImpedanceOhm,
-    environment.frequencyMHz,
-    MAX_DIP_SWR,
-  );
+  const frequencyMHz = findSwrDipMHz(measurement.points, refImpedanceOhm, environment.frequencyMHz);
   return frequencyMHz === null ? { status: 'noMinimum' } : { status: 'found', frequencyMHz };
 }

@@ -48,7 +48,9 @@ export function createIndependentSpace(
 }
 
 /** One axis, which multiplies all the variables by the same factor. */
-export function createProportionalSpace(variables: DesignVariable[]): SearchSpace {
+export function createProportionalSpace(
+  variables: Omit<DesignVariable, 'label' | 'kind'>[],
+): SearchSpace {
   const getCoordinate = (limit: number, value: number): number =>
     (limit / value - 1) / SCALE_PER_UNIT;
   return {

@@ -1,6 +1,8 @@
 import type { ImpedancePoint } from '../model/types';
 import { computeSwr, convertSwrToReflectionMagnitude } from '../rf/swr';
 
+/** A minimum above this SWR is cable ripple or noise, not a resonance to trim. */
+const MAX_DIP_SWR = 10;
 /** |Γ| must rise by this on both sides of a dip, and by a multiple of the trace's noise. */
 const MIN_PROMINENCE = 0.003;
 const PROMINENCE_PER_NOISE = 4;
@@ -45,7 +47,6 @@ export function findSwrDipMHz(
   points: ImpedancePoint[],
   refImpedanceOhm: number,
   targetMHz: number,
-  maxSwr = Infinity,
 ): number | null {
   const swrs = points.map(point => computeSwr(point, refImpedanceOhm));
   const magnitudes = swrs.map(convertSwrToReflectionMagnitude);
@@ -53,7 +54,7 @@ export function findSwrDipMHz(
   const prominence = Math.min(Math.max(noiseProminence, MIN_PROMINENCE), MAX_PROMINENCE);
 
   const dipFrequenciesMHz = swrs.flatMap((swr, dipIndex) => {
-    if (swr > maxSwr) return [];
+    if (swr > MAX_DIP_SWR) return [];
     const leftIndex = findShoulderIndex(magnitudes, dipIndex, -1, prominence);
     const rightIndex = findShoulderIndex(magnitudes, dipIndex, 1, prominence);
     if (leftIndex === null || rightIndex === null) return [];
