@@ -1,6 +1,6 @@
 import { createBackupFile } from '../../src/services/storage/backupFile';
 import { test } from '../support/appTest';
-import { getField, saveScreenshot, selectTab, tapButton } from '../support/pageActions';
+import { saveScreenshot, selectTab, tapButton } from '../support/pageActions';
 import {
   getProjectRow,
   longPressProject,

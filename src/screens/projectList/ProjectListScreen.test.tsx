@@ -29,6 +29,8 @@ async function renderAfterRestart(editStorage) {
   return renderApp({ services: { storage } });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('rows', () => {
   test('a row has the name, frequency, template, time and SWR', async () => {
     const draft = createDipoleDraft({ templateId: 'half-wave-dipole' });
@@ -41,7 +43,8 @@ describe('rows', () => {
 
   test('a project without a template or result reads Custom and Not calculated', async () => {
     await renderOneProject();
-    expect(getRow()).toHaveTextContent(/Custom.*Not calculated/);
+    expect(getRow()).toHaveTextContent(/Custom/);
+    expect(getRow()).toHaveTextContent(/Not calculated/);
   });
 
   test('a stale SWR is marked', async () => {
@@ -131,9 +134,9 @@ describe('actions', () => {
   });
 
   test.each([
-    ['Import', createPickedFile('yagi.maa', '')],
-    ['ProjectList', null],
-  ])('Import .maa ends on %s when the picker gives %p', async (expectedRoute, file) => {
+    ['Import', 'gives a file', createPickedFile('yagi.maa', '')],
+    ['ProjectList', 'is cancelled', null],
+  ])('Import .maa ends on %s when the picker %s', async (expectedRoute, _, file) => {
     const { services, navigation } = await renderApp();
     services.filePicker.file = file;
     await pressButton('Import .maa');
