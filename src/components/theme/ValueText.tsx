@@ -13,10 +13,11 @@ interface ValueTextProps extends AppTextProps {
 export function ValueText({ value, ...textProps }: ValueTextProps): ReactElement {
   const styles = useStyles();
   const hasSeparateUnit = value.unit !== '' && value.unit !== '°';
+  const unitStyle = [styles.unit, textProps.variant === 'display' && styles.displayUnit];
   return (
     <AppText variant="fieldValue" {...textProps}>
       {value.number}
-      {hasSeparateUnit ? <Text style={styles.unit}> {value.unit}</Text> : value.unit}
+      {hasSeparateUnit ? <Text style={unitStyle}> {value.unit}</Text> : value.unit}
     </AppText>
   );
 }
@@ -29,4 +30,5 @@ const useStyles = createStylesHook(colors => ({
     letterSpacing: 0,
     color: colors.textSecondary,
   },
+  displayUnit: { fontSize: TEXT_STYLES.title.fontSize },
 }));

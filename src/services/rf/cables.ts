@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import cables from './cables.json';
+import cableTypes from './cableTypes.json';
 
 export interface CableType {
   id: string;
@@ -14,7 +14,7 @@ export interface CableType {
 }
 
 /** docs/tools.md gives the sources and the method. */
-export const CABLE_TYPES: readonly Readonly<CableType>[] = cables;
+export const CABLE_TYPES: readonly Readonly<CableType>[] = cableTypes;
 
 /** Matched loss in dB/100 m, interpolated linearly in frequency. */
 export function getCableLossDbPer100m(
