@@ -75,6 +75,16 @@ test('a duplicate can be renamed', async ({ page }) => {
   await expect(getProjectRow(page, DIPOLE_NAME)).toBeVisible();
 });
 
+test('a duplicate of the last row is scrolled into view', async ({ page }) => {
+  const samples = range(1, 10).map(ageHours =>
+    createDipoleDraft({ name: `Dipole ${ageHours}`, ageHours }),
+  );
+  await restartWithItems(page, (await createStoredItems(samples)).items);
+  await longPressProject(page, 'Dipole 9');
+  await tapButton(page, 'Duplicate');
+  await expect(getProjectRow(page, 'Dipole 9 copy')).toBeInViewport();
+});
+
 test('a backup file brings back a deleted project', async ({ page }) => {
   await createDipoleAndReturn(page);
   await tapButton(page, 'Settings');

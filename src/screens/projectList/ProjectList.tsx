@@ -53,6 +53,16 @@ export const ProjectList = observer(function ProjectList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchText, sortOrder]);
 
+  // A new or duplicated project can sort outside the visible rows.
+  const previousEntryCount = useRef(entries.length);
+  useEffect(() => {
+    if (entries.length > previousEntryCount.current) {
+      const index = matches.indexOf(entries[entries.length - 1]);
+      if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+    previousEntryCount.current = entries.length;
+  }, [entries, matches]);
+
   if (matches.length === 0 && searchText !== '') {
     return (
       <EmptyState

@@ -39,7 +39,7 @@ export class ProjectListStore {
     });
   }
 
-  /** Every project, the unreadable ones included, in no particular order. */
+  /** Every project, the unreadable ones included, with the latest addition last. */
   get entries(): IndexEntry[] {
     return this.workingCopies.indexEntries;
   }
