@@ -10,7 +10,7 @@ export function TrimProgress({ fraction }: { fraction: number }): ReactElement {
   return (
     <EmptyState
       title="Trimming"
-      message="Adjusting the dimensions to your frequency, wire and height."
+      message="Adjusting it to your frequency."
       illustration={
         <CircularProgress label="Trimming" diameter={DIAL_DIAMETER} progressPct={progressPct}>
           <ValueText variant="metricLarge" value={{ number: String(progressPct), unit: '%' }} />

@@ -34,16 +34,12 @@ export interface DrawingCaption {
   side: DrawingSide;
 }
 
-/** The antenna without annotations. */
-export interface Figure {
+export interface Drawing {
   wires: Polyline[];
   sources: DrawingPoint[];
   loads?: DrawingPoint[];
   /** Booms, masts and other parts that are drawn as thin neutral lines. */
   supports?: Polyline[];
-}
-
-export interface Drawing extends Figure {
   dimensions: Dimension[];
   /** A caption is omitted at sizes where it would touch a wire or another label. */
   captions?: DrawingCaption[];

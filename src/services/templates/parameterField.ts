@@ -2,7 +2,7 @@ import type { ValueRange } from '../units/valueRange';
 
 export type ParameterValue = number | string | null;
 
-export type InsulationMaterialId = 'bare' | 'pvc' | 'polyethylene' | 'ptfe';
+type InsulationMaterialId = 'bare' | 'pvc' | 'polyethylene' | 'ptfe';
 
 /** The form inputs that every template has. */
 export type CommonParameters = {
@@ -49,7 +49,7 @@ export interface NumberParameterField<Parameters = AnyParameters> extends BaseFi
   getRange(parameters: Parameters): ValueRange;
 }
 
-export interface ChoiceParameterField<Parameters = AnyParameters> extends BaseField<Parameters> {
+interface ChoiceParameterField<Parameters = AnyParameters> extends BaseField<Parameters> {
   type: 'choice';
   /** The first option is the default. */
   options: { value: string; label: string; description?: string }[];

@@ -15,7 +15,7 @@ import { TEMPLATES } from './templateRegistry';
 const SMALL_PHONE_DRAWING_SIZE = { width: 280, height: 130 };
 const PROPERTY_OPTIONS = { numRuns: 20, seed: 1 };
 
-/** For each field: its position in its range, or null to leave it untouched. */
+/** For each field: its position in its range, or null for its default. */
 const rangeFractions = fc.array(
   fc.oneof(
     fc.constantFrom(null, 0, 1),
@@ -37,9 +37,9 @@ function fillForm(template, fractions) {
   const enteredValues = {};
   fractions.forEach((fraction, index) => {
     const { fieldStates, parameters } = resolveForm(template, enteredValues);
-    if (fraction === null || index >= fieldStates.length) return;
-    const { field } = fieldStates[index];
-    enteredValues[field.id] = selectValue(field, parameters, fraction);
+    if (index >= fieldStates.length) return;
+    const { field, value } = fieldStates[index];
+    enteredValues[field.id] = fraction === null ? value : selectValue(field, parameters, fraction);
   });
   return resolveForm(template, enteredValues);
 }

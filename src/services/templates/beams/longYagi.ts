@@ -82,6 +82,7 @@ export const longYagiTemplate = defineTemplate<Parameters, string>({
   relativeDiameterRange: [0.001, 0.02],
   heightReference: 'the boom',
   isDrawnFromAbove: true,
+  sketchValues: { elementCount: 8 },
   fields: [
     {
       type: 'number',

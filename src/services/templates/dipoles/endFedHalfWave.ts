@@ -45,7 +45,7 @@ export const endFedHalfWaveTemplate = defineTemplate<Parameters, VariableId>({
   id: 'end-fed-half-wave',
   name: 'End-fed half-wave',
   shortName: 'end-fed',
-  description: 'Fed at one end, via 49:1',
+  description: 'Fed from one end',
   groupId: 'dipoles',
   defaultFrequencyMHz: 7.1,
   bandRangeMHz: [1.8, 55],

@@ -14,7 +14,7 @@ export const offCenterFedDipoleTemplate = defineTemplate<Parameters, 'shortLegM'
   id: 'off-center-fed-dipole',
   name: 'Off-centre-fed dipole',
   shortName: 'off-centre-fed dipole',
-  description: 'Works on harmonics too',
+  description: 'Works on harmonics',
   groupId: 'dipoles',
   defaultFrequencyMHz: 7.1,
   bandRangeMHz: [1.8, 55],
