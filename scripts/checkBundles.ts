@@ -1,7 +1,12 @@
 import { checkHermesAgreement } from './bundles/hermesAgreement';
 import { checkAutolinking, checkCodegen } from './bundles/nativeLibraries';
 import { PLATFORMS, type Platform } from './bundles/reactNativeCli';
-import { buildReleaseBundle, checkSourcePaths, compileBytecode } from './bundles/releaseBundle';
+import {
+  buildReleaseBundle,
+  checkModuleResolution,
+  checkSourcePaths,
+  compileBytecode,
+} from './bundles/releaseBundle';
 import { runChecks } from './bundles/runChecks';
 import { createSampleFiles } from './bundles/sampleFiles';
 import { SAMPLE_JOBS } from './bundles/sampleJobs';
@@ -13,6 +18,7 @@ async function checkReleaseBundle(platform: Platform): Promise<void> {
   const bundle = await buildReleaseBundle(platform);
   await runChecks({
     [`${platform}: nothing from dev/, test/ or scripts/`]: () => checkSourcePaths(bundle),
+    [`${platform}: Metro resolves imports as tsc does`]: () => checkModuleResolution(bundle),
     [`${platform}: hermesc compiles the bundle`]: () => compileBytecode(bundle),
     [`${platform}: solver jobs run without inline requires`]: () => checkSolverWorklet(bundle),
   });

@@ -1,4 +1,4 @@
-import { checkSourcePaths } from './releaseBundle';
+import { checkModuleResolution, checkSourcePaths } from './releaseBundle';
 
 test.each([
   'dev/services/browserFiles.ts',
@@ -12,4 +12,8 @@ test.each([
 test('a bundle of app and library sources is accepted', () => {
   const sourcePaths = ['index.js', 'app.json', 'src/App.tsx', 'node_modules/react/index.js'];
   expect(() => checkSourcePaths({ sourcePaths })).not.toThrow();
+});
+
+test('a JSON file with the name of a TypeScript module is refused', () => {
+  expect(() => checkModuleResolution({ sourcePaths: ['src/App.json'] })).toThrow('src/App.json');
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
@@ -60,4 +60,19 @@ export function checkSourcePaths({ sourcePaths }: ReleaseBundle): void {
     path => !APP_SOURCE_PATTERN.test(path) || TEST_SOURCE_PATTERN.test(path),
   );
   assert(unexpectedPaths.length === 0, `Unexpected bundle sources: ${unexpectedPaths.join(', ')}`);
+}
+
+/** Metro resolves './name' to name.js or name.json before name.ts, unlike tsc and the preview. */
+export function checkModuleResolution({ sourcePaths }: ReleaseBundle): void {
+  const ambiguousPaths = sourcePaths
+    .filter(path => /^src\/.*\.(js|json)$/.test(path))
+    .filter(path =>
+      ['ts', 'tsx'].some(extension =>
+        existsSync(join(PROJECT_DIRECTORY, path.replace(/\w+$/, extension))),
+      ),
+    );
+  assert(
+    ambiguousPaths.length === 0,
+    `These files shadow a TypeScript module of the same name: ${ambiguousPaths.join(', ')}`,
+  );
 }
