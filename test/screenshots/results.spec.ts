@@ -1,5 +1,6 @@
 import { test } from '../support/appTest';
-import { openInEditor, setWireLength } from '../support/editorActions';
+import { dragFingers, openInEditor, setWireLength } from '../support/editorActions';
+import { DIPOLE_WIRE_ROW } from '../support/maaFiles';
 import {
   fillNumberFields,
   getVisibleText,
@@ -83,6 +84,21 @@ test('Results: every tab on a small phone', async ({ page }) => {
   await selectOption(page, 'Smith');
   await openMeasurementFile(page, 'garden.s1p', createResonatorTouchstone(20.8));
   await saveScreenshot(page, 'results-small-measurement');
+});
+
+test('Results: every tab on a tablet', async ({ page }) => {
+  await calculateMoxon(page);
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await saveEveryTab(page, 'tablet');
+});
+
+test('Results: the 3D pattern from behind and from below', async ({ page }) => {
+  await calculateMoxon(page);
+  await selectTab(page, 'Pattern');
+  await dragFingers(page, [[100, 280, 290, 300]]);
+  await saveScreenshot(page, 'results-pattern-behind');
+  await dragFingers(page, [[360, 380, 40, 270]]);
+  await saveScreenshot(page, 'results-pattern-below');
 });
 
 test('Results: the end of the Summary and its sheets', async ({ page }) => {
@@ -179,4 +195,11 @@ test('Results: sweeping', async ({ page }) => {
   await tapButton(page, 'Run sweep');
   await getVisibleText(page, /^[1-9]\d* of 201 steps/).waitFor();
   await saveScreenshot(page, 'results-sweeping');
+});
+
+test('Results: a failed first run', async ({ page }) => {
+  await openInEditor(page, { wires: [DIPOLE_WIRE_ROW, DIPOLE_WIRE_ROW] });
+  await tapButton(page, 'Calculate');
+  await getVisibleText(page, 'Could not calculate').waitFor();
+  await saveScreenshot(page, 'results-failed');
 });

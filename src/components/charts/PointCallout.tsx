@@ -10,7 +10,8 @@ import { AnimatedPath, ProjectedMarkers, type ProjectedProps } from '../geometry
 import type { Size } from '../layout/useLayoutSize';
 import { useColors } from '../theme/theme';
 
-const LEADER_LENGTH = 52;
+const MAX_LEADER_LENGTH = 76;
+const MIN_LEADER_LENGTH = 22;
 const MIN_LABEL_Y = 14;
 
 interface PointCalloutProps extends ProjectedProps, Size {
@@ -27,11 +28,12 @@ export function PointCallout({
   height,
 }: PointCalloutProps): ReactElement {
   const colors = useColors();
+  const leaderLength = Math.min(MAX_LEADER_LENGTH, height / 4);
   const labelPosition = useDerivedValue(() => {
     const { x, y } = projectPoint(projection.get(), point);
     if (x < 0 || x > width || y < 0 || y > height) return null;
-    const hasRoomAbove = y > MIN_LABEL_Y + LEADER_LENGTH / 2;
-    return { x, y: hasRoomAbove ? Math.max(y - LEADER_LENGTH, MIN_LABEL_Y) : y + LEADER_LENGTH };
+    const hasRoomAbove = y > MIN_LABEL_Y + MIN_LEADER_LENGTH;
+    return { x, y: hasRoomAbove ? Math.max(y - leaderLength, MIN_LABEL_Y) : y + leaderLength };
   });
   const leaderProps = useAnimatedProps(() => {
     const end = labelPosition.get();
@@ -43,7 +45,7 @@ export function PointCallout({
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height}>
-        <AnimatedPath animatedProps={leaderProps} stroke={colors.action} strokeWidth={1.2} />
+        <AnimatedPath animatedProps={leaderProps} stroke={colors.outline} strokeWidth={1.4} />
         <ProjectedMarkers
           projection={projection}
           points={[point]}

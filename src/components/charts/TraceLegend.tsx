@@ -23,7 +23,7 @@ export function TraceLegend({ stroke, label }: TraceLegendProps): ReactElement {
           stroke={colors[stroke === 'calculated' || stroke === 'secondary' ? trace : 'text']}
         />
       </Svg>
-      <AppText variant="label" color="textSecondary" numberOfLines={1} style={styles.label}>
+      <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </View>

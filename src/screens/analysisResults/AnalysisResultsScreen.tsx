@@ -20,6 +20,7 @@ export const AnalysisResultsScreen = observer(function AnalysisResultsScreen({
   const { openProjectStore, calculationStore } = useStores();
   const { project, result, isStale } = openProjectStore;
   const { state } = calculationStore;
+  const initialTab = route.params?.initialTab;
   const units = useUnits();
   const isAnalyzing = state.status === 'running' && state.runType === 'analysis';
   const isProgressVisible = useDelayedFlag(isAnalyzing, DURATIONS_MS.progressDelay);
@@ -56,7 +57,7 @@ export const AnalysisResultsScreen = observer(function AnalysisResultsScreen({
       {result && (
         // Hidden rather than unmounted, so that the selected tab outlasts the run.
         <View style={isProgressVisible ? styles.hiddenTabs : styles.tabs}>
-          <ResultTabs project={project} result={result} initialTab={route.params?.initialTab} />
+          <ResultTabs key={initialTab} project={project} result={result} initialTab={initialTab} />
         </View>
       )}
       {result === null && !isAnalyzing && <NoResultView model={project} />}

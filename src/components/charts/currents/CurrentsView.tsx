@@ -3,7 +3,12 @@ import { useMemo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { computeBounds } from '../../../services/model/bounds';
 import { computeDistanceToLine } from '../../../services/model/polylines';
-import { projectPoint, type ScreenPoint } from '../../../services/model/projection';
+import {
+  projectPoint,
+  VIEW_ANGLES,
+  type ScreenPoint,
+  type ViewAngles,
+} from '../../../services/model/projection';
 import type { Vector3 } from '../../../services/model/vector';
 import { getWavelengthM } from '../../../services/model/wavelength';
 import { getEnd1, getEnd2 } from '../../../services/model/wireGeometry';
@@ -48,6 +53,12 @@ function createSubject(ribbons: CurrentRibbon[]): CameraSubject {
   return { center, points, minExtent: 0.2 * longestSideM };
 }
 
+/** A long boom is seen more from its side, so that it spans the width of the drawing. */
+function getInitialAngles(currents: SegmentCurrent[]): ViewAngles {
+  const { size } = computeBounds(currents);
+  return size.x > 1.5 * size.y ? { azimuthDeg: -120, elevationDeg: 20 } : VIEW_ANGLES.oblique;
+}
+
 /** The wires, each with a graph of its current's magnitude. A tap selects the nearest segment. */
 export function CurrentsView({
   currents,
@@ -61,11 +72,12 @@ export function CurrentsView({
   ...size
 }: CurrentsViewProps): ReactElement {
   const colors = useColors();
-  const { ribbons, subject, wireCoordinates, segmentOrdinates } = useMemo(() => {
+  const { ribbons, subject, initialAngles, wireCoordinates, segmentOrdinates } = useMemo(() => {
     const ribbons = createCurrentRibbons(currents, getWavelengthM(frequencyMHz));
     return {
       ribbons,
       subject: createSubject(ribbons),
+      initialAngles: getInitialAngles(currents),
       wireCoordinates: flattenLines(ribbons.map(ribbon => ribbon.wire)),
       segmentOrdinates: ribbons.flatMap(ribbon => ribbon.ordinates.slice(1, -1)),
     };
@@ -75,7 +87,7 @@ export function CurrentsView({
     () => ribbons.filter(ribbon => ribbon.wireIndex === wireIndex),
     [ribbons, wireIndex],
   );
-  const camera = useCamera();
+  const camera = useCamera(initialAngles);
   const projection = useProjection(camera, subject, { ...size, ...MARGINS });
 
   function selectNearestSegment(tap: ScreenPoint): void {

@@ -25,6 +25,7 @@ const ORDINATE_AXES: Vector3[] = [
 ];
 /** Above this cosine between a wire and an axis, a ribbon along that axis is too thin to read. */
 const MAX_AXIS_COSINE = 0.8;
+const MAX_WIRE_COUNT_FOR_MIXED_AXES = 40;
 
 /**
  * The graph of one wire's current. Each ordinate runs from the wire (end 1) to the magnitude
@@ -39,6 +40,14 @@ export interface CurrentRibbon {
 function isTransverse(axis: Vector3, wire: WireEndpoints): boolean {
   const axialLengthM = computeDotProduct(axis, subtractVectors(getEnd2(wire), getEnd1(wire)));
   return Math.abs(axialLengthM) <= MAX_AXIS_COSINE * getWireLengthM(wire);
+}
+
+/** One axis for every wire keeps the graph continuous around a loop or along a helix. */
+function findCommonAxis(wires: WireEndpoints[]): Vector3 | undefined {
+  const transverseAxis = ORDINATE_AXES.find(axis => wires.every(wire => isTransverse(axis, wire)));
+  return (
+    transverseAxis ?? (wires.length > MAX_WIRE_COUNT_FOR_MIXED_AXES ? ORDINATE_AXES[0] : undefined)
+  );
 }
 
 /** The magnitude at the outer end of endSegment, from its midpoint and that of its neighbour. */
@@ -58,12 +67,11 @@ export function createCurrentRibbons(
 ): CurrentRibbon[] {
   const sizeM = computeBounds(currents).longestSideM;
   // In an array of many wavelengths, a ribbon that scaled with the whole would cover its neighbours.
-  const maxHeightM = Math.min(0.3 * sizeM, Math.max(0.16 * wavelengthM, 0.1 * sizeM));
+  const maxHeightM = Math.min(0.3 * sizeM, Math.max(0.16 * wavelengthM, 0.2 * sizeM));
   const metersPerAmpere = maxHeightM / (max(currents, segment => segment.mag) || 1);
   const wireGroups = groups(currents, segment => segment.wireIndex);
   const wires = wireGroups.map(([, segments]) => joinSegments(segments));
-  // One axis for every wire keeps the graph continuous around a loop.
-  const commonAxis = ORDINATE_AXES.find(axis => wires.every(wire => isTransverse(axis, wire)));
+  const commonAxis = findCommonAxis(wires);
 
   return wireGroups.map(([wireIndex, segments], groupIndex) => {
     const wire = wires[groupIndex];

@@ -49,7 +49,7 @@ export const PolarGrid = memo(function PolarGrid({ layout, plane }: PolarGridPro
         const { x, y } = getPolarPoint(center, radius + BEZEL_WIDTH + 10, angleDeg);
         return (
           <SvgLabel key={angleDeg} x={angleDeg === 30 ? x + 3 : x + 1} y={y + 4}>
-            {`${angleDeg}°`}
+            {`${formatDecimal(angleDeg, 0)}°`}
           </SvgLabel>
         );
       })}

@@ -21,14 +21,10 @@ import { IsStaleContext } from '../chartStyle';
 import { PointCallout } from '../PointCallout';
 import { isHalfCircleCut } from '../polar/polarLayout';
 import { AntennaInset, INSET_HEIGHT } from './AntennaInset';
-import {
-  COARSE_RESOLUTION,
-  createSurfaceMesh,
-  FINE_RESOLUTION,
-  getSurfacePoint,
-} from './surfaceMesh';
+import { createSurfaceMesh } from './surfaceMesh';
 import { createSurfacePaths, SURFACE_PATH_COLORS, UNITS_PER_POINT } from './surfacePaths';
 import { createSurfaceSubject } from './surfaceSubject';
+import { COARSE_RESOLUTION, FINE_RESOLUTION, getSurfacePoint } from './surfaceVertices';
 
 const GROUND = { center: { x: 0, y: 0, z: 0 }, radiusM: 1.3, heightLine: null };
 const STALE_OPACITY = 0.4;
@@ -36,7 +32,7 @@ const STALE_OPACITY = 0.4;
 interface PatternSurfaceProps extends Size {
   analysis: Analysis;
   polarization: Polarization;
-  /** Drawn in the inset, unless the analysis is stale. */
+  /** Drawn in the inset, unless the analysis is stale or the drawing is too small. */
   model: Model;
   cursor: Direction & { gainDbi: number; text: string };
   /** The spoken summary. */
@@ -87,7 +83,7 @@ export function PatternSurface({
           hasGround={isHalfCircleCut(patternEl)}
         />
       </View>
-      {!isStale && <AntennaInset camera={camera} model={model} />}
+      {!isStale && size.height > 3 * INSET_HEIGHT && <AntennaInset camera={camera} model={model} />}
       <AxisIndicator camera={camera} />
       <PointCallout
         {...size}

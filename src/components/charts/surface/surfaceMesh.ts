@@ -1,4 +1,4 @@
-import { maxIndex, mean, range } from 'd3-array';
+import { mean, range } from 'd3-array';
 import {
   addVectors,
   computeCrossProduct,
@@ -7,9 +7,7 @@ import {
   subtractVectors,
   type Vector3,
 } from '../../../services/model/vector';
-import { SPHERE_COLUMN_COUNT, type Direction } from '../../../services/rf/patternSampling';
-import { convertGainToRadius } from '../../../services/rf/patternScale';
-import { SPHERE_STEP_DEG } from '../../../services/solver/resultTypes';
+import { sampleVertexRows, type MeshResolution } from './surfaceVertices';
 
 /** Flat arrays, because they are copied to the UI runtime. A vector takes three values. */
 export interface SurfaceMesh {
@@ -20,71 +18,6 @@ export interface SurfaceMesh {
   normals: Float32Array;
   directions: Float32Array;
   radii: Float32Array;
-}
-
-/** The number of quads from the zenith to the nadir or the ground, and around the horizon. */
-interface MeshResolution {
-  rowCount: number;
-  columnCount: number;
-}
-
-export const FINE_RESOLUTION: MeshResolution = { rowCount: 36, columnCount: 72 };
-export const COARSE_RESOLUTION: MeshResolution = { rowCount: 18, columnCount: 24 };
-
-export function getSurfacePoint(
-  { azimuthDeg, elevationDeg }: Direction,
-  relativeGainDb: number,
-): Vector3 {
-  const radius = convertGainToRadius(relativeGainDb);
-  const azimuthRad = (azimuthDeg * Math.PI) / 180;
-  const elevationRad = (elevationDeg * Math.PI) / 180;
-  return {
-    x: radius * Math.cos(elevationRad) * Math.cos(azimuthRad),
-    y: radius * Math.cos(elevationRad) * Math.sin(azimuthRad),
-    z: radius * Math.sin(elevationRad),
-  };
-}
-
-/**
- * The gain in a grid column at a whole row, or midway between two rows. There it is a cubic in
- * power, kept above a quarter of the weaker neighbour because the cubic undershoots beside a null.
- */
-function sampleColumnGain(gainsDbi: number[], row: number, column: number): number {
-  const getGainDbi = (rowIndex: number): number =>
-    gainsDbi[rowIndex * SPHERE_COLUMN_COUNT + column];
-  if (Number.isInteger(row)) return getGainDbi(row);
-  // Beyond the first or last row, the nearer neighbour stands in.
-  const [farAbove, above, below, farBelow] = [-1.5, -0.5, 0.5, 1.5].map(
-    offset => 10 ** ((getGainDbi(row + offset) ?? getGainDbi(row + Math.sign(offset) / 2)) / 10),
-  );
-  const power = (9 * (above + below) - farAbove - farBelow) / 16;
-  return 10 * Math.log10(Math.max(power, Math.min(above, below) / 4));
-}
-
-/** Rows of vertices from the zenith down. They include the peak, so a narrow beam keeps its length. */
-function sampleVertexRows(
-  gainsDbi: number[],
-  referenceGainDbi: number,
-  resolution: MeshResolution,
-): Vector3[][] {
-  const lastRow = gainsDbi.length / SPHERE_COLUMN_COUNT - 1;
-  const rowStride = lastRow / resolution.rowCount;
-  const columnStride = SPHERE_COLUMN_COUNT / resolution.columnCount;
-  const peakIndex = maxIndex(gainsDbi);
-  const peakRow = Math.floor(peakIndex / SPHERE_COLUMN_COUNT);
-  const rows = new Set([0, ...range(peakRow % rowStride, lastRow, rowStride), lastRow]);
-  const columns = range(peakIndex % columnStride, SPHERE_COLUMN_COUNT, columnStride);
-  const vertexRows = [...rows].map(row =>
-    columns.map(column =>
-      getSurfacePoint(
-        { azimuthDeg: column * SPHERE_STEP_DEG, elevationDeg: 90 - row * SPHERE_STEP_DEG },
-        Math.min(sampleColumnGain(gainsDbi, row, column) - referenceGainDbi, 0),
-      ),
-    ),
-  );
-  // A pattern over ground ends at the horizon; a row at the origin closes its underside.
-  const isHemisphere = lastRow * SPHERE_STEP_DEG === 90;
-  return isHemisphere ? [...vertexRows, columns.map(() => ({ x: 0, y: 0, z: 0 }))] : vertexRows;
 }
 
 function packVectors(vectors: Vector3[]): Float32Array {

@@ -1,7 +1,8 @@
 import { max, range, sum } from 'd3-array';
 import { createProjection, VIEW_ANGLES } from '../../../services/model/projection';
-import { COARSE_RESOLUTION, createSurfaceMesh, FINE_RESOLUTION } from './surfaceMesh';
+import { createSurfaceMesh } from './surfaceMesh';
 import { createSurfacePaths, SURFACE_PATH_COLORS, UNITS_PER_POINT } from './surfacePaths';
+import { COARSE_RESOLUTION, FINE_RESOLUTION } from './surfaceVertices';
 
 const ISOTROPIC_GAINS_DBI = new Array(37 * 72).fill(0);
 const PROJECTION = createProjection(VIEW_ANGLES.oblique, 100);

@@ -5,7 +5,8 @@ import {
   type Vector3,
 } from '../../../services/model/vector';
 import type { CameraSubject } from '../../geometry/cameraState';
-import { getSurfacePoint, type SurfaceMesh } from './surfaceMesh';
+import type { SurfaceMesh } from './surfaceMesh';
+import { getSurfacePoint } from './surfaceVertices';
 
 /** The camera fits the mesh's outermost vertex in each of these directions. */
 const SUPPORT_AZIMUTHS_DEG = range(0, 360, 30);

@@ -13,14 +13,16 @@ interface BandShadingProps {
   /** Where two labels would overlap, the earlier band keeps its own. */
   bands: Band[];
   frequencyScale: LinearScale;
-  height: number;
+  top: number;
+  bottom: number;
   hasLabels?: boolean;
 }
 
 export function BandShading({
   bands,
   frequencyScale,
-  height,
+  top,
+  bottom,
   hasLabels = false,
 }: BandShadingProps): ReactElement {
   const colors = useColors();
@@ -31,7 +33,7 @@ export function BandShading({
     const text = bands.length === 1 ? `${name} band` : name;
     const textWidth = estimateTextWidth(text);
     const x = clampCenter(left + width / 2, textWidth, PLOT_LEFT, getPlotRight(frequencyScale));
-    return { path: `M${left},0h${width}v${height}h${-width}Z`, text, x };
+    return { path: `M${left},${top}h${width}V${bottom}h${-width}Z`, text, x };
   });
   return (
     <>

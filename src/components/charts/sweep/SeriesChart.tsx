@@ -72,7 +72,7 @@ export function SeriesChart({
         {cursorPoint && (
           <>
             <Path
-              d={`M${cursorX},${PLOT_TOP - 4}V${height - BOTTOM_MARGIN}`}
+              d={`M${cursorX},${PLOT_TOP}V${height - BOTTOM_MARGIN}`}
               {...STROKES.annotation}
               stroke={colors.text}
             />
@@ -109,7 +109,12 @@ const SeriesTraces = memo(function SeriesTraces({
     .map(value => ({ value, text: formatTick(value) }));
   return (
     <>
-      <BandShading bands={bands} frequencyScale={frequencyScale} height={plotBottom} />
+      <BandShading
+        bands={bands}
+        frequencyScale={frequencyScale}
+        top={PLOT_TOP}
+        bottom={plotBottom}
+      />
       <ValueGrid ticks={ticks} valueScale={valueScale} plotRight={getPlotRight(frequencyScale)} />
       {seriesList.map(({ stroke, points }) => (
         <Path

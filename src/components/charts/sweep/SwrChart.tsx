@@ -10,7 +10,7 @@ import {
   findSwrBandwidths,
   type SwrPoint,
 } from '../../../services/rf/sweepAnalysis';
-import { convertSwrToReflectionMagnitude } from '../../../services/rf/swr';
+import { convertSwrToReflectionMagnitude, isSwrInfinite } from '../../../services/rf/swr';
 import { createCirclesPath } from '../../geometry/pathData';
 import type { Size } from '../../layout/useLayoutSize';
 import { useColors } from '../../theme/theme';
@@ -75,7 +75,7 @@ export function SwrChart({
       <SwrSeries {...seriesProps} reflectionScale={reflectionScale} />
       {cursorLabel && (
         <Path
-          d={`M${cursorLabel.x},${PLOT_TOP}V${height}`}
+          d={`M${cursorLabel.x},${PLOT_TOP}V${plotBottom + 4}`}
           {...STROKES.annotation}
           stroke={colors.text}
         />
@@ -127,14 +127,17 @@ const SwrSeries = memo(function SwrSeries({
     y: reflectionScale(convertSwrToReflectionMagnitude(swr)),
   });
   const positions = points.map(getPosition);
-  const lowest = positions[findLowestSwrIndex(points)];
+  const lowestIndex = findLowestSwrIndex(points);
+  const lowest =
+    lowestIndex >= 0 && !isSwrInfinite(points[lowestIndex].swr) && positions[lowestIndex];
 
   return (
     <>
       <BandShading
         bands={bands}
         frequencyScale={frequencyScale}
-        height={reflectionScale(0)}
+        top={0}
+        bottom={reflectionScale(0)}
         hasLabels
       />
       <ValueGrid

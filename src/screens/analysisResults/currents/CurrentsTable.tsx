@@ -54,7 +54,7 @@ export function CurrentsTable({
         >
           {magnitudeHeading}
         </AppText>
-        <AppText {...headingProps} align="right" style={styles.phase}>
+        <AppText {...headingProps} align="right" style={styles.phaseHeading}>
           Phase
         </AppText>
       </View>
@@ -127,6 +127,8 @@ const useStyles = createStylesHook(colors => ({
   heading: { minHeight: 34 },
   headingText: { flexShrink: 1 },
   magnitudeHeading: { flexGrow: 1 },
+  // A percentage, because on a small phone the column's full width would wrap the other headings.
+  phaseHeading: { minWidth: '17%' },
   selectedRow: { backgroundColor: colors.resultTint },
   name: { minWidth: 72, flexDirection: 'row', alignItems: 'center', gap: 6 },
   magnitude: { minWidth: 48 },

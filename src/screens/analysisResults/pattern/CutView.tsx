@@ -104,7 +104,7 @@ function OverlayLegend({
 }
 
 const styles = StyleSheet.create({
-  plot: { flex: 1 },
+  plot: { flex: 1, marginHorizontal: 12, marginVertical: 4 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -100,7 +100,7 @@ export function PatternTab({ project, result }: ResultTabProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, minHeight: '52%' },
+  viewport: { flex: 1, minHeight: '48%' },
   surface: { flex: 1 },
   footer: { gap: 4, paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: 6 },
   controls: { gap: 10, paddingTop: 14, paddingBottom: 6 },

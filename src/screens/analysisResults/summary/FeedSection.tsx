@@ -1,6 +1,6 @@
 import { useContext, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IsStaleContext } from '../../../components/charts/chartStyle';
+import { IsStaleContext, useResultColorNames } from '../../../components/charts/chartStyle';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { SettingRow } from '../../../components/layout/SettingRow';
 import { ValueRow } from '../../../components/layout/ValueRow';
@@ -15,6 +15,7 @@ import { MethodComparisonSheet } from './MethodComparisonSheet';
 export function FeedSection({ project, result }: ResultTabProps): ReactElement {
   const navigation = useResultsNavigation();
   const isStale = useContext(IsStaleContext);
+  const { figure } = useResultColorNames();
   const [isComparisonOpen, setIsComparisonOpen] = useState(false);
   const feedAdvice = useMemo(() => getTemplateModel(project)?.feedAdvice, [project]);
   const { frequencyMHz, zR, zX, sourceImpedances } = result;
@@ -34,6 +35,7 @@ export function FeedSection({ project, result }: ResultTabProps): ReactElement {
             key={index}
             label={`Source ${index + 1} · SWR ${formatSwr(impedance.swr)}`}
             value={formatImpedance(impedance)}
+            color={figure}
           />
         ))}
       <SettingRow

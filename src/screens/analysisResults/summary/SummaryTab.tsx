@@ -61,8 +61,7 @@ export function SummaryTab({ project, result }: ResultTabProps): ReactElement {
         <Divider />
         <FeedSection project={project} result={result} />
         <AppText variant="caption" color="textSecondary">
-          Calculated with {formatCount(result.segmentCount, 'segment')}. Tap a figure to see what it
-          means.
+          {formatCount(result.segmentCount, 'segment')}. Tap a figure to see what it means.
         </AppText>
       </ScrollingTab>
       <DesignActionBar hasDivider />

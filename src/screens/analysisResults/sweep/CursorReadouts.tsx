@@ -14,7 +14,7 @@ import {
   type Quantity,
 } from '../../../services/units/quantity';
 import type { MeasuredPoint } from './measurementOverlay';
-import { getViewReadout, NO_VALUE, type SweepView } from './sweepViews';
+import { getViewReadout, type SweepView } from './sweepViews';
 
 interface CursorReadoutsProps {
   view: SweepView;
@@ -32,14 +32,24 @@ export function CursorReadouts({
 }: CursorReadoutsProps): ReactElement {
   const units = useUnits();
   const { figure } = useResultColorNames();
+  if (cursor === null) {
+    return (
+      <View style={styles.readouts}>
+        <AppText role="heading" variant="headline">
+          No sweep yet
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          A sweep shows how the SWR changes with frequency.
+        </AppText>
+      </View>
+    );
+  }
   return (
     <View style={styles.readouts}>
       <View style={styles.row}>
         <MetricDisplay
-          label={
-            cursor ? `SWR at ${formatQuantity(frequencyQuantity, cursor.frequencyMHz)}` : 'SWR'
-          }
-          value={cursor ? { number: formatSwr(cursor.swr), unit: '' } : NO_VALUE}
+          label={`SWR at ${formatQuantity(frequencyQuantity, cursor.frequencyMHz)}`}
+          value={{ number: formatSwr(cursor.swr), unit: '' }}
           color={figure}
         />
         <MetricDisplay {...getViewReadout(view, cursor, units)} color={figure} align="right" />
@@ -59,6 +69,12 @@ export function CursorReadouts({
 }
 
 const styles = StyleSheet.create({
-  readouts: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: 8 },
+  readouts: {
+    minHeight: 60,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: 4,
+    paddingBottom: 8,
+  },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

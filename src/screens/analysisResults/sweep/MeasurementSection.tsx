@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, useRef, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TraceLegend } from '../../../components/charts/TraceLegend';
 import { Divider } from '../../../components/layout/Divider';
+import { KeepVisibleContext } from '../../../components/layout/ScrollArea';
 import { AppText } from '../../../components/theme/AppText';
 import type { Measurement } from '../../../services/model/types';
 import { containsFrequency, type FrequencyRange } from '../../../services/rf/sweepAnalysis';
@@ -15,6 +16,8 @@ interface MeasurementSectionProps {
   /** The reference of the measured SWR. */
   refImpedanceOhm: number;
   chartRange: FrequencyRange;
+  /** Scrolls the advice into view: on a small phone it is below the charts. */
+  isNew: boolean;
 }
 
 /** The trimming advice, and what the dotted trace stands for. */
@@ -22,14 +25,24 @@ export function MeasurementSection({
   measurement,
   refImpedanceOhm,
   chartRange,
+  isNew,
 }: MeasurementSectionProps): ReactElement {
+  const sectionRef = useRef<ComponentRef<typeof View>>(null);
+  const keepVisible = useContext(KeepVisibleContext);
   const isFile = measurement.type === 'sweep';
   const points = isFile ? measurement.points : [measurement];
   const label = isFile
     ? `Measured at ${formatQuantity(QUANTITIES.impedance, refImpedanceOhm)} · ${measurement.fileName}`
     : `Lowest SWR measured at ${formatFrequency(measurement.frequencyMHz)}`;
+
+  function scrollIntoView(): void {
+    if (!isNew || sectionRef.current === null) return;
+    const releaseSection = keepVisible(sectionRef.current);
+    releaseSection();
+  }
+
   return (
-    <View style={styles.section}>
+    <View ref={sectionRef} collapsable={false} onLayout={scrollIntoView} style={styles.section}>
       <LengthCorrectionCard />
       <TraceLegend stroke="measured" label={label} />
       {!points.some(point => containsFrequency(chartRange, point.frequencyMHz)) && (
@@ -38,6 +51,7 @@ export function MeasurementSection({
         </AppText>
       )}
       <Divider />
+      <TraceLegend stroke="calculated" label="Model" />
     </View>
   );
 }

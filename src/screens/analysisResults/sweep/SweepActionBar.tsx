@@ -1,11 +1,14 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { Measurement } from '../../../services/model/types';
 import { ResultsActionBar } from '../ResultsActionBar';
 import { MeasurementSheet } from './MeasurementSheet';
+
+const MIN_WINDOW_WIDTH_FOR_LONG_TITLE = 375;
 
 interface SweepActionBarProps {
   hasMeasurement: boolean;
@@ -24,6 +27,7 @@ export function SweepActionBar({
   onChangeMeasurement,
 }: SweepActionBarProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'measurement' | 'removal' | null>(null);
+  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_LONG_TITLE;
   const closeSheet = (): void => setOpenSheet(null);
 
   function submitMeasurement(measurement: Measurement): void {
@@ -33,7 +37,10 @@ export function SweepActionBar({
 
   return (
     <>
-      <ResultsActionBar onRecalculate={isRangeValid ? onRunSweep : undefined}>
+      <ResultsActionBar
+        hasDivider={hasMeasurement}
+        onRecalculate={isRangeValid ? onRunSweep : undefined}
+      >
         {hasMeasurement ? (
           <Button title="Remove" variant="secondary" onPress={() => setOpenSheet('removal')} />
         ) : (
@@ -46,7 +53,7 @@ export function SweepActionBar({
         )}
         {hasMeasurement && isRangeSwept ? (
           <Button
-            title="New measurement"
+            title={isNarrow ? 'Measure again' : 'New measurement'}
             icon={FileInput}
             flexGrow={1}
             onPress={() => setOpenSheet('measurement')}

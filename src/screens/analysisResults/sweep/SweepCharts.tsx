@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CursorArea } from '../../../components/charts/CursorArea';
 import { SeriesChart } from '../../../components/charts/sweep/SeriesChart';
 import { createFrequencyScale } from '../../../components/charts/sweep/sweepScales';
@@ -28,6 +28,10 @@ import {
 } from './sweepViews';
 import { describeSweepPoint, useSweepCursor } from './useSweepCursor';
 
+/** The charts keep this much height however long the panel is. Two traces need more room. */
+const MIN_HEIGHT = 370;
+const WINDOW_FRACTION = 0.47;
+const MEASUREMENT_WINDOW_FRACTION = 0.54;
 /** The lower chart's share of the height. */
 const SERIES_HEIGHT_FRACTION = 0.38;
 const SMITH_HEIGHT_FRACTION = 0.56;
@@ -56,6 +60,7 @@ export function SweepCharts({
   region,
 }: SweepChartsProps): ReactElement {
   const units = useUnits();
+  const windowHeight = useWindowDimensions().height;
   const { width, height, onLayout } = useLayoutSize();
   const [view, setView] = useState<SweepView>('impedance');
   const cursor = useSweepCursor(points, range, designFrequencyMHz);
@@ -69,16 +74,21 @@ export function SweepCharts({
 
   const frequencyQuantity = getFrequencyQuantity(range);
   const measuredCursor = cursor.point && sampleOverlay(overlay, cursor.point.frequencyMHz);
+  const hasMeasurement = overlay.points.length > 0;
   const isSmith = view === 'smith';
   const lowerHeight = Math.round(
     isSmith
       ? Math.min(SMITH_HEIGHT_FRACTION * height, width - SMITH_READOUTS_WIDTH)
       : SERIES_HEIGHT_FRACTION * height,
   );
+  const minHeight = Math.max(
+    MIN_HEIGHT,
+    windowHeight * (hasMeasurement ? MEASUREMENT_WINDOW_FRACTION : WINDOW_FRACTION),
+  );
   const chartProps = { width, frequencyScale, bands };
 
   return (
-    <View style={styles.viewport}>
+    <View style={[styles.viewport, { minHeight }]}>
       {!isSmith && (
         <CursorReadouts
           view={view}
@@ -148,7 +158,7 @@ export function SweepCharts({
 }
 
 const styles = StyleSheet.create({
-  viewport: { flexGrow: 1, minHeight: 370 },
+  viewport: { flexGrow: 1 },
   charts: { flexGrow: 1, minHeight: 260 },
   chips: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 2 },
 });

@@ -27,6 +27,7 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
   const { measurement, environment } = project;
   const { state } = calculationStore;
   const region = settingsStore.settings.iaruRegion;
+  const [initialMeasurement] = useState(measurement);
   const overlay = useMemo(
     () => createMeasurementOverlay(measurement, environment),
     [measurement, environment],
@@ -83,6 +84,7 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
               measurement={measurement}
               refImpedanceOhm={overlay.refImpedanceOhm}
               chartRange={chartRange}
+              isNew={measurement !== initialMeasurement}
             />
           )}
           <SweepFindings

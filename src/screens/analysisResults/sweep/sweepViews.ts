@@ -53,12 +53,12 @@ export function createSeriesList(view: SweepView, points: SweepPoint[], units: U
 /** The figure beside the SWR at the cursor. */
 export function getViewReadout(
   view: SweepView,
-  point: SweepPoint | null,
+  point: SweepPoint,
   units: Units,
 ): { label: string; value: FormattedValue } {
-  if (view === 'gain') return { label: 'Gain', value: units.formatGain(point?.gainDbi ?? NaN) };
+  if (view === 'gain') return { label: 'Gain', value: units.formatGain(point.gainDbi ?? NaN) };
   if (view === 'frontBack') {
-    return { label: 'Front/back', value: QUANTITIES.decibels.formatValue(point?.fbDb ?? NaN) };
+    return { label: 'Front/back', value: QUANTITIES.decibels.formatValue(point.fbDb ?? NaN) };
   }
-  return { label: 'Impedance', value: point ? formatImpedance(point) : NO_VALUE };
+  return { label: 'Impedance', value: formatImpedance(point) };
 }
