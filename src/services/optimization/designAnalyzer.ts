@@ -1,3 +1,4 @@
+import type { ModelWarning } from '../model/modelIssue';
 import type { Model } from '../model/types';
 import { analyzeModel } from '../solver/analyzeModel';
 import type { JobControl } from '../solver/jobControl';
@@ -8,7 +9,7 @@ import type { DesignSpace, VariableValues } from './designSpace';
 
 /** Solves the designs of one DesignSpace for a search. */
 export interface DesignAnalyzer {
-  /** Returns null for a model with an error, or with more warnings than the start has. */
+  /** Returns null for a model with an error, or with more wires in contact than the start has. */
   buildValidModel(values: VariableValues): Model | null;
   /** Uses the mesh that Calculate would use at frequencyMHz, so the figures are identical. */
   analyzeAt<Detail extends PatternDetail>(
@@ -21,6 +22,11 @@ export interface DesignAnalyzer {
 /** Passes cancellation on to a solve that is only one part of a job, and discards its progress. */
 function omitProgress({ isCancelled }: JobControl<never>): JobControl<unknown> {
   return { isCancelled, reportProgress: () => {} };
+}
+
+/** A warning about segment length concerns the mesh, and does not make a design unbuildable. */
+function countContactWarnings(warnings: ModelWarning[]): number {
+  return warnings.filter(({ code }) => code !== 'shortSegment' && code !== 'longSegment').length;
 }
 
 /** Throws SolverError if the start is invalid. */
@@ -37,7 +43,8 @@ export function createDesignAnalyzer(
     buildValidModel(values) {
       const model = space.buildModel({ ...startValues, ...values });
       const { errors, warnings } = validateModel(model);
-      return errors.length === 0 && warnings.length <= startValidation.warnings.length
+      return errors.length === 0 &&
+        countContactWarnings(warnings) <= countContactWarnings(startValidation.warnings)
         ? model
         : null;
     },

@@ -4,8 +4,8 @@ import type { Model, ParametricModel } from '../model/types';
 import { getWavelengthM } from '../model/wavelength';
 import type { DesignSpace } from './designSpace';
 
-export const HEIGHT_VARIABLE_ID = 'environment.height';
-export const FREQUENCY_VARIABLE_ID = 'environment.frequency';
+const HEIGHT_VARIABLE_ID = 'environment.height';
+const FREQUENCY_VARIABLE_ID = 'environment.frequency';
 
 const FREQUENCY_RANGE_FACTOR = 4;
 const MIN_CLEARANCE_WAVELENGTHS = 0.002;

@@ -25,7 +25,7 @@ export interface OptimizeInput {
   bandEdgesMHz: [number, number];
 }
 
-export interface OptimizedDesign {
+interface OptimizedDesign {
   /** Includes `startValues`. */
   values: VariableValues;
   /** At the design frequency. */

@@ -63,6 +63,15 @@ test('of an imported fan dipole, only the legs for the design frequency change',
   expect(changes.map(({ variable }) => variable.label)).toEqual(['Wires 3, 5']);
 });
 
+test('a loaded dipole with a fixed segment count is trimmed past its short-segment warnings', () => {
+  const model = importSections({
+    frequency: '3.65',
+    wires: ['0, -10, 0, 0, 10, 0, 0.01, 20'],
+    loads: ['w1c-1, 0, 19, 0, 150', 'w1c1, 0, 19, 0, 150'],
+  });
+  expect(Math.abs(runResonate(model).impedance.zX)).toBeLessThan(3);
+});
+
 test('a beam that trimming cannot match is scaled as a whole', () => {
   const model = changeEnvironment(importReferenceModel('yagi-3-element-20m'), {
     frequencyMHz: 14.9,

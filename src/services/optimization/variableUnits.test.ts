@@ -21,3 +21,8 @@ test.each(cross(['metric', 'imperial'], [0.137, 7.1, 223, 435, 2437]))(
     expect(new Set(texts).size).toBe(4);
   },
 );
+
+test('a resistance of 0 has a step', () => {
+  const units = createUnits({ lengthUnit: 'metric', gainUnit: 'dBi' });
+  expect(getSliderScale({ kind: 'impedance', value: 0 }, units, 7.1).step).toBe(0.1);
+});

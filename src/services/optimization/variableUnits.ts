@@ -26,7 +26,7 @@ function getTargetStep({ kind, value }: DesignVariable, frequencyMHz: number): n
     height: wavelengthM / 200,
     inductance: value / 1000,
     capacitance: value / 5000,
-    impedance: Math.abs(value) / 200,
+    impedance: Math.max(Math.abs(value) / 200, 0.1),
     angle: 0.2,
     frequency: value / 1500,
   };

@@ -21,7 +21,7 @@ function widenGap(
   });
 }
 
-export function namePlane(plane: ElementPlane, groups: NamedGroup[]): string {
+function namePlane(plane: ElementPlane, groups: NamedGroup[]): string {
   return groups.find(group => group.elements.includes(plane.elements[0]))?.name ?? '';
 }
 
