@@ -1,7 +1,7 @@
 import { isSameItem, type GeometryItem } from './geometryItem';
 import type { ModelError, ModelValidation, ModelWarning } from './modelIssue';
 
-export type ModelIssue = ModelError | ModelWarning;
+type ModelIssue = ModelError | ModelWarning;
 
 /** A validation result with the table row that shows it. */
 export type LocatedIssue = {

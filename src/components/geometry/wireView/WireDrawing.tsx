@@ -8,6 +8,7 @@ import { formatQuantity, type Quantity } from '../../../services/units/quantity'
 import type { Size } from '../../layout/useLayoutSize';
 import { useColors } from '../../theme/theme';
 import { useUnits } from '../../theme/units';
+import { FloatingLabel } from '../FloatingLabel';
 import {
   LoadMarkers,
   ProjectedLines,
@@ -16,9 +17,10 @@ import {
 } from '../projectedShapes';
 import { GroundGrid, HeightLabel, HeightLinePath } from './groundShapes';
 import {
-  CalloutLabel,
   CalloutLeader,
   SelectionHighlight,
+  useCalloutPosition,
+  type CalloutProps,
   type SceneSelection,
 } from './selectionShapes';
 import { EndBadge, WireNumbers } from './wireLabels';
@@ -33,10 +35,12 @@ interface WireDrawingProps extends ProjectedProps, Size {
 }
 
 export function WireDrawing(props: WireDrawingProps): ReactElement {
+  const { projection, selection, isEditing } = props;
+  const calloutPosition = useCalloutPosition(projection, isEditing ? null : selection, props);
   return (
     <>
-      <Shapes {...props} />
-      <Labels {...props} />
+      <Shapes {...props} calloutPosition={calloutPosition} />
+      <Labels {...props} calloutPosition={calloutPosition} />
     </>
   );
 }
@@ -48,7 +52,8 @@ function Shapes({
   isEditing,
   width,
   height,
-}: WireDrawingProps): ReactElement {
+  calloutPosition,
+}: WireDrawingProps & CalloutProps): ReactElement {
   const colors = useColors();
   const { ground } = scene;
   return (
@@ -80,8 +85,7 @@ function Shapes({
         <CalloutLeader
           projection={projection}
           selection={selection}
-          width={width}
-          height={height}
+          calloutPosition={calloutPosition}
         />
       )}
       <LoadMarkers projection={projection} points={scene.loadPoints} />
@@ -97,8 +101,9 @@ function Labels({
   selection,
   isEditing,
   activeEnd,
-  ...size
-}: WireDrawingProps): ReactElement {
+  width,
+  calloutPosition,
+}: WireDrawingProps & CalloutProps): ReactElement {
   const lengthQuantity = useUnits().getLengthQuantity(model.environment.frequencyMHz);
   const selectedWireIndex = selection?.item.type === 'wire' ? selection.item.index : null;
   const heightLine = scene.ground?.heightLine;
@@ -112,7 +117,9 @@ function Labels({
           omittedWireIndex={selectedWireIndex}
         />
       )}
-      {heightLine && <HeightLabel projection={projection} line={heightLine} />}
+      {heightLine && (
+        <HeightLabel projection={projection} line={heightLine} calloutPosition={calloutPosition} />
+      )}
       {selection &&
         isEditing &&
         ([1, 2] as const).map(end => (
@@ -127,12 +134,14 @@ function Labels({
           />
         ))}
       {selection && !isEditing && (
-        <CalloutLabel
-          {...size}
-          projection={projection}
-          selection={selection}
-          text={getCalloutText(selection, lengthQuantity)}
-        />
+        <FloatingLabel
+          position={calloutPosition}
+          drawingWidth={width}
+          color="surface"
+          backgroundColor="geometryAccent"
+        >
+          {getCalloutText(selection, lengthQuantity)}
+        </FloatingLabel>
       )}
     </>
   );

@@ -12,6 +12,7 @@ import { useUnits } from '../../theme/units';
 import { FloatingLabel } from '../FloatingLabel';
 import { createCirclesPath, createPolylinePath, EMPTY_PATH } from '../pathData';
 import { AnimatedPath, ProjectedLines, type ProjectedProps } from '../projectedShapes';
+import type { CalloutProps } from './selectionShapes';
 import { flattenLines, type HeightLine, type SceneGround } from './wireScene';
 
 const CELLS_PER_RADIUS = 11;
@@ -21,6 +22,7 @@ const DISC_RADII = [0.58, 0.74, 0.88, 1];
 const MIN_HEIGHT_LINE_LENGTH = 16;
 const MIN_LABELED_HALF_LENGTH = 36;
 const LABEL_OFFSET = 10;
+const CALLOUT_CLEARANCE = { x: 110, y: 26 };
 const BREAK_HALF_GAP = 2.5;
 
 function createGridCoordinates({ center, radiusM }: SceneGround, discRadius: number): Float64Array {
@@ -92,7 +94,21 @@ export function HeightLinePath({ projection, line }: HeightLineProps): ReactElem
   );
 }
 
-export function HeightLabel({ projection, line }: HeightLineProps): ReactElement {
+function isNearCallout(point: ScreenPoint, callout: ScreenPoint | null): boolean {
+  'worklet';
+  if (callout === null) return false;
+  return (
+    Math.abs(point.x - callout.x) < CALLOUT_CLEARANCE.x &&
+    Math.abs(point.y - callout.y) < CALLOUT_CLEARANCE.y
+  );
+}
+
+/** Hidden where the selection's callout would cover it. */
+export function HeightLabel({
+  projection,
+  line,
+  calloutPosition,
+}: HeightLineProps & CalloutProps): ReactElement {
   const units = useUnits();
   const position = useDerivedValue(() => {
     const middle = projectMiddle(projection.get(), line);
@@ -100,7 +116,8 @@ export function HeightLabel({ projection, line }: HeightLineProps): ReactElement
     const bottom = projectPoint(projection.get(), line.bottom);
     // Beside the middle of a short line, the label would cover the antenna.
     const isShort = bottom.y - middle.y < MIN_LABELED_HALF_LENGTH;
-    return { x: middle.x + LABEL_OFFSET, y: isShort ? bottom.y : middle.y };
+    const point = { x: middle.x + LABEL_OFFSET, y: isShort ? bottom.y : middle.y };
+    return isNearCallout(point, calloutPosition.get()) ? null : point;
   });
   return (
     <FloatingLabel position={position} isLeftAligned color="text" backgroundColor="surface">

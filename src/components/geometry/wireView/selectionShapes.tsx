@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
+import { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { GeometryItem } from '../../../services/model/geometryItem';
 import {
   projectPoint,
@@ -11,7 +11,6 @@ import type { Vector3 } from '../../../services/model/vector';
 import { getEnd1, getEnd2 } from '../../../services/model/wireGeometry';
 import type { Size } from '../../layout/useLayoutSize';
 import { useColors } from '../../theme/theme';
-import { FloatingLabel } from '../FloatingLabel';
 import { createPolylinePath, EMPTY_PATH } from '../pathData';
 import {
   AnimatedPath,
@@ -111,43 +110,33 @@ function placeCallout(
   };
 }
 
-type CalloutProps = SelectionProps & Size;
-
-export function CalloutLeader({
-  projection,
-  selection,
-  width,
-  height,
-}: CalloutProps): ReactElement {
-  const colors = useColors();
-  const animatedProps = useAnimatedProps(() => {
-    const callout = placeCallout(projection.get(), selection, { width, height });
-    const anchor = projectPoint(projection.get(), selection.anchor);
-    return { d: callout === null ? EMPTY_PATH : createPolylinePath([anchor, callout]) };
-  });
-  return (
-    <AnimatedPath animatedProps={animatedProps} stroke={colors.geometryAccent} strokeWidth={1} />
+/** The centre of the selection's callout; null without a selection. */
+export function useCalloutPosition(
+  projection: DerivedValue<Projection>,
+  selection: SceneSelection | null,
+  { width, height }: Size,
+): DerivedValue<ScreenPoint | null> {
+  return useDerivedValue(
+    () => selection && placeCallout(projection.get(), selection, { width, height }),
   );
 }
 
-export function CalloutLabel({
+export interface CalloutProps {
+  calloutPosition: DerivedValue<ScreenPoint | null>;
+}
+
+export function CalloutLeader({
   projection,
-  selection,
-  width,
-  height,
-  text,
-}: CalloutProps & { text: string }): ReactElement {
-  const position = useDerivedValue(() =>
-    placeCallout(projection.get(), selection, { width, height }),
-  );
+  selection: { anchor },
+  calloutPosition,
+}: SelectionProps & CalloutProps): ReactElement {
+  const colors = useColors();
+  const animatedProps = useAnimatedProps(() => {
+    const callout = calloutPosition.get();
+    const start = projectPoint(projection.get(), anchor);
+    return { d: callout === null ? EMPTY_PATH : createPolylinePath([start, callout]) };
+  });
   return (
-    <FloatingLabel
-      position={position}
-      drawingWidth={width}
-      color="surface"
-      backgroundColor="geometryAccent"
-    >
-      {text}
-    </FloatingLabel>
+    <AnimatedPath animatedProps={animatedProps} stroke={colors.geometryAccent} strokeWidth={1} />
   );
 }

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { Columns } from '../../../components/layout/Columns';
 import { useUnits } from '../../../components/theme/units';
@@ -26,7 +26,13 @@ export const PositionFields = observer(function PositionFields({
   const units = useUnits();
   const { geometry, environment } = useEditor().modelStore.project;
   const lengthM = wireIndex in geometry.wires ? getWireLengthM(geometry.wires[wireIndex]) : 0;
-  const convertToPct = (distanceM: number): number => 100 * (distanceM / lengthM);
+  const pctAtFocus = useRef(positionPct);
+  const convertToDistanceM = (pct: number): number => lengthM * (pct / 100);
+  // Invalid text restores the distance at focus, which must restore the percentage exactly.
+  const convertToPct = (distanceM: number): number =>
+    distanceM === convertToDistanceM(pctAtFocus.current)
+      ? pctAtFocus.current
+      : 100 * (distanceM / lengthM);
   // Converting the percentage back to a distance would not give exactly the typed value.
   const [typedDistanceM, setTypedDistanceM] = useState(NaN);
   const isTypedDistance = convertToPct(typedDistanceM) === positionPct;
@@ -38,7 +44,10 @@ export const PositionFields = observer(function PositionFields({
       label="From end 1"
       quantity={units.getCoordinateQuantity(environment.frequencyMHz)}
       range={{ minimum: 0, maximum: lengthM }}
-      value={isTypedDistance ? typedDistanceM : lengthM * (positionPct / 100)}
+      value={isTypedDistance ? typedDistanceM : convertToDistanceM(positionPct)}
+      onEditingChange={() => {
+        pctAtFocus.current = positionPct;
+      }}
       onChangeValue={distanceM => {
         setTypedDistanceM(distanceM);
         onKeystroke({ positionPct: convertToPct(distanceM) });
