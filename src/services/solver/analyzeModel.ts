@@ -1,27 +1,30 @@
-import type { Model } from '../model/types';
+import type { Environment, Model } from '../model/types';
 import { getHeightOffsetM } from '../model/wireGeometry';
 import { CurrentSolver } from './currentSolver';
 import { analyzeCuts } from './farField/cuts';
-import { createFarFieldGeometry, FarField } from './farField/farField';
+import { createFarFieldGeometry, estimateRayTimeUs, FarField } from './farField/farField';
 import { PatternSampler } from './farField/patterns';
-import { findPeak } from './farField/peakSearch';
 import { computeRadiatedPowerW } from './farField/radiatedPower';
-import { type JobControl, throwIfCancelled } from './jobControl';
+import type { JobControl } from './jobControl';
 import { usesSommerfeldGround } from './matrix/couplingTerms';
 import { getSegmentEndpoints, type Mesh } from './mesh/mesh';
 import type { ComplexVector } from './numerics/complexVector';
-import { computeEfficiency, computePowerBudget } from './powerBudget';
-import { type ProgressCallback, splitProgress } from './progress';
+import { computeEfficiency, computePowerBudget, type PowerBudget } from './powerBudget';
+import { type ProgressCallback, ProgressReporter, splitProgress } from './progress';
 import type {
+  Analysis,
   AnalysisByDetail,
+  CutAnalysis,
   ImpedanceAnalysis,
   PatternDetail,
   SegmentCurrent,
   SolveProgress,
-  SourceImpedance,
 } from './resultTypes';
 import { computeSourceImpedances } from './sources';
 import { throwIfInvalid } from './validation/validateModel';
+
+/** Far-field evaluations for each pattern detail. They only pace the progress. */
+const TYPICAL_RAY_COUNTS: Record<PatternDetail, number> = { none: 0, cuts: 1500, sphere: 3000 };
 
 /** The current at a segment's midpoint is the mean of those on its halves. */
 function listSegmentCurrents(
@@ -67,6 +70,34 @@ function createImpedanceAnalysis(
   };
 }
 
+function analyzeCutsOnly(
+  farField: FarField,
+  { inputW }: PowerBudget,
+  environment: Environment,
+  onProgress: ProgressCallback,
+): Omit<CutAnalysis, keyof ImpedanceAnalysis> {
+  return analyzeCuts(new PatternSampler(farField, inputW, false), environment, onProgress).figures;
+}
+
+function analyzeSphere(
+  farField: FarField,
+  budget: PowerBudget,
+  environment: Environment,
+  onProgress: ProgressCallback,
+): Omit<Analysis, keyof ImpedanceAnalysis> {
+  const hasSoil = environment.groundType === 'real';
+  const [onCutProgress, onSphereProgress, onPowerProgress] = splitProgress(onProgress, [
+    2,
+    2,
+    hasSoil ? 1 : 0,
+  ]);
+  const sampler = new PatternSampler(farField, budget.inputW, true);
+  const { figures, ...components } = analyzeCuts(sampler, environment, onCutProgress);
+  const sphere = sampler.sampleSphere(onSphereProgress);
+  const skyPowerW = hasSoil ? computeRadiatedPowerW(farField, onPowerProgress) : null;
+  return { ...figures, ...components, sphere, ...computeEfficiency(budget, skyPowerW) };
+}
+
 function analyzeValidModel(
   model: Model,
   patternDetail: PatternDetail,
@@ -74,42 +105,24 @@ function analyzeValidModel(
 ): AnalysisByDetail[PatternDetail] {
   const { environment } = model;
   const { frequencyMHz } = environment;
-  let impedance: SourceImpedance | undefined = undefined;
-  const onProgress: ProgressCallback = fraction => {
-    throwIfCancelled(control);
-    control.reportProgress({ fraction, impedance });
-  };
-  const solver = new CurrentSolver(model);
-  const { mesh } = solver;
-  const [onSolve, onPower, onPeak, onCuts, onSphere] = splitProgress(onProgress, [10, 1, 1, 1, 2]);
-  const currents = solver.solveCurrents(frequencyMHz, onSolve);
-  const impedanceAnalysis = createImpedanceAnalysis(mesh, model, currents);
-  if (patternDetail === 'none') return impedanceAnalysis;
-  impedance = impedanceAnalysis.sourceImpedances[0];
+  const reporter = new ProgressReporter(control);
+  const solver = new CurrentSolver(model, reporter.startTask(0));
+  const { mesh, estimatedTimeUs } = solver;
+  const geometry = createFarFieldGeometry(mesh.segments, environment);
+  const patternTimeUs = TYPICAL_RAY_COUNTS[patternDetail] * estimateRayTimeUs(geometry);
+  const onSolveProgress = reporter.startTask(estimatedTimeUs / (estimatedTimeUs + patternTimeUs));
+  const currents = solver.expandAmplitudes(solver.solveAmplitudes(frequencyMHz, onSolveProgress));
+  const analysis = createImpedanceAnalysis(mesh, model, currents);
+  if (patternDetail === 'none') return analysis;
 
-  const farField = new FarField(
-    createFarFieldGeometry(mesh.segments, environment),
-    currents,
-    frequencyMHz,
+  reporter.impedance = analysis.sourceImpedances[0];
+  const onPatternProgress = reporter.startTask(1);
+  const farField = new FarField(geometry, currents, frequencyMHz);
+  const budget = computePowerBudget(mesh, model, currents, frequencyMHz, () =>
+    computeRadiatedPowerW(farField, () => onPatternProgress(0)),
   );
-  const getRadiatedPowerW = (): number => computeRadiatedPowerW(farField, onPower);
-  const budget = computePowerBudget(mesh, model, currents, frequencyMHz, getRadiatedPowerW);
-  const sampler = new PatternSampler(farField, budget.inputW, patternDetail === 'sphere');
-  const { figures, ...components } = analyzeCuts(
-    farField,
-    sampler,
-    findPeak(farField, onPeak),
-    environment,
-    onCuts,
-  );
-  if (patternDetail === 'cuts') return { ...impedanceAnalysis, ...figures };
-  return {
-    ...impedanceAnalysis,
-    ...figures,
-    ...components,
-    sphere: sampler.sampleSphere(onSphere),
-    ...computeEfficiency(budget, environment.groundType === 'real' ? getRadiatedPowerW() : null),
-  };
+  const analyzePattern = patternDetail === 'cuts' ? analyzeCutsOnly : analyzeSphere;
+  return { ...analysis, ...analyzePattern(farField, budget, environment, onPatternProgress) };
 }
 
 /**

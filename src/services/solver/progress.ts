@@ -1,10 +1,11 @@
+import { type JobControl, throwIfCancelled } from './jobControl';
+import type { SolveProgress } from './resultTypes';
+
 /**
  * Reports the completed fraction of a task, from 0 to 1, and throws JobCancelledError after a
  * cancellation. Long loops call it about once per matrix row.
  */
 export type ProgressCallback = (fraction: number) => void;
-
-export const IGNORE_PROGRESS: ProgressCallback = () => {};
 
 /** Maps the progress of a subtask onto the range from startFraction to endFraction. */
 export function mapProgress(
@@ -24,4 +25,33 @@ export function splitProgress(onProgress: ProgressCallback, costs: number[]): Pr
     completedCost += cost;
     return mapProgress(onProgress, startFraction, completedCost / totalCost);
   });
+}
+
+/** Connects the consecutive tasks of one job to its control. The reported fraction never falls. */
+export class ProgressReporter {
+  /** Partial results. Every later report repeats them, because the caller can drop reports. */
+  impedance: SolveProgress['impedance'];
+  sweepPoints: SolveProgress['sweepPoints'];
+
+  private fraction = 0;
+  private allocatedFraction = 0;
+
+  constructor(private readonly control: JobControl<SolveProgress>) {}
+
+  /** Starts a task that is expected to take `share`, from 0 to 1, of the job's remaining time. */
+  startTask(share: number): ProgressCallback {
+    const startFraction = this.allocatedFraction;
+    const span = share * (1 - startFraction);
+    this.allocatedFraction += span;
+    return taskFraction => {
+      throwIfCancelled(this.control);
+      const fraction = Math.max(this.fraction, startFraction + taskFraction * span);
+      this.fraction = fraction;
+      this.control.reportProgress({
+        fraction,
+        impedance: this.impedance,
+        sweepPoints: this.sweepPoints,
+      });
+    };
+  }
 }

@@ -1,10 +1,9 @@
 import { DEFAULT_MAA_SETTINGS } from '../../model/maaSettings';
 import type { Environment } from '../../model/types';
 import { computeBeamwidthDeg, findRearGainDbi } from './cutMetrics';
-import type { FarField } from './farField';
 import { computePeakGains } from './gain';
-import type { Lobe } from './lobe';
 import type { PatternSampler } from './patterns';
+import { findPeak } from './peakSearch';
 import { type ProgressCallback, splitProgress } from '../progress';
 import type { CutAnalysis, GainsByPolarization, ImpedanceAnalysis } from '../resultTypes';
 
@@ -46,13 +45,16 @@ function selectAzimuthCut(
 
 /** The two cuts through the peak, and the figures that derive from them. */
 export function analyzeCuts(
-  farField: FarField,
   sampler: PatternSampler,
-  peak: Lobe,
   { maaSettings }: Environment,
   onProgress: ProgressCallback,
 ): Cuts {
-  const [onAzimuthProgress, onElevationProgress] = splitProgress(onProgress, [1, 1]);
+  const { farField } = sampler;
+  const [onPeakProgress, onAzimuthProgress, onElevationProgress] = splitProgress(
+    onProgress,
+    [4, 1, 1],
+  );
+  const peak = findPeak(farField, onPeakProgress);
   const { gainDbi, fbDb } = computePeakGains(farField, peak, sampler.inputPowerW);
   const minHorizonDbi = farField.hasGround ? null : gainDbi - HORIZON_CUT_MARGIN_DB;
   const azimuthCut = selectAzimuthCut(sampler, peak.elevationDeg, minHorizonDbi, onAzimuthProgress);

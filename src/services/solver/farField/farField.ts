@@ -8,7 +8,7 @@ import {
   type Reflection,
 } from '../ground/soil';
 import { computeHalfLengthsM } from '../matrix/coupling';
-import { computeMeshBounds, type Segment } from '../mesh/mesh';
+import { computeMeshBounds, getSegmentIndex, type Segment } from '../mesh/mesh';
 import type { ComplexValue, ComplexVector } from '../numerics/complexVector';
 import { computeWavenumber, FREE_SPACE_IMPEDANCE_OHM } from '../physicalConstants';
 import {
@@ -38,6 +38,12 @@ export function createFarFieldGeometry(
 ): FarFieldGeometry {
   const layout = createRadiatorLayout(segments, computeWavenumber(environment.frequencyMHz));
   return { segments, environment, layout, bounds: computeMeshBounds(segments) };
+}
+
+/** The approximate time of one `traceRays` on Hermes, for pacing progress. */
+export function estimateRayTimeUs({ layout, environment }: FarFieldGeometry): number {
+  const sumTimeUs = 1 + 0.25 * layout.radiators.length + 0.015 * layout.valueCount;
+  return environment.groundType === 'free' ? sumTimeUs : 2 * sumTimeUs;
 }
 
 /** The waves that leave in one direction. `reflected` is zero in free space. */
@@ -74,18 +80,20 @@ export class FarField {
   readonly opposite: Ray = { direct: createFieldVector(), reflected: createFieldVector() };
 
   private readonly currents: RadiatingCurrents;
+  private readonly halfLengthsM: number[];
   /** Null for perfect ground. */
   private readonly permittivity: ComplexValue | null;
 
   constructor(
     { segments, environment, layout, bounds }: FarFieldGeometry,
-    halfCurrents: ComplexVector,
+    private readonly halfCurrents: ComplexVector,
     frequencyMHz: number,
   ) {
     const wavenumber = computeWavenumber(frequencyMHz);
     const halfLengthsM = computeHalfLengthsM(segments, environment.solverMethod, wavenumber);
     const coefficients = computeSeriesCoefficients(layout, halfCurrents, halfLengthsM, wavenumber);
     this.currents = { radiators: layout.radiators, coefficients, wavenumber };
+    this.halfLengthsM = halfLengthsM;
     this.eirpScale = (wavenumber * wavenumber * FREE_SPACE_IMPEDANCE_OHM) / (8 * Math.PI);
     this.hasGround = environment.groundType !== 'free';
     this.permittivity =
@@ -131,6 +139,18 @@ export class FarField {
       this.eirpScale *
       Math.max(directPower + multiplyFields(reflected, reflected) + interference, 0)
     );
+  }
+
+  /** The EIRP if the fields of all currents, and of their images, added in phase. */
+  computeMaxEirpW(): number {
+    const { halfLengthsM } = this;
+    const { re, im } = this.halfCurrents;
+    let moment = 0;
+    for (let half = re.length - 1; half >= 0; half--) {
+      moment +=
+        Math.sqrt(re[half] * re[half] + im[half] * im[half]) * halfLengthsM[getSegmentIndex(half)];
+    }
+    return this.eirpScale * moment * moment * (this.hasGround ? 4 : 1);
   }
 
   computeEirpW(elevationDeg: number, azimuthDeg: number, coherence = 1): number {

@@ -5,6 +5,7 @@ import type { Lobe } from './lobe';
 /** Up to this electrical radius, a peak is within 0.05 dB of the nearest whole degree. */
 const WHOLE_DEGREE_RADIUS_RAD = 12;
 
+export const MAX_STEP_DEG = 8;
 /** Steps in elevation and azimuth. The diagonal ones come last, because they rarely succeed. */
 const ELEVATION_STEPS = [0, 0, 1, -1, 1, 1, -1, -1];
 const AZIMUTH_STEPS = [1, -1, 0, 0, 1, -1, 1, -1];
@@ -17,7 +18,7 @@ function countStepsPerDegree({ extentRad, heightRad, isElevated }: FarField): nu
   return 10 ** Math.max(Math.ceil(Math.log10(radiusRad / WHOLE_DEGREE_RADIUS_RAD)), 0);
 }
 
-export interface ClimbOptions {
+interface ClimbOptions {
   initialStepDeg: number;
   coherence: number;
   isElevationFixed?: boolean;
@@ -72,28 +73,32 @@ export function climbLobe(
 const SAMPLES_PER_FRINGE = 6;
 
 /**
- * The interference maxima on each side of a maximum of an elevated antenna's envelope. They repeat
- * whenever sin(elevation) changes by π / kh.
+ * An elevated antenna's first interference maximum above (side 1) or below (side −1) a direction. They
+ * repeat whenever sin(elevation) changes by π / kh.
  */
-function findAdjacentFringes(farField: FarField, { elevationDeg, azimuthDeg }: Lobe): Lobe[] {
+function findAdjacentFringe(
+  farField: FarField,
+  { elevationDeg, azimuthDeg }: Lobe,
+  side: number,
+): Lobe {
   const sineStep = Math.PI / farField.heightRad / SAMPLES_PER_FRINGE;
-  return [-1, 1].map(side => {
-    let best = { elevationDeg, azimuthDeg, eirpW: 0 };
-    for (let index = 0; index < SAMPLES_PER_FRINGE; index++) {
-      const sine = Math.sin(elevationDeg * RAD_PER_DEG) + side * (index + 0.5) * sineStep;
-      const sampleDeg = Math.asin(Math.min(Math.max(sine, 0), 1)) / RAD_PER_DEG;
-      const eirpW = farField.computeEirpW(sampleDeg, azimuthDeg);
-      if (eirpW > best.eirpW) best = { elevationDeg: sampleDeg, azimuthDeg, eirpW };
-    }
-    return climbLobe(farField, best, { initialStepDeg: sineStep / RAD_PER_DEG, coherence: 1 });
-  });
+  let best = { elevationDeg, azimuthDeg, eirpW: 0 };
+  for (let index = 0; index < SAMPLES_PER_FRINGE; index++) {
+    const sine = Math.sin(elevationDeg * RAD_PER_DEG) + side * (index + 0.5) * sineStep;
+    const sampleDeg = Math.asin(Math.min(Math.max(sine, 0), 1)) / RAD_PER_DEG;
+    const eirpW = farField.computeEirpW(sampleDeg, azimuthDeg);
+    if (eirpW > best.eirpW) best = { elevationDeg: sampleDeg, azimuthDeg, eirpW };
+  }
+  return climbLobe(farField, best, { initialStepDeg: sineStep / RAD_PER_DEG, coherence: 1 });
 }
 
-/** The peak of the lobe that `surveyLobes` sampled at `sample`. */
-export function refineLobe(farField: FarField, sample: Lobe): Lobe {
-  const initialStepDeg = Math.min(1 / computeNorm(farField.extentRad) / RAD_PER_DEG, 8);
-  if (!farField.isElevated) return climbLobe(farField, sample, { initialStepDeg, coherence: 1 });
+/** The peaks near a local maximum of `surveyLobes`. */
+export function refineLobe(farField: FarField, sample: Lobe): Lobe[] {
+  const initialStepDeg = Math.min(1 / computeNorm(farField.extentRad) / RAD_PER_DEG, MAX_STEP_DEG);
+  if (!farField.isElevated) return [climbLobe(farField, sample, { initialStepDeg, coherence: 1 })];
   const envelopePeak = climbLobe(farField, sample, { initialStepDeg, coherence: 0 });
-  const [lower, upper] = findAdjacentFringes(farField, envelopePeak);
-  return lower.eirpW >= upper.eirpW ? lower : upper;
+  // Any soil reflects fully at grazing incidence, in a range that can be too narrow for the survey.
+  const lowestFringe = findAdjacentFringe(farField, { ...envelopePeak, elevationDeg: 0 }, 1);
+  if (envelopePeak.elevationDeg === 0) return [lowestFringe];
+  return [lowestFringe, ...[-1, 1].map(side => findAdjacentFringe(farField, envelopePeak, side))];
 }

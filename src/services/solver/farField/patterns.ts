@@ -8,7 +8,7 @@ const DIRECTIONS_PER_PROGRESS_REPORT = 12;
 /** Samples a far field into arrays of gain in dBi. */
 export class PatternSampler {
   constructor(
-    private readonly farField: FarField,
+    readonly farField: FarField,
     readonly inputPowerW: number,
     /** When false, only `total` is filled. */
     private readonly hasComponents: boolean,

@@ -1,18 +1,18 @@
 import { type ProgressCallback, splitProgress } from '../progress';
 import type { FarField } from './farField';
 import { isTied, type Lobe, mergeTiedLobes, normalizeAzimuthDeg } from './lobe';
-import { climbLobe, refineLobe } from './lobeRefinement';
+import { climbLobe, MAX_STEP_DEG, refineLobe } from './lobeRefinement';
 import { surveyLobes } from './lobeSurvey';
 
 /** A lobe whose sample is below this fraction of the largest sample cannot be the peak. */
-export const MIN_LOBE_RATIO = 0.3;
+const MIN_LOBE_RATIO = 0.3;
 const MAX_LOBE_COUNT = 16;
 
 /** The distinct lobes that could be the peak, strongest first. */
 export function findMajorLobes(farField: FarField, onProgress: ProgressCallback): Lobe[] {
   const [onSurveyProgress, onRefineProgress] = splitProgress(onProgress, [4, 1]);
   const samples = mergeTiedLobes(surveyLobes(farField, MIN_LOBE_RATIO, onSurveyProgress));
-  const lobes = samples.slice(0, MAX_LOBE_COUNT).map((sample, index, { length }) => {
+  const lobes = samples.slice(0, MAX_LOBE_COUNT).flatMap((sample, index, { length }) => {
     onRefineProgress(index / length);
     return refineLobe(farField, sample);
   });
@@ -35,7 +35,7 @@ export function resolvePeakTies(farField: FarField, strongest: Lobe): Lobe {
   }
 
   if (peak.elevationDeg !== 0 && !farField.hasGround) {
-    const options = { initialStepDeg: 8, coherence: 1, isElevationFixed: true };
+    const options = { initialStepDeg: MAX_STEP_DEG, coherence: 1, isElevationFixed: true };
     const horizonLobe = climbLobe(farField, { ...peak, elevationDeg: 0 }, options);
     if (isTied(strongest, horizonLobe)) peak = horizonLobe;
   }

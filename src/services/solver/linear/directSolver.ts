@@ -5,18 +5,23 @@ import {
 } from '../numerics/complexVector';
 import type { ProgressCallback } from '../progress';
 import { SolverError } from '../solverError';
-import { type ComplexMatrix, isSymmetric } from './complexMatrix';
+import { type ComplexMatrix, isSymmetric, ROWS_PER_PROGRESS_REPORT } from './complexMatrix';
 
 /** A pivot below this fraction of its diagonal element is rounding error. */
 const MIN_RELATIVE_PIVOT = 1e-14;
 
-/** One step of forward substitution: vector[j] −= Σ vector[k] · triangle[j][k] over k < j. */
-function substituteElement(vector: ComplexVector, triangle: ComplexVector[], index: number): void {
+/** One step of forward substitution: vector[j] −= Σ vector[k] · triangle[j][k] for k from start to j − 1. */
+function substituteElement(
+  vector: ComplexVector,
+  triangle: ComplexVector[],
+  start: number,
+  index: number,
+): void {
   const { re: vectorRe, im: vectorIm } = vector;
   const { re: factorRe, im: factorIm } = triangle[index];
   let sumRe = 0;
   let sumIm = 0;
-  for (let k = 0; k < index; k++) {
+  for (let k = start; k < index; k++) {
     const aRe = vectorRe[k];
     const aIm = vectorIm[k];
     const bRe = factorRe[k];
@@ -36,6 +41,7 @@ function substituteBlock(
   { re: firstRe, im: firstIm }: ComplexVector,
   { re: secondRe, im: secondIm }: ComplexVector,
   triangle: ComplexVector[],
+  start: number,
   index: number,
 ): void {
   const { re: factorRe, im: factorIm } = triangle[index];
@@ -48,7 +54,7 @@ function substituteBlock(
   let bcIm = secondIm[index];
   let bdRe = secondRe[index + 1];
   let bdIm = secondIm[index + 1];
-  for (let k = 0; k < index; k++) {
+  for (let k = start; k < index; k++) {
     const aRe = firstRe[k];
     const aIm = firstIm[k];
     const bRe = secondRe[k];
@@ -78,10 +84,15 @@ function substituteBlock(
   secondIm[index + 1] = bdIm - (bcRe * lastIm + bcIm * lastRe);
 }
 
-/** vector[k] *= factors[k] for k < count. */
-function multiplyElements({ re, im }: ComplexVector, factors: ComplexVector, count: number): void {
+/** vector[k] *= factors[k] for k from start to before end. */
+function multiplyElements(
+  { re, im }: ComplexVector,
+  factors: ComplexVector,
+  start: number,
+  end: number,
+): void {
   const { re: factorRe, im: factorIm } = factors;
-  for (let k = 0; k < count; k++) {
+  for (let k = start; k < end; k++) {
     const aRe = re[k];
     const aIm = im[k];
     const bRe = factorRe[k];
@@ -94,17 +105,24 @@ function multiplyElements({ re, im }: ComplexVector, factors: ComplexVector, cou
 /** A = L·D·U, with unit diagonals in L and U. U = Lᵀ when A is symmetric. */
 export interface Factorization extends ComplexMatrix {
   inversePivots: ComplexVector;
+  bandwidth: number;
+}
+
+/** The first column of a row within an even bandwidth. The two rows of a pair share it. */
+export function getBandStart(row: number, bandwidth: number): number {
+  return Math.max(row - (row % 2) - bandwidth, 0);
 }
 
 /** Turns row `index` of L·D and column `index` of D·U into those of L and U, and finds the pivot. */
 function computePivot(factorization: Factorization, index: number, scratch: ComplexVector): void {
   const { lower, upper, inversePivots } = factorization;
   const row = lower[index];
+  const start = getBandStart(index, factorization.bandwidth);
   scratch.re.set(row.re);
   scratch.im.set(row.im);
-  multiplyElements(row, inversePivots, index);
-  if (!isSymmetric(factorization)) multiplyElements(upper[index], inversePivots, index);
-  substituteElement(scratch, upper, index);
+  multiplyElements(row, inversePivots, start, index);
+  if (!isSymmetric(factorization)) multiplyElements(upper[index], inversePivots, start, index);
+  substituteElement(scratch, upper, start, index);
 
   const magnitude = Math.hypot(scratch.re[index], scratch.im[index]);
   // The negated comparison also rejects NaN.
@@ -118,29 +136,35 @@ function computePivot(factorization: Factorization, index: number, scratch: Comp
 /**
  * Factors `matrix` in place, two rows at a time, in n³/6 complex multiplications when it is symmetric
  * and n³/3 otherwise. No pivoting is needed: each leading block is the impedance matrix of a part of
- * the antenna, which radiates and so is not singular unless wires coincide.
+ * the antenna, which radiates and so is not singular unless wires coincide. Elements outside `bandwidth` are
+ * taken as zero and never accessed.
  */
-export function factorMatrix(matrix: ComplexMatrix, onProgress: ProgressCallback): Factorization {
+export function factorMatrix(
+  matrix: ComplexMatrix,
+  onProgress: ProgressCallback,
+  bandwidth = matrix.lower.length,
+): Factorization {
   const { lower, upper } = matrix;
   const size = lower.length;
-  const factorization = { lower, upper, inversePivots: createComplexVector(size) };
+  const factorization = { lower, upper, bandwidth, inversePivots: createComplexVector(size) };
   const scratch = createComplexVector(size);
   const isGeneral = !isSymmetric(matrix);
   for (let row = 0; row < size; row += 2) {
-    onProgress((row / size) ** 3);
+    const fraction = bandwidth < size ? row / size : (row / size) ** 3;
+    const start = getBandStart(row, bandwidth);
     // An odd size pairs its last row with the scratch vector, whose result is discarded.
     const hasNextRow = row + 1 < size;
     const nextRow = hasNextRow ? lower[row + 1] : scratch;
     const nextColumn = hasNextRow ? upper[row + 1] : scratch;
-    for (let index = 0; index < row; index += 2) {
-      substituteBlock(lower[row], nextRow, upper, index);
-      if (isGeneral) substituteBlock(upper[row], nextColumn, lower, index);
-      if (index % 128 === 126) onProgress((row / size) ** 3);
+    for (let index = start; index < row; index += 2) {
+      if (index % ROWS_PER_PROGRESS_REPORT === 0) onProgress(fraction);
+      substituteBlock(lower[row], nextRow, upper, start, index);
+      if (isGeneral) substituteBlock(upper[row], nextColumn, lower, start, index);
     }
     computePivot(factorization, row, scratch);
     if (!hasNextRow) break;
-    substituteElement(nextRow, upper, row);
-    if (isGeneral) substituteElement(nextColumn, lower, row);
+    substituteElement(nextRow, upper, start, row);
+    if (isGeneral) substituteElement(nextColumn, lower, start, row);
     computePivot(factorization, row + 1, scratch);
   }
   return factorization;
@@ -148,19 +172,19 @@ export function factorMatrix(matrix: ComplexMatrix, onProgress: ProgressCallback
 
 /** Overwrites `vector`, the right side b, with the solution of A·x = b. */
 export function solveFactored(
-  factorization: Factorization,
+  { lower, upper, inversePivots, bandwidth }: Factorization,
   vector: ComplexVector,
   onProgress: ProgressCallback,
 ): void {
-  const { lower, upper, inversePivots } = factorization;
   const size = lower.length;
   for (let index = 1; index < size; index++) {
-    if (index % 128 === 0) onProgress(1);
-    substituteElement(vector, lower, index);
+    if (index % ROWS_PER_PROGRESS_REPORT === 0) onProgress(1);
+    substituteElement(vector, lower, getBandStart(index, bandwidth), index);
   }
-  multiplyElements(vector, inversePivots, size);
+  multiplyElements(vector, inversePivots, 0, size);
   for (let index = size - 1; index > 0; index--) {
-    if (index % 128 === 0) onProgress(1);
-    addScaledVector(vector, upper[index], { re: -vector.re[index], im: -vector.im[index] }, index);
+    if (index % ROWS_PER_PROGRESS_REPORT === 0) onProgress(1);
+    const factor = { re: -vector.re[index], im: -vector.im[index] };
+    addScaledVector(vector, upper[index], factor, getBandStart(index, bandwidth), index);
   }
 }

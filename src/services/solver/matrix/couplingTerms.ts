@@ -19,6 +19,21 @@ export function usesSommerfeldGround({ vertices }: Mesh, environment: Environmen
   );
 }
 
+/** The approximate times on Hermes of creating the terms and of filling a matrix, for pacing progress. */
+export function estimateFillTimesUs(
+  mesh: Mesh,
+  environment: Environment,
+  testCount: number,
+): { setupUs: number; fillUs: number } {
+  const hasSommerfeld = usesSommerfeldGround(mesh, environment);
+  const termCount = (environment.groundType === 'free' ? 1 : 2) + (hasSommerfeld ? 2 : 0);
+  const pairTimeUs = environment.solverMethod === 'galerkin' ? 0.45 : 1.8;
+  return {
+    setupUs: hasSommerfeld ? 10_000 : 0,
+    fillUs: pairTimeUs * termCount * testCount * mesh.segments.length,
+  };
+}
+
 /** Returns the terms whose sum is the mutual impedance at one wavenumber. */
 export type CouplingTermFactory = (
   wavenumber: number,

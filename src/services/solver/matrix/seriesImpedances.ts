@@ -58,7 +58,7 @@ export function computeWireImpedances(
   const { re, im } = impedances;
   const isDistributed = solverMethod === 'galerkin';
   const internalByRadius = new Map<number, ComplexValue>();
-  for (let startIndex = 0, endIndex = 0; startIndex < segments.length; startIndex = endIndex) {
+  for (let startIndex = 0, endIndex; startIndex < segments.length; startIndex = endIndex) {
     endIndex = findSectionEnd(mesh, startIndex);
     const radiusM = segments[startIndex].conductorRadiusM;
     const internal =

@@ -21,7 +21,18 @@ export function clearComplexVector({ re, im }: ComplexVector): void {
   im.fill(0);
 }
 
-/** Σ conj(first[i]) · second[i]. */
+export function concatenateVectors(vectors: ComplexVector[]): ComplexVector {
+  const result = createComplexVector(vectors.reduce((length, { re }) => length + re.length, 0));
+  let offset = 0;
+  for (const { re, im } of vectors) {
+    result.re.set(re, offset);
+    result.im.set(im, offset);
+    offset += re.length;
+  }
+  return result;
+}
+
+/** Σ conj(first[i]) · second[i], over the elements of `first`. */
 export function computeInnerProduct(first: ComplexVector, second: ComplexVector): ComplexValue {
   const { re: firstRe, im: firstIm } = first;
   const { re: secondRe, im: secondIm } = second;
@@ -43,16 +54,17 @@ export function computeEuclideanNorm(vector: ComplexVector): number {
   return Math.sqrt(computeInnerProduct(vector, vector).re);
 }
 
-/** target += factor · source, over the first `length` elements. */
+/** target += factor · source, for the elements from start to before end. */
 export function addScaledVector(
   target: ComplexVector,
   source: ComplexVector,
   { re: factorRe, im: factorIm }: ComplexValue,
-  length = source.re.length,
+  start = 0,
+  end = source.re.length,
 ): void {
   const { re: targetRe, im: targetIm } = target;
   const { re: sourceRe, im: sourceIm } = source;
-  for (let index = 0; index < length; index++) {
+  for (let index = start; index < end; index++) {
     const re = sourceRe[index];
     const im = sourceIm[index];
     targetRe[index] += factorRe * re - factorIm * im;

@@ -4,6 +4,7 @@ import { countSegments, type SegmentRun } from '../../model/mmanaSegmentation';
 import type { ModelError, ModelValidation, ModelWarning } from '../../model/modelIssue';
 import type { Model, WirePosition } from '../../model/types';
 import { getWavelengthM } from '../../model/wavelength';
+import { getWireLengthM } from '../../model/wireGeometry';
 import { MIN_SEGMENT_RADII } from '../mesh/automaticSegmentation';
 import { divideWires } from '../mesh/divideWires';
 import { getEnabledLoads } from '../mesh/wirePositions';
@@ -43,18 +44,31 @@ function checkModel(model: Model): CheckedModel {
   return { errors, runsByWire, connectivity };
 }
 
-function findSegmentWarnings(runsByWire: SegmentRun[][], frequencyMHz: number): ModelWarning[] {
+function isShort(lengthM: number, radiusMm: number): boolean {
+  return lengthM > 0 && lengthM < ((MIN_SEGMENT_RADII * radiusMm) / 1000) * (1 - LENGTH_TOLERANCE);
+}
+
+function getSegmentLengthM({ startM, endM, segmentCount }: SegmentRun): number {
+  return (endM - startM) / segmentCount;
+}
+
+function findSegmentWarnings(
+  { geometry, environment }: Model,
+  runsByWire: SegmentRun[][],
+): ModelWarning[] {
   const maxLengthM =
-    MAX_SEGMENT_WAVELENGTHS * getWavelengthM(frequencyMHz) * (1 + LENGTH_TOLERANCE);
-  const minLengthPerRadiusMm = (MIN_SEGMENT_RADII / 1000) * (1 - LENGTH_TOLERANCE);
-  const getLengthM = (run: SegmentRun): number => (run.endM - run.startM) / run.segmentCount;
-  const isShort = (run: SegmentRun): boolean =>
-    run.endM > 0 && getLengthM(run) < minLengthPerRadiusMm * run.radiusMm;
-  const isLong = (run: SegmentRun): boolean => getLengthM(run) > maxLengthM;
+    MAX_SEGMENT_WAVELENGTHS * getWavelengthM(environment.frequencyMHz) * (1 + LENGTH_TOLERANCE);
   const warnings: ModelWarning[] = [];
-  runsByWire.forEach((runs, wireIndex) => {
-    if (runs.some(isShort)) warnings.push({ code: 'shortSegment', wireIndex });
-    if (runs.some(isLong)) warnings.push({ code: 'longSegment', wireIndex });
+  geometry.wires.forEach((wire, wireIndex) => {
+    const runs = runsByWire[wireIndex];
+    // The automatic mesh cuts a longer wire that short only to place a source, a load or a step exactly.
+    const isAutomatic = environment.solverMethod === 'galerkin' && wire.segments <= 0;
+    const hasShortSegment = isAutomatic
+      ? isShort(getWireLengthM(wire), wire.radiusMm)
+      : runs.some(run => isShort(getSegmentLengthM(run), run.radiusMm));
+    if (hasShortSegment) warnings.push({ code: 'shortSegment', wireIndex });
+    if (runs.some(run => getSegmentLengthM(run) > maxLengthM))
+      warnings.push({ code: 'longSegment', wireIndex });
   });
   return warnings;
 }
@@ -63,7 +77,7 @@ function findSegmentWarnings(runsByWire: SegmentRun[][], frequencyMHz: number): 
 export function validateModel(model: Model): ModelValidation {
   const { errors, runsByWire, connectivity } = checkModel(model);
   const wireSegmentCounts = runsByWire.map(countSegments);
-  const warnings = findSegmentWarnings(runsByWire, model.environment.frequencyMHz)
+  const warnings = findSegmentWarnings(model, runsByWire)
     .concat(connectivity ? findProximityWarnings(model, connectivity) : [])
     .sort((first, second) => first.wireIndex - second.wireIndex);
   const segmentCount = wireSegmentCounts.reduce((total, count) => total + count, 0);

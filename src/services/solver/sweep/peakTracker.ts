@@ -1,0 +1,101 @@
+import { computeNorm } from '../../model/vector';
+import { type FarField, RAD_PER_DEG } from '../farField/farField';
+import { compareDirections, isTied, type Lobe, mergeTiedLobes } from '../farField/lobe';
+import { climbLobe } from '../farField/lobeRefinement';
+import { findMajorLobes, resolvePeakTies } from '../farField/peakSearch';
+import { computeInnerProduct, type ComplexVector } from '../numerics/complexVector';
+import type { ProgressCallback } from '../progress';
+
+/** A change in the field of this fraction of the peak cannot lift a minor lobe above the peak. */
+const MAX_FIELD_CHANGE = 0.45;
+const MAX_TRACKED_POINT_COUNT = 32;
+
+export interface PatternPoint {
+  farField: FarField;
+  solution: ComplexVector;
+  onPeak(peak: Lobe): void;
+}
+
+interface TrackedPoint extends PatternPoint {
+  /** Strongest first. */
+  lobes: Lobe[];
+}
+
+/** The change in the shape of the currents, plus the mean change in the phase of their paths. */
+function estimateDrift(surveyed: TrackedPoint, { solution, farField }: PatternPoint): number {
+  const overlap = computeInnerProduct(surveyed.solution, solution);
+  const normProduct =
+    computeInnerProduct(solution, solution).re *
+    computeInnerProduct(surveyed.solution, surveyed.solution).re;
+  const shapeChange = Math.sqrt(Math.max(1 - (overlap.re ** 2 + overlap.im ** 2) / normProduct, 0));
+  const sizeChangeRad = computeNorm(farField.extentRad) - computeNorm(surveyed.farField.extentRad);
+  const heightChangeRad = farField.isElevated
+    ? farField.heightRad - surveyed.farField.heightRad
+    : 0;
+  return (
+    shapeChange +
+    sizeChangeRad / 2 +
+    heightChangeRad * Math.sin(surveyed.lobes[0].elevationDeg * RAD_PER_DEG)
+  );
+}
+
+function followLobes(farField: FarField, lobes: Lobe[], onStep: () => void): Lobe[] {
+  const followed = lobes.map(lobe => {
+    onStep();
+    return climbLobe(farField, lobe, { initialStepDeg: 0, coherence: 1 });
+  });
+  return mergeTiedLobes(followed);
+}
+
+/** Adds the lobes that appear at a point to the earlier points, for as long as they are distinct there. */
+function followBackward(earlierPoints: TrackedPoint[], lobes: Lobe[], onStep: () => void): void {
+  let newLobes = lobes;
+  for (let index = earlierPoints.length - 1; index >= 0 && newLobes.length > 0; index--) {
+    const point = earlierPoints[index];
+    const movedLobes = newLobes.filter(lobe =>
+      point.lobes.every(other => compareDirections(lobe, other) !== 0),
+    );
+    newLobes = followLobes(point.farField, movedLobes, onStep).filter(
+      lobe => !point.lobes.some(other => isTied(lobe, other)),
+    );
+    if (newLobes.length > 0) point.lobes = mergeTiedLobes(point.lobes.concat(newLobes));
+  }
+}
+
+/**
+ * Finds the peak at each point of a sweep. It surveys the whole pattern only when the currents have
+ * drifted since the last survey. In between, it follows the major lobes from point to point.
+ */
+export class PeakTracker {
+  private surveyed: TrackedPoint | null = null;
+  private maxDrift = 0;
+  /** The points since `surveyed`. A later point can still reveal a higher lobe in them. */
+  private pending: TrackedPoint[] = [];
+
+  /** Points are added in order of frequency. Each `onPeak` is called in that order, by the last point. */
+  addPoint(point: PatternPoint, isLast: boolean, onProgress: ProgressCallback): void {
+    const { surveyed, pending } = this;
+    const { farField, solution, onPeak } = point;
+    const onStep = (): void => onProgress(0);
+    const canFollow =
+      surveyed !== null &&
+      !isLast &&
+      pending.length < MAX_TRACKED_POINT_COUNT &&
+      estimateDrift(surveyed, point) <= this.maxDrift;
+    const lobes = canFollow
+      ? followLobes(farField, (pending[pending.length - 1] ?? surveyed).lobes, onStep)
+      : findMajorLobes(farField, onProgress);
+    followBackward(pending, lobes, onStep);
+    pending.push({ farField, solution, onPeak, lobes });
+    if (canFollow) return;
+
+    this.surveyed = pending[pending.length - 1];
+    // The more the currents cancel each other, the smaller the change that reshapes the pattern.
+    this.maxDrift = MAX_FIELD_CHANGE * Math.sqrt(lobes[0].eirpW / farField.computeMaxEirpW());
+    this.pending = [];
+    for (const finished of pending) {
+      onStep();
+      finished.onPeak(resolvePeakTies(finished.farField, finished.lobes[0]));
+    }
+  }
+}
