@@ -5,7 +5,8 @@ import { generateProject, openTemplateForm, selectFieldOption } from './template
 /** Drags a TickSlider's scale. A negative distance increases the value. */
 export async function dragSlider(page, label, distance) {
   const slider = page.getByRole('slider', { name: label, exact: true });
-  await slider.scrollIntoViewIfNeeded();
+  // A trial tap scrolls to the slider and waits until no closing sheet covers it.
+  await slider.tap({ trial: true });
   const { x, y, width, height } = await slider.boundingBox();
   const [centerX, centerY] = [x + width / 2, y + height / 2];
   await dragFingers(page, [[centerX, centerY, centerX + distance, centerY]]);

@@ -41,7 +41,10 @@ export const ComparisonViewport = memo(function ComparisonViewport({
       >
         <View style={[!isStacked && styles.row, { minHeight: MIN_PLOT_HEIGHT_FRACTION * height }]}>
           <View style={isStacked ? styles.figureRow : styles.figureColumn}>
-            <ComparisonFigures {...comparison} />
+            <ComparisonFigures
+              analysis={comparison.analysis}
+              startAnalysis={isStale ? null : comparison.startAnalysis}
+            />
           </View>
           <ComparisonPlot {...comparison} isBusy={isBusy} />
         </View>

@@ -21,9 +21,9 @@ export function getVariableQuantity(
 function getTargetStep({ kind, value }: DesignVariable, frequencyMHz: number): number {
   const wavelengthM = getWavelengthM(frequencyMHz);
   const targetSteps: Record<DesignVariable['kind'], number> = {
-    length: wavelengthM / 2000,
+    length: wavelengthM / (value < wavelengthM / 3 ? 4000 : 2000),
     spacing: wavelengthM / 2000,
-    height: wavelengthM / 200,
+    height: wavelengthM / 500,
     inductance: value / 1000,
     capacitance: value / 5000,
     impedance: Math.max(Math.abs(value) / 200, 0.1),

@@ -21,7 +21,12 @@ export class LiveAnalysisStore {
   private run: { abortController: AbortController; startTimeMs: number } | null = null;
 
   constructor(private readonly solver: Solver) {
-    makeObservable(this, { latest: observableRef, status: observableRef, requestSolve: action });
+    makeObservable(this, {
+      latest: observableRef,
+      status: observableRef,
+      requestSolve: action,
+      clearAnalysis: action,
+    });
   }
 
   requestSolve(model: Model): void {
@@ -30,6 +35,12 @@ export class LiveAnalysisStore {
     if (this.run === null) void this.solvePendingModels();
     else if (this.estimateDurationMs() > MAX_UNINTERRUPTED_SOLVE_MS)
       this.run.abortController.abort();
+  }
+
+  /** Also cancels any solve. */
+  clearAnalysis(): void {
+    this.cancelSolves();
+    this.latest = null;
   }
 
   cancelSolves(): void {

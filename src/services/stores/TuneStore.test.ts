@@ -56,6 +56,15 @@ test('a failed solve can be repeated', async () => {
   expect(store.analysis).not.toBe(store.startAnalysis);
 });
 
+test('figures from before a reset do not return with the next change', async () => {
+  const { store } = await createSolvedStore('immediate');
+  store.setValue('legM', 5.1);
+  await waitForStatus(store, 'solved');
+  store.resetValues();
+  store.setValue('legM', 6.2);
+  expect(store.analysis).toBe(store.startAnalysis);
+});
+
 test('a reset shows the start again without a solve', async () => {
   const { store } = await createSolvedStore('slow');
   store.setValue('legM', 5.1);

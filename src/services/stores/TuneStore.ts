@@ -92,7 +92,8 @@ export class TuneStore {
     if (this.startAnalysis === null && this.startSolves.status !== 'solving') {
       this.startSolves.requestSolve(this.startModel);
     }
-    if (this.isChanged && this.modelError === null) this.changedSolves.requestSolve(this.model);
+    if (!this.isChanged) this.changedSolves.clearAnalysis();
+    else if (this.modelError === null) this.changedSolves.requestSolve(this.model);
     else this.changedSolves.cancelSolves();
   }
 
