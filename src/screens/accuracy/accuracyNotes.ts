@@ -1,5 +1,26 @@
 import type { Note } from '../../components/layout/NoteSection';
 
+// The figures are those of `npm run validate`. Update them together with docs/accuracy.md.
+
+export const HEADLINE_FIGURES = [
+  { label: 'Impedance, typically', value: { number: '±1', unit: 'Ω in 50' } },
+  { label: 'Gain, in these tests', value: { number: '±0.05', unit: 'dB' } },
+];
+
+export const HEADLINE_CAPTION =
+  'Against NEC-2 and MININEC, on 26 reference antennas. These compare calculations, not built antennas.';
+
+export const METHOD_NOTES: Note[] = [
+  {
+    title: 'Most accurate (the default)',
+    text: 'On those 26 antennas, the reflection coefficient differs by 0.010 typically and by 0.052 at worst, for a J-pole. Efficiency is within 0.6 points, and the elevation of the main lobe within 1°.',
+  },
+  {
+    title: 'MMANA-compatible',
+    text: 'Its reflection coefficient is within 0.05 of MMANA-GAL’s for 87 of 89 files. Like MMANA, it leaves the soil out of the impedance, which is then wrong for an antenna lower than about 0.2 λ.',
+  },
+];
+
 export const APPROXIMATION_NOTES: Note[] = [
   {
     title: 'Surroundings',
@@ -7,7 +28,7 @@ export const APPROXIMATION_NOTES: Note[] = [
   },
   {
     title: 'Ground',
-    text: 'It is flat and the same everywhere. A wire that touches it has a perfect earth, so add a resistor at its base for the earth loss. Buried radials cannot be modelled.',
+    text: 'It is flat and the same everywhere. A wire that touches it has a perfect earth, so add a resistor at its base for the earth loss. Nothing can be buried, and a low earthed wire such as a Beverage reads too high in gain.',
   },
   {
     title: 'Thick wires',
@@ -18,8 +39,12 @@ export const APPROXIMATION_NOTES: Note[] = [
     text: 'A can or a plate becomes a grid of wires, so its results are approximate.',
   },
   {
-    title: 'Coils and traps',
-    text: 'They act at a single point. A coil that is long for its antenna behaves a little differently.',
+    title: 'Narrow-band antennas',
+    text: 'Magnetic loops and antennas with coils or traps tune so sharply that they need adjusting once built.',
+  },
+  {
+    title: 'Deep nulls',
+    text: 'A front/back ratio above 22 dB changes a lot with very small changes of size.',
   },
 ];
 
