@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { KeepVisibleContext } from '../layout/ScrollArea';
+import { useAnnouncement } from '../layout/useAnnouncement';
 import { AppText } from '../theme/AppText';
 import { Icon } from '../theme/Icon';
 import { HEIGHTS, RADII } from '../theme/metrics';
@@ -38,6 +39,7 @@ export function FieldFrame({
   const frameRef = useRef<ComponentRef<typeof View>>(null);
   const keepVisible = useContext(KeepVisibleContext);
   const hasError = Boolean(errorText);
+  useAnnouncement(errorText);
 
   // hasError is a dependency because the message changes the frame's height.
   useEffect(() => {

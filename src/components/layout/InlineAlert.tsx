@@ -11,6 +11,7 @@ import type { ColorName } from '../theme/colors';
 import { Icon } from '../theme/Icon';
 import { MIN_TOUCH_TARGET, RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
+import { useAnnouncement } from './useAnnouncement';
 
 type AlertTone = 'info' | 'success' | 'warning' | 'danger';
 
@@ -38,6 +39,7 @@ export function InlineAlert({
 }: InlineAlertProps): ReactElement {
   const { color, tint } = TONES[tone];
   const backgroundColor = useColors()[tint];
+  useAnnouncement(tone === 'danger' || tone === 'success' ? (title ?? message) : null);
   return (
     <View style={[styles.alert, { backgroundColor }]}>
       <Icon icon={icon ?? TONES[tone].icon} color={color} />
