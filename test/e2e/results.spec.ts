@@ -1,5 +1,5 @@
 import { expect, test } from '../support/appTest';
-import { dragFingers } from '../support/editorActions';
+import { dragFingers, getDrawing, openInEditor } from '../support/editorActions';
 import {
   getVisibleText,
   readMetric,
@@ -13,6 +13,7 @@ import {
   getSwrChart,
   openMeasurementFile,
   runSweep,
+  SLOW_MODEL_SECTIONS,
 } from '../support/resultsActions';
 import { createTemplateProject, selectFieldOption } from '../support/templateActions';
 
@@ -53,6 +54,16 @@ test('Acceptance check 5: Frequency sweep', async ({ page }) => {
   expect(markerPath.match(/M/g)).toHaveLength(21);
   const [, lowestMHz] = (await getSwrChart(page).getAttribute('aria-label')).match(/at (\S+) MHz/);
   expect(Math.abs(Number(lowestMHz) - 14)).toBeLessThan(0.25);
+});
+
+test('a long first run shows the dial, and Cancel returns to the editor', async ({ page }) => {
+  await openInEditor(page, SLOW_MODEL_SECTIONS);
+  await tapButton(page, 'Calculate');
+  await expect(page.getByRole('progressbar', { name: 'Calculating' })).toBeVisible();
+
+  await tapButton(page, 'Cancel');
+
+  await expect(getDrawing(page)).toBeVisible();
 });
 
 test('tapping a point of the sweep shows its values', async ({ page }) => {

@@ -14,6 +14,7 @@ import {
   createResonatorTouchstone,
   openMeasurementFile,
   runSweep,
+  SLOW_MODEL_SECTIONS,
 } from '../support/resultsActions';
 import { createTemplateProject } from '../support/templateActions';
 
@@ -26,16 +27,6 @@ const TEMPLATE_CASES = {
   helix: ['Helical'],
   'magnetic-loop': ['Magnetic loop'],
   vertical: ['Ground-mounted vertical'],
-};
-
-/** 2000 segments without symmetry. */
-const SLOW_MODEL_SECTIONS = {
-  title: 'Large loop',
-  wires: [
-    '0, 0, 0, 90, 0, 0, 0.001, 700',
-    '90, 0, 0, 30, 80, 9, 0.001, 700',
-    '30, 80, 9, 0, 0, 0, 0.001, 600',
-  ],
 };
 
 async function saveEveryTab(page, name) {

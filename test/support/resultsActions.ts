@@ -1,5 +1,15 @@
 import { fillNumberFields, selectTab, tapButton } from './pageActions';
 
+/** For `openInEditor`: 2000 segments without symmetry, which take seconds to solve. */
+export const SLOW_MODEL_SECTIONS = {
+  title: 'Large loop',
+  wires: [
+    '0, 0, 0, 90, 0, 0, 0.001, 700',
+    '90, 0, 0, 30, 80, 9, 0.001, 700',
+    '30, 80, 9, 0, 0, 0, 0.001, 600',
+  ],
+};
+
 /** From the Geometry Editor to the Summary. */
 export async function calculateProject(page) {
   await tapButton(page, 'Calculate');

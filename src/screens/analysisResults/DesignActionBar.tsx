@@ -14,7 +14,7 @@ export function DesignActionBar({ hasDivider }: { hasDivider?: boolean }): React
         title="Tune"
         icon={SlidersHorizontal}
         variant="secondary"
-        flexGrow={3}
+        flexGrow={1}
         onPress={() => navigation.navigate('Tune')}
       />
       <Button

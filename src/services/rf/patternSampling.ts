@@ -47,7 +47,7 @@ export function findCutPeakAngleDeg(analysis: Analysis, plane: CutPlane): number
     : azimuthDeg;
 }
 
-/** The first angle on each side of peakAngleDeg where the cut is 3 dB lower; none if it never is. */
+/** The first angle on each side of peakAngleDeg where the cut is 3 dB lower, if there is one. */
 export function findHalfPowerAnglesDeg(gainsDbi: number[], peakAngleDeg: number): number[] {
   const thresholdDbi = gainsDbi[getCutIndex(peakAngleDeg)] - HALF_POWER_DB;
   return [-1, 1].flatMap(
@@ -86,7 +86,7 @@ function findGainOnCuts(
   return getCutGains(analysis, 'azimuth', polarization)[getCutIndex(azimuthDeg)];
 }
 
-/** The gain in a direction of whole degrees. It is exact on the two cuts and on the sphere's grid. */
+/** `direction` is in whole degrees. The gain is exact on the two cuts and on the sphere's grid. */
 export function sampleGain(
   analysis: Analysis,
   polarization: Polarization,

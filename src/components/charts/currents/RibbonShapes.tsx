@@ -7,7 +7,7 @@ import { useResultColorNames } from '../chartStyle';
 import type { CurrentRibbon } from './currentRibbons';
 import { createRibbonPaths } from './ribbonPaths';
 
-/** Ribbons with more ordinates than this are hidden while the camera moves, to keep frames short. */
+/** Ribbons with more ordinates are hidden while the camera moves, to keep frames short. */
 const MAX_MOVING_ORDINATE_COUNT = 600;
 
 interface RibbonShapesProps extends ProjectedProps {

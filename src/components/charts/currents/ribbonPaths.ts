@@ -25,7 +25,7 @@ function isClockwise(first: ScreenPoint, second: ScreenPoint, third: ScreenPoint
   return (second.x - first.x) * (third.y - first.y) > (second.y - first.y) * (third.x - first.x);
 }
 
-/** `coordinates` holds the endpoints of every ordinate, and ordinateCounts the number per ribbon. */
+/** `coordinates` holds every ordinate's endpoints, and ordinateCounts the number per ribbon. */
 export function createRibbonPaths(
   projection: Projection,
   coordinates: Float64Array,

@@ -94,7 +94,7 @@ function createTracePath(points: ScreenPoint[]): string {
   return createPolylinePath(points) + (isHalfCircleCut(points) ? '' : 'Z');
 }
 
-/** Both traces share one scale, whose outer ring is the highest of their gains and minOuterGainDbi. */
+/** The outer ring is at the highest gain of either trace, and at least minOuterGainDbi. */
 export function layoutTraces(
   gainsDbi: number[],
   comparisonGainsDbi: number[],

@@ -40,7 +40,7 @@ export function getSurfacePoint(
   };
 }
 
-/** A cubic in power. It undershoots beside a null, so it stops at a quarter of the weaker neighbour. */
+/** A cubic in power, limited to a quarter of the weaker neighbour where it undershoots a null. */
 function interpolateMidpointGain(getGainDbi: (offset: number) => number): number {
   const [first, second, third, fourth] = [-1.5, -0.5, 0.5, 1.5].map(
     offset => 10 ** (getGainDbi(offset) / 10),

@@ -15,6 +15,11 @@ const FONT_SIZE = 12;
 const LABEL_GAP = 5;
 const MIN_ARROW_LENGTH = 6;
 
+/** The distance from a label's centre to the mark beside it. */
+function getLabelOffset(text: string): number {
+  return estimateTextWidth(text) / 2 + LABEL_GAP;
+}
+
 function isWithinPlot(x: number, halfWidth: number, frequencyScale: LinearScale): boolean {
   return x - halfWidth > PLOT_LEFT - 1 && x + halfWidth < getPlotRight(frequencyScale) + 1;
 }
@@ -49,6 +54,20 @@ function AnnotationLabel({
   );
 }
 
+/** Above the bracket between its ends, or below it outside them: the trace is on the other side. */
+function listLabelPlacements(
+  text: string,
+  { left, right, y }: Record<'left' | 'right' | 'y', number>,
+  frequencyScale: LinearScale,
+): (ScreenPoint & { text: string })[] {
+  const offset = getLabelOffset(text);
+  const insideXs = right - left > 2 * offset ? [right - offset, left + offset] : [];
+  return [
+    ...insideXs.map(x => ({ x, y: y - 9, text })),
+    ...[right + offset, left - offset].map(x => ({ x, y: y + 14, text })),
+  ].filter(({ x }) => isWithinPlot(x, offset, frequencyScale));
+}
+
 interface AnnotationProps {
   frequencyScale: LinearScale;
   y: number;
@@ -76,27 +95,18 @@ export function BandwidthBracket({
     (isStartOpen ? createArrowheadPath(left, y, -1) : createEndBarPath(left, y)) +
     (isStopOpen ? createArrowheadPath(right, y, 1) : createEndBarPath(right, y));
   const span = joinFormattedValue(formatFrequencySpan(stopMHz - startMHz));
-  const text = `2:1 · ${isStartOpen || isStopOpen ? 'over ' : ''}${span}`;
-
-  // The trace is below the bracket between its ends, and above it outside them.
-  function placeLabel(): ScreenPoint {
-    const offset = estimateTextWidth(text) / 2 + LABEL_GAP;
-    const insidePoints = [right - offset, left + offset].map(x => ({ x, y: y - 9 }));
-    const outsidePoints = [right + offset, left - offset].map(x => ({ x, y: y + 14 }));
-    const candidates = [
-      ...(right - left > 2 * offset ? insidePoints : []),
-      ...outsidePoints,
-    ].filter(({ x }) => isWithinPlot(x, offset, frequencyScale));
-    const designX = frequencyScale(designFrequencyMHz);
-    return (
-      candidates.find(({ x }) => Math.abs(x - designX) > offset) ?? candidates[0] ?? insidePoints[0]
-    );
-  }
+  const spanText = `${isStartOpen || isStopOpen ? 'over ' : ''}${span}`;
+  const placements = [`2:1 · ${spanText}`, spanText].flatMap(text =>
+    listLabelPlacements(text, { left, right, y }, frequencyScale),
+  );
+  const designX = frequencyScale(designFrequencyMHz);
+  const label =
+    placements.find(({ x, text }) => Math.abs(x - designX) > getLabelOffset(text)) ?? placements[0];
 
   return (
     <>
       <Path d={path} {...STROKES.annotation} stroke={colors.text} />
-      {hasLabel && <AnnotationLabel {...placeLabel()} text={text} color="text" />}
+      {hasLabel && label && <AnnotationLabel {...label} color="text" />}
     </>
   );
 }
@@ -123,7 +133,7 @@ export function OffsetArrow({
     createArrowheadPath(head, y, Math.sign(head - tail));
   const span = joinFormattedValue(formatFrequencySpan(Math.abs(targetMHz - measuredMHz)));
   const text = `${span} ${measuredMHz < targetMHz ? 'low' : 'high'}`;
-  const offset = estimateTextWidth(text) / 2 + LABEL_GAP;
+  const offset = getLabelOffset(text);
   const outwardOffset = offset * Math.sign(tail - head);
   const labelX = [tail + outwardOffset, head - outwardOffset].find(x =>
     isWithinPlot(x, offset, frequencyScale),

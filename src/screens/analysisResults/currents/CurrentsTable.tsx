@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { memo, type ReactElement, type Ref } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useResultColorNames } from '../../../components/charts/chartStyle';
 import { MagnitudeBar } from '../../../components/charts/MagnitudeBar';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -19,6 +19,8 @@ import type { CurrentRow } from './currentRows';
 const PHASE = createDecimalQuantity('°', { decimalCount: 1 });
 /** The list opens with this many rows above the selected one. */
 const LEADING_ROW_COUNT = 2;
+/** In a narrower window, the headings need the phase column's spare width to stay on one line. */
+const MIN_WINDOW_WIDTH_FOR_ALIGNED_HEADINGS = 340;
 
 interface RowOptions {
   currentQuantity: Quantity;
@@ -40,6 +42,7 @@ export function CurrentsTable({
   ...rowOptions
 }: CurrentsTableProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_ALIGNED_HEADINGS;
   const headingProps = { variant: 'label', color: 'textSecondary' } as const;
   return (
     <>
@@ -54,7 +57,11 @@ export function CurrentsTable({
         >
           {magnitudeHeading}
         </AppText>
-        <AppText {...headingProps} align="right" style={styles.phaseHeading}>
+        <AppText
+          {...headingProps}
+          align="right"
+          style={isNarrow ? styles.narrowPhase : styles.phase}
+        >
           Phase
         </AppText>
       </View>
@@ -127,10 +134,9 @@ const useStyles = createStylesHook(colors => ({
   heading: { minHeight: 34 },
   headingText: { flexShrink: 1 },
   magnitudeHeading: { flexGrow: 1 },
-  // A percentage, because on a small phone the column's full width would wrap the other headings.
-  phaseHeading: { minWidth: '17%' },
   selectedRow: { backgroundColor: colors.resultTint },
   name: { minWidth: 72, flexDirection: 'row', alignItems: 'center', gap: 6 },
   magnitude: { minWidth: 48 },
   phase: { minWidth: 62 },
+  narrowPhase: { minWidth: 46 },
 }));

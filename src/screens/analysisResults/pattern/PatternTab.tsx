@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GainLegend } from '../../../components/charts/surface/GainLegend';
 import { PatternSurface } from '../../../components/charts/surface/PatternSurface';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
@@ -22,6 +22,9 @@ import { CutView } from './CutView';
 import { OverlayField, type PatternOverlay } from './OverlayField';
 import { usePatternCursor, type PatternView } from './usePatternCursor';
 
+/** The controls scroll when they would leave the plot less of the window than this. */
+const MIN_VIEWPORT_WINDOW_FRACTION = 0.4;
+
 const VIEW_OPTIONS = [
   { value: 'surface', label: '3D' },
   { value: 'azimuth', label: PLANE_LABELS.azimuth },
@@ -40,6 +43,7 @@ function describeSurface({ gainDbi, azimuthMaxDeg, elevMaxDeg }: Analysis, units
 
 export function PatternTab({ project, result }: ResultTabProps): ReactElement {
   const units = useUnits();
+  const minHeight = MIN_VIEWPORT_WINDOW_FRACTION * useWindowDimensions().height;
   const [view, setView] = useState<PatternView>('surface');
   const [polarization, setPolarization] = useState<Polarization>('total');
   const [overlay, setOverlay] = useState<PatternOverlay | null>(null);
@@ -53,7 +57,7 @@ export function PatternTab({ project, result }: ResultTabProps): ReactElement {
 
   return (
     <>
-      <View style={styles.viewport}>
+      <View style={[styles.viewport, { minHeight }]}>
         {view === 'surface' ? (
           <SizedView style={styles.surface}>
             {size => (
@@ -100,7 +104,7 @@ export function PatternTab({ project, result }: ResultTabProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, minHeight: '48%' },
+  viewport: { flex: 1 },
   surface: { flex: 1 },
   footer: { gap: 4, paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: 6 },
   controls: { gap: 10, paddingTop: 14, paddingBottom: 6 },

@@ -4,7 +4,7 @@ import { joinFormattedValue, type FormattedValue } from '../../../services/units
 import { formatAngle } from '../resultText';
 import type { PatternCursor } from './usePatternCursor';
 
-/** "≈" marks a gain between calculated directions. The floor of the data is no radiation at all. */
+/** "≈" marks a gain between calculated directions. MIN_GAIN_DBI stands for no radiation. */
 export function formatCursorGain(
   { gainDbi, isInterpolated }: { gainDbi: number; isInterpolated: boolean },
   units: Units,

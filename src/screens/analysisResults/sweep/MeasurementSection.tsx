@@ -20,7 +20,7 @@ interface MeasurementSectionProps {
   isNew: boolean;
 }
 
-/** The trimming advice, and what the dotted trace stands for. */
+/** The trimming advice and the measurement's legend, then the legend of the model's rows below. */
 export function MeasurementSection({
   measurement,
   refImpedanceOhm,

@@ -34,7 +34,7 @@ export function includeMeasuredMinimum(
   ]);
 }
 
-/** The range of the saved sweep, unless the design frequency has changed since; else a suggestion. */
+/** The saved sweep's range, unless the design frequency has changed since; else a suggestion. */
 export function getDefaultSweepRange(
   { project, result }: ResultTabProps,
   {
