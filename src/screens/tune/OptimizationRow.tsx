@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     columnGap: CONTROL_GAP / 2,
     paddingVertical: 4,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1 },
 });
