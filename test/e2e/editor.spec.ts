@@ -6,7 +6,6 @@ import {
   getRow,
   openInEditor,
   setWireLength,
-  tapSheetAction,
 } from '../support/editorActions';
 import { buildHelixRows } from '../support/editorModels';
 import {
@@ -143,7 +142,7 @@ test('a frequency can be typed with a decimal comma or point', async ({ page }) 
 test('a rescale to twice the frequency can be applied, undone and redone', async ({ page }) => {
   await openInEditor(page, {});
   await chooseMenuAction(page, 'Move, rotate or scale');
-  await tapSheetAction(page, 'Rescale to a frequency');
+  await tapButton(page, 'Rescale to a frequency');
   await fillNumberFields(page, { 'New frequency': '28.4' });
 
   await tapButton(page, 'Apply');

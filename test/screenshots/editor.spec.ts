@@ -1,11 +1,5 @@
 import { test } from '../support/appTest';
-import {
-  chooseMenuAction,
-  getRow,
-  openInEditor,
-  setWireLength,
-  tapSheetAction,
-} from '../support/editorActions';
+import { chooseMenuAction, getRow, openInEditor, setWireLength } from '../support/editorActions';
 import {
   fillNumberFields,
   getField,
@@ -75,11 +69,11 @@ for (const [prefix, viewport] of [
       await tapButton(page, 'Done');
       await capture(page, 'loads');
       await chooseMenuAction(page, 'Move, rotate or scale');
-      await tapSheetAction(page, 'Rotate');
+      await tapButton(page, 'Rotate');
       await selectOption(page, '45°');
       await capture(page, 'rotate');
       await chooseMenuAction(page, 'Move, rotate or scale');
-      await tapSheetAction(page, 'Rescale to a frequency');
+      await tapButton(page, 'Rescale to a frequency');
       await capture(page, 'rescale');
     });
 
@@ -107,7 +101,7 @@ for (const [prefix, viewport] of [
       await fillNumberFields(page, { Z2: '5' });
       await tapButton(page, 'More');
       await capture(page, 'wire-actions');
-      await tapSheetAction(page, 'Split in two');
+      await tapButton(page, 'Split in two');
       await capture(page, 'split');
     });
 

@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-/** Opens the preview, and fails a test that throws in the page or requests another origin. */
+/** Opens the preview, and fails a test that logs an error or requests another origin. */
 export const test = baseTest.extend({
   page: async ({ page, context, baseURL }, runTest) => {
     const externalUrls = [];
@@ -11,9 +11,9 @@ export const test = baseTest.extend({
     });
     page.on('websocket', socket => externalUrls.push(socket.url()));
     page.on('pageerror', error => pageErrors.push(error.stack));
-    // Chromium only logs invalid SVG path data, which crashes the app on Android.
+    // These include a render failure, and invalid SVG path data, which crashes the app on Android.
     page.on('console', message => {
-      if (/^Error: <\w+> attribute/.test(message.text())) pageErrors.push(message.text());
+      if (message.type() === 'error') pageErrors.push(message.text());
     });
 
     await page.goto('/');

@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 const ANIMATION_TIMEOUT_MS = 600;
 
@@ -15,8 +15,16 @@ export function getVisibleText(page, text) {
   return page.getByText(text).filter({ visible: true });
 }
 
+/** Waits until an enclosing sheet has opened, because a tap on a moving row can hit another row. */
+export async function tapElement(locator) {
+  await locator.waitFor();
+  const sheet = locator.locator('xpath=ancestor::*[@role="dialog"]');
+  if ((await sheet.count()) > 0) await expect(sheet).toBeInViewport({ ratio: 0.99 });
+  await locator.tap();
+}
+
 export async function tapButton(page, name) {
-  await getButton(page, name).tap();
+  await tapElement(getButton(page, name));
 }
 
 export async function selectTab(page, name) {
@@ -25,7 +33,7 @@ export async function selectTab(page, name) {
 
 /** Selects a chip, an option tile or a row of an option sheet. */
 export async function selectOption(page, name) {
-  await page.getByRole('radio', { name, exact: true }).tap();
+  await tapElement(page.getByRole('radio', { name, exact: true }));
 }
 
 /** Fills NumberFields by label, then closes the keypad. */

@@ -1,4 +1,6 @@
+import { tapElement } from './pageActions';
+
 export async function selectCable(page, cableName) {
   await page.getByRole('button', { name: /^Cable: / }).tap();
-  await page.getByRole('radio', { name: cableName }).tap();
+  await tapElement(page.getByRole('radio', { name: cableName }));
 }

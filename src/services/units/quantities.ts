@@ -10,7 +10,7 @@ import {
 import { createDecimalQuantity, type FormattedValue, type Quantity } from './quantity';
 import { getThicknessQuantity, getWireDiameterQuantity } from './wireSizeQuantities';
 
-export type GainUnit = 'dBi' | 'dBd';
+type GainUnit = 'dBi' | 'dBd';
 
 export interface UnitPreferences {
   lengthUnit: LengthUnit;
