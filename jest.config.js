@@ -8,7 +8,6 @@ const ES_MODULE_PACKAGES = [
   'd3-',
   'filename-reserved-regex',
   'filenamify',
-  'fmin',
   'internmap',
   'is-any-array',
   'lucide',
