@@ -11,7 +11,7 @@ import { getEntryName } from './ProjectCard';
 
 type Navigation = ScreenProps<'ProjectList'>['navigation'];
 
-export type ProjectSheetState =
+type ProjectSheetState =
   | { type: 'showActions' | 'rename' | 'delete'; entry: IndexEntry }
   | { type: 'export'; project: Project }
   | { type: 'exportRawData'; file: OutputFile }

@@ -17,7 +17,7 @@ export interface ProjectSummary extends Pick<Project, 'id' | 'name' | 'templateI
   lastResult: ResultSummary | null;
 }
 
-export interface UnreadableProject {
+interface UnreadableProject {
   id: string;
   /** The name that the index last knew; null when it never listed the project. */
   name: string | null;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { KeyValueStorage } from '../appServices';
 
 /** The version of every record that this build writes, and the highest that it reads. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** `readFailed` is a fault of the storage, and says nothing about the record. */
 export const READ_FAILURES = ['missing', 'corrupt', 'newerVersion', 'readFailed'] as const;
