@@ -1,3 +1,4 @@
+import './emulateDeviceSettings';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { emulatePhoneInput } from './emulatePhoneInput';

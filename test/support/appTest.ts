@@ -16,7 +16,7 @@ export const test = baseTest.extend({
       if (message.type() === 'error') pageErrors.push(message.text());
     });
 
-    await page.goto('/');
+    await page.goto(`/?${process.env.PREVIEW_QUERY ?? ''}`);
     await runTest(page);
 
     expect(externalUrls).toEqual([]);
