@@ -24,7 +24,7 @@ import { computeSourceImpedances } from './sources';
 import { throwIfInvalid } from './validation/validateModel';
 
 /** Far-field evaluations for each pattern detail. They only pace the progress. */
-const TYPICAL_RAY_COUNTS: Record<PatternDetail, number> = { none: 0, cuts: 1500, sphere: 3000 };
+const TYPICAL_RAY_COUNTS: Record<PatternDetail, number> = { none: 0, cuts: 800, sphere: 2200 };
 
 /** The current at a segment's midpoint is the mean of those on its halves. */
 function listSegmentCurrents(
@@ -117,7 +117,7 @@ function analyzeValidModel(
 
   reporter.impedance = analysis.sourceImpedances[0];
   const onPatternProgress = reporter.startTask(1);
-  const farField = new FarField(geometry, currents, frequencyMHz);
+  const farField = new FarField(geometry, currents, frequencyMHz, control);
   const budget = computePowerBudget(mesh, model, currents, frequencyMHz, () =>
     computeRadiatedPowerW(farField, () => onPatternProgress(0)),
   );

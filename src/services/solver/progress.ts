@@ -36,7 +36,7 @@ export class ProgressReporter {
   private fraction = 0;
   private allocatedFraction = 0;
 
-  constructor(private readonly control: JobControl<SolveProgress>) {}
+  constructor(readonly control: JobControl<SolveProgress>) {}
 
   /** Starts a task that is expected to take `share`, from 0 to 1, of the job's remaining time. */
   startTask(share: number): ProgressCallback {

@@ -1,25 +1,31 @@
 import type { Bounds } from '../../model/bounds';
 import type { Environment } from '../../model/types';
 import type { Vector3 } from '../../model/vector';
-import {
-  computeReflection,
-  computeSoilPermittivity,
-  PERFECT_REFLECTION,
-  type Reflection,
-} from '../ground/soil';
+import { computeReflection, computeSoilPermittivity, PERFECT_REFLECTION } from '../ground/soil';
+import { type JobControl, throwIfCancelled } from '../jobControl';
 import { computeHalfLengthsM } from '../matrix/coupling';
-import { computeMeshBounds, getSegmentIndex, type Segment } from '../mesh/mesh';
-import type { ComplexValue, ComplexVector } from '../numerics/complexVector';
+import { computeMeshBounds, type Segment } from '../mesh/mesh';
+import {
+  type ComplexValue,
+  type ComplexVector,
+  createComplexVector,
+} from '../numerics/complexVector';
 import { computeWavenumber, FREE_SPACE_IMPEDANCE_OHM } from '../physicalConstants';
 import {
-  computeRadiationVectors,
+  applyReflection,
+  computeCrossTerm,
   createFieldVector,
   type FieldVector,
-  type RadiatingCurrents,
-} from './radiationVector';
+  type Interference,
+  multiplyFields,
+} from './fieldVector';
+import { computeRadiationVectors, type RadiatingCurrents } from './radiationVector';
 import { computeSeriesCoefficients, createRadiatorLayout, type RadiatorLayout } from './radiators';
 
 export const RAD_PER_DEG = Math.PI / 180;
+
+/** This many rays take at most about 20 ms on Hermes. */
+const RAYS_PER_POLL = 12;
 
 /** Above this k × clearance, about 4 λ, the lobes that the ground causes are too many to sample. */
 const ELEVATED_CLEARANCE_RAD = 25;
@@ -52,12 +58,16 @@ export interface Ray {
   reflected: FieldVector;
 }
 
-function applyReflection(field: FieldVector, { vertical, horizontal }: Reflection): void {
-  const { verticalRe, verticalIm, horizontalRe, horizontalIm } = field;
-  field.verticalRe = verticalRe * vertical.re - verticalIm * vertical.im;
-  field.verticalIm = verticalRe * vertical.im + verticalIm * vertical.re;
-  field.horizontalRe = horizontalRe * horizontal.re - horizontalIm * horizontal.im;
-  field.horizontalIm = horizontalRe * horizontal.im + horizontalIm * horizontal.re;
+/** I·l of each half, in A·m. */
+function computeMoments({ re, im }: ComplexVector, halfLengthsM: number[]): ComplexVector {
+  const moments = createComplexVector(re.length);
+  const { re: momentRe, im: momentIm } = moments;
+  for (let half = re.length - 1; half >= 0; half--) {
+    const lengthM = halfLengthsM[half >> 1];
+    momentRe[half] = re[half] * lengthM;
+    momentIm[half] = im[half] * lengthM;
+  }
+  return moments;
 }
 
 /**
@@ -79,21 +89,23 @@ export class FarField {
   readonly forward: Ray = { direct: createFieldVector(), reflected: createFieldVector() };
   readonly opposite: Ray = { direct: createFieldVector(), reflected: createFieldVector() };
 
+  private rayCount = 0;
   private readonly currents: RadiatingCurrents;
-  private readonly halfLengthsM: number[];
+  private readonly moments: ComplexVector;
   /** Null for perfect ground. */
   private readonly permittivity: ComplexValue | null;
 
   constructor(
     { segments, environment, layout, bounds }: FarFieldGeometry,
-    private readonly halfCurrents: ComplexVector,
+    halfCurrents: ComplexVector,
     frequencyMHz: number,
+    private readonly control: Pick<JobControl<never>, 'isCancelled'>,
   ) {
     const wavenumber = computeWavenumber(frequencyMHz);
     const halfLengthsM = computeHalfLengthsM(segments, environment.solverMethod, wavenumber);
-    const coefficients = computeSeriesCoefficients(layout, halfCurrents, halfLengthsM, wavenumber);
+    this.moments = computeMoments(halfCurrents, halfLengthsM);
+    const coefficients = computeSeriesCoefficients(layout, this.moments, wavenumber);
     this.currents = { radiators: layout.radiators, coefficients, wavenumber };
-    this.halfLengthsM = halfLengthsM;
     this.eirpScale = (wavenumber * wavenumber * FREE_SPACE_IMPEDANCE_OHM) / (8 * Math.PI);
     this.hasGround = environment.groundType !== 'free';
     this.permittivity =
@@ -108,6 +120,7 @@ export class FarField {
   }
 
   traceRays(elevationDeg: number, azimuthDeg: number): void {
+    if (++this.rayCount % RAYS_PER_POLL === 0) throwIfCancelled(this.control);
     const { currents, forward, opposite, permittivity } = this;
     const elevationRad = elevationDeg * RAD_PER_DEG;
     const azimuthRad = azimuthDeg * RAD_PER_DEG;
@@ -130,41 +143,32 @@ export class FarField {
     applyReflection(opposite.reflected, reflection);
   }
 
-  /** `coherence` scales the interference of the two waves: 1 is the true field, and 0 its local mean. */
-  getRayEirpW({ direct, reflected }: Ray, coherence: number): number {
+  getRayEirpW({ direct, reflected }: Ray, interference: Interference): number {
     const directPower = multiplyFields(direct, direct);
     if (!this.hasGround) return this.eirpScale * directPower;
-    const interference = 2 * coherence * multiplyFields(direct, reflected);
+    const meanPower = directPower + multiplyFields(reflected, reflected);
     return (
       this.eirpScale *
-      Math.max(directPower + multiplyFields(reflected, reflected) + interference, 0)
+      Math.max(meanPower + 2 * computeCrossTerm(direct, reflected, interference), 0)
     );
   }
 
   /** The EIRP if the fields of all currents, and of their images, added in phase. */
   computeMaxEirpW(): number {
-    const { halfLengthsM } = this;
-    const { re, im } = this.halfCurrents;
+    const { re, im } = this.moments;
     let moment = 0;
     for (let half = re.length - 1; half >= 0; half--) {
-      moment +=
-        Math.sqrt(re[half] * re[half] + im[half] * im[half]) * halfLengthsM[getSegmentIndex(half)];
+      moment += Math.sqrt(re[half] * re[half] + im[half] * im[half]);
     }
     return this.eirpScale * moment * moment * (this.hasGround ? 4 : 1);
   }
 
-  computeEirpW(elevationDeg: number, azimuthDeg: number, coherence = 1): number {
+  computeEirpW(
+    elevationDeg: number,
+    azimuthDeg: number,
+    interference: Interference = 'actual',
+  ): number {
     this.traceRays(elevationDeg, azimuthDeg);
-    return this.getRayEirpW(this.forward, coherence);
+    return this.getRayEirpW(this.forward, interference);
   }
-}
-
-/** Re(first · conj(second)). */
-function multiplyFields(first: FieldVector, second: FieldVector): number {
-  return (
-    first.verticalRe * second.verticalRe +
-    first.verticalIm * second.verticalIm +
-    first.horizontalRe * second.horizontalRe +
-    first.horizontalIm * second.horizontalIm
-  );
 }

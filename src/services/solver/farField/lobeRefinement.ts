@@ -1,11 +1,15 @@
 import { computeNorm } from '../../model/vector';
 import { type FarField, RAD_PER_DEG } from './farField';
+import type { Interference } from './fieldVector';
 import type { Lobe } from './lobe';
 
 /** Up to this electrical radius, a peak is within 0.05 dB of the nearest whole degree. */
 const WHOLE_DEGREE_RADIUS_RAD = 12;
 
 export const MAX_STEP_DEG = 8;
+const SUCCESSES_PER_DOUBLING = 8;
+/** Ends a slow walk along a narrow, almost level ridge. */
+const MAX_SUCCESS_COUNT = 300;
 /** Steps in elevation and azimuth. The diagonal ones come last, because they rarely succeed. */
 const ELEVATION_STEPS = [0, 0, 1, -1, 1, 1, -1, -1];
 const AZIMUTH_STEPS = [1, -1, 0, 0, 1, -1, 1, -1];
@@ -20,7 +24,7 @@ function countStepsPerDegree({ extentRad, heightRad, isElevated }: FarField): nu
 
 interface ClimbOptions {
   initialStepDeg: number;
-  coherence: number;
+  interference?: Interference;
   isElevationFixed?: boolean;
 }
 
@@ -28,7 +32,7 @@ interface ClimbOptions {
 export function climbLobe(
   farField: FarField,
   start: Lobe,
-  { initialStepDeg, coherence, isElevationFixed }: ClimbOptions,
+  { initialStepDeg, interference, isElevationFixed }: ClimbOptions,
 ): Lobe {
   const scale = countStepsPerDegree(farField);
   const fullTurn = 360 * scale;
@@ -37,9 +41,9 @@ export function climbLobe(
   const neighborCount = isElevationFixed ? 2 : AZIMUTH_STEPS.length;
   let elevation = Math.round(start.elevationDeg * scale) + 0;
   let azimuth = Math.round(start.azimuthDeg * scale) % fullTurn;
-  let eirpW = farField.computeEirpW(elevation / scale, azimuth / scale, coherence);
+  let eirpW = farField.computeEirpW(elevation / scale, azimuth / scale, interference);
   let step = 2 ** Math.max(Math.floor(Math.log2(initialStepDeg * scale)), 0);
-  for (let neighbor = 0, failureCount = 0; step >= 1;) {
+  for (let neighbor = 0, failureCount = 0, successCount = 0; step >= 1;) {
     // Meridians converge toward a pole, and at the pole every neighbour is on a different one.
     const isAtPole = Math.abs(elevation) === maxElevation;
     const azimuthStep = Math.min(
@@ -53,12 +57,18 @@ export function climbLobe(
       maxElevation,
     );
     const nextAzimuth = (azimuth + azimuthSteps * azimuthStep + fullTurn) % fullTurn;
-    const nextEirpW = farField.computeEirpW(nextElevation / scale, nextAzimuth / scale, coherence);
+    const nextEirpW = farField.computeEirpW(
+      nextElevation / scale,
+      nextAzimuth / scale,
+      interference,
+    );
     if (nextEirpW > eirpW * MIN_IMPROVEMENT) {
       elevation = nextElevation;
       azimuth = nextAzimuth;
       eirpW = nextEirpW;
       failureCount = 0;
+      if (++successCount % SUCCESSES_PER_DOUBLING === 0 && step < MAX_STEP_DEG * scale) step *= 2;
+      if (successCount === MAX_SUCCESS_COUNT) break;
       continue;
     }
     neighbor = (neighbor + 1) % neighborCount;
@@ -89,14 +99,14 @@ function findAdjacentFringe(
     const eirpW = farField.computeEirpW(sampleDeg, azimuthDeg);
     if (eirpW > best.eirpW) best = { elevationDeg: sampleDeg, azimuthDeg, eirpW };
   }
-  return climbLobe(farField, best, { initialStepDeg: sineStep / RAD_PER_DEG, coherence: 1 });
+  return climbLobe(farField, best, { initialStepDeg: sineStep / RAD_PER_DEG });
 }
 
 /** The peaks near a local maximum of `surveyLobes`. */
 export function refineLobe(farField: FarField, sample: Lobe): Lobe[] {
   const initialStepDeg = Math.min(1 / computeNorm(farField.extentRad) / RAD_PER_DEG, MAX_STEP_DEG);
-  if (!farField.isElevated) return [climbLobe(farField, sample, { initialStepDeg, coherence: 1 })];
-  const envelopePeak = climbLobe(farField, sample, { initialStepDeg, coherence: 0 });
+  if (!farField.isElevated) return [climbLobe(farField, sample, { initialStepDeg })];
+  const envelopePeak = climbLobe(farField, sample, { initialStepDeg, interference: 'envelope' });
   // Any soil reflects fully at grazing incidence, in a range that can be too narrow for the survey.
   const lowestFringe = findAdjacentFringe(farField, { ...envelopePeak, elevationDeg: 0 }, 1);
   if (envelopePeak.elevationDeg === 0) return [lowestFringe];

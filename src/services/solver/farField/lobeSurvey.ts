@@ -1,3 +1,4 @@
+import type { Vector3 } from '../../model/vector';
 import type { ProgressCallback } from '../progress';
 import { type FarField, RAD_PER_DEG } from './farField';
 import { type Lobe, normalizeAzimuthDeg } from './lobe';
@@ -11,16 +12,17 @@ const MIN_ROW_COUNT = 10;
 const MIN_COLUMN_COUNT = 12;
 /** Bounds the time for antennas that are tens of wavelengths across in two dimensions. */
 const MAX_SAMPLE_COUNT = 20_000;
+const MAX_FLAT_EXTENT_RAD = 1e-9;
 
-/** A polar grid about coordinate axis axisIndex. Both counts are even, so it holds opposite pairs. */
-export interface SurveyGrid {
-  axisIndex: number;
+/** A polar grid about a coordinate axis. Both counts are even, so it holds opposite pairs. */
+interface SurveyGrid {
+  axis: keyof Vector3;
   rowCount: number;
   columnCount: number;
 }
 
 /** The polar axis is the antenna's longest, because the field varies least around that axis. */
-export function createSurveyGrid({ x, y, z }: FarField['extentRad']): SurveyGrid {
+function createSurveyGrid({ x, y, z }: Vector3): SurveyGrid {
   const longestRad = Math.max(x, y, z);
   const radiusRad = Math.hypot(x, y, z);
   const transverseRad = Math.sqrt(Math.max(radiusRad * radiusRad - longestRad * longestRad, 0));
@@ -31,7 +33,7 @@ export function createSurveyGrid({ x, y, z }: FarField['extentRad']): SurveyGrid
   );
   const scale = Math.min(Math.sqrt(MAX_SAMPLE_COUNT / (rowCount * columnCount)), 1);
   return {
-    axisIndex: [x, y, z].indexOf(longestRad),
+    axis: (['x', 'y', 'z'] as const)[[x, y, z].indexOf(longestRad)],
     rowCount: 2 * Math.ceil((scale * rowCount) / 2),
     columnCount: 4 * Math.ceil((scale * columnCount) / 4),
   };
@@ -39,20 +41,22 @@ export function createSurveyGrid({ x, y, z }: FarField['extentRad']): SurveyGrid
 
 /** Over a ground, a sample below the horizon stands for its mirror image above. */
 function getSampleDirection(
-  { axisIndex, rowCount, columnCount }: SurveyGrid,
+  { axis, rowCount, columnCount }: SurveyGrid,
   hasGround: boolean,
   row: number,
   column: number,
 ): Omit<Lobe, 'eirpW'> {
   const polarRad = (Math.PI * (row + 0.5)) / rowCount;
   const turnRad = (2 * Math.PI * column) / columnCount;
-  const unit = [0, 0, 0];
-  unit[axisIndex] = Math.cos(polarRad);
-  unit[(axisIndex + 1) % 3] = Math.sin(polarRad) * Math.cos(turnRad);
-  unit[(axisIndex + 2) % 3] = Math.sin(polarRad) * Math.sin(turnRad);
+  const axial = Math.cos(polarRad);
+  const across = Math.sin(polarRad) * Math.cos(turnRad);
+  const normal = Math.sin(polarRad) * Math.sin(turnRad);
+  const z = axis === 'z' ? axial : normal;
+  const azimuthRad =
+    axis === 'x' ? Math.atan2(across, axial) : Math.atan2(axis === 'y' ? axial : normal, across);
   return {
-    elevationDeg: Math.asin(hasGround ? Math.abs(unit[2]) : unit[2]) / RAD_PER_DEG,
-    azimuthDeg: normalizeAzimuthDeg(Math.atan2(unit[1], unit[0]) / RAD_PER_DEG),
+    elevationDeg: Math.asin(hasGround ? Math.abs(z) : z) / RAD_PER_DEG,
+    azimuthDeg: normalizeAzimuthDeg(azimuthRad / RAD_PER_DEG),
   };
 }
 
@@ -61,13 +65,23 @@ function sampleGrid(
   grid: SurveyGrid,
   onProgress: ProgressCallback,
 ): Float64Array {
-  const { rowCount, columnCount } = grid;
-  const coherence = farField.isElevated ? 0 : 1;
+  const { axis, rowCount, columnCount } = grid;
+  const interference = farField.isElevated ? 'envelope' : 'actual';
+  // The pattern of a flat horizontal antenna is also its own mirror image in the horizon.
+  const isMirrored = farField.hasGround || farField.extentRad.z < MAX_FLAT_EXTENT_RAD;
   const samples = new Float64Array(rowCount * columnCount);
+
+  function storeSample(row: number, column: number, eirpW: number): void {
+    samples[row * columnCount + column] = eirpW;
+    if (!isMirrored) return;
+    if (axis === 'z') samples[(rowCount - 1 - row) * columnCount + column] = eirpW;
+    else samples[row * columnCount + ((columnCount - column) % columnCount)] = eirpW;
+  }
+
+  const lastColumn = isMirrored ? columnCount / 2 : columnCount - 1;
   for (let row = 0; row < rowCount / 2; row++) {
-    for (let column = 0; column < columnCount; column++) {
-      const index = row * columnCount + column;
-      if (index % 16 === 0) onProgress((2 * index) / samples.length);
+    onProgress((2 * row) / rowCount);
+    for (let column = 0; column <= lastColumn; column++) {
       const { elevationDeg, azimuthDeg } = getSampleDirection(
         grid,
         farField.hasGround,
@@ -76,10 +90,11 @@ function sampleGrid(
       );
       const oppositeColumn = (column + columnCount / 2) % columnCount;
       farField.traceRays(elevationDeg, azimuthDeg);
-      samples[index] = farField.getRayEirpW(farField.forward, coherence);
-      samples[(rowCount - 1 - row) * columnCount + oppositeColumn] = farField.getRayEirpW(
-        farField.opposite,
-        coherence,
+      storeSample(row, column, farField.getRayEirpW(farField.forward, interference));
+      storeSample(
+        rowCount - 1 - row,
+        oppositeColumn,
+        farField.getRayEirpW(farField.opposite, interference),
       );
     }
   }
@@ -88,7 +103,7 @@ function sampleGrid(
 
 /**
  * Samples the whole pattern and returns its local maxima of at least minRatio times the largest. For an
- * elevated antenna they are maxima of the envelope, without the ground's interference.
+ * elevated antenna they are maxima of the envelope of the ground's interference fringes.
  */
 export function surveyLobes(
   farField: FarField,

@@ -3,7 +3,7 @@ import { type GainsByPolarization, SPHERE_STEP_DEG } from '../resultTypes';
 import type { FarField, Ray } from './farField';
 import { convertGainToDbi } from './gain';
 
-const DIRECTIONS_PER_PROGRESS_REPORT = 12;
+const PROGRESS_STEP_DEG = 30;
 
 /** Samples a far field into arrays of gain in dBi. */
 export class PatternSampler {
@@ -21,7 +21,7 @@ export class PatternSampler {
     const isOppositeInCut = farField.hasGround || elevationDeg === 0;
     const count = isOppositeInCut ? 180 : 360;
     for (let azimuthDeg = 0; azimuthDeg < count; azimuthDeg++) {
-      if (azimuthDeg % DIRECTIONS_PER_PROGRESS_REPORT === 0) onProgress(azimuthDeg / count);
+      if (azimuthDeg % PROGRESS_STEP_DEG === 0) onProgress(azimuthDeg / count);
       farField.traceRays(elevationDeg, azimuthDeg);
       this.writeGains(gains, azimuthDeg, farField.forward);
       if (isOppositeInCut) this.writeGains(gains, azimuthDeg + 180, farField.opposite);
@@ -35,7 +35,7 @@ export class PatternSampler {
     const gains = this.createGains(farField.hasGround ? 181 : 360);
     const count = farField.hasGround ? 91 : 180;
     for (let angleDeg = 0; angleDeg < count; angleDeg++) {
-      if (angleDeg % DIRECTIONS_PER_PROGRESS_REPORT === 0) onProgress(angleDeg / count);
+      if (angleDeg % PROGRESS_STEP_DEG === 0) onProgress(angleDeg / count);
       farField.traceRays(angleDeg, azimuthDeg);
       this.writeGains(gains, angleDeg, farField.forward);
       this.writeGains(
@@ -54,9 +54,9 @@ export class PatternSampler {
     const rowCount = (farField.hasGround ? 90 : 180) / SPHERE_STEP_DEG + 1;
     const gains = this.createGains(rowCount * columnCount);
     for (let row = 0; row < rowCount; row++) {
+      onProgress(row / rowCount);
       const oppositeRow = farField.hasGround ? row : rowCount - 1 - row;
       for (let column = 0; column < columnCount / 2; column++) {
-        if (column % DIRECTIONS_PER_PROGRESS_REPORT === 0) onProgress(row / rowCount);
         farField.traceRays(90 - row * SPHERE_STEP_DEG, column * SPHERE_STEP_DEG);
         this.writeGains(gains, row * columnCount + column, farField.forward);
         this.writeGains(gains, (oppositeRow + 0.5) * columnCount + column, farField.opposite);

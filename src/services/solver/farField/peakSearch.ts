@@ -35,7 +35,7 @@ export function resolvePeakTies(farField: FarField, strongest: Lobe): Lobe {
   }
 
   if (peak.elevationDeg !== 0 && !farField.hasGround) {
-    const options = { initialStepDeg: MAX_STEP_DEG, coherence: 1, isElevationFixed: true };
+    const options = { initialStepDeg: MAX_STEP_DEG, isElevationFixed: true };
     const horizonLobe = climbLobe(farField, { ...peak, elevationDeg: 0 }, options);
     if (isTied(strongest, horizonLobe)) peak = horizonLobe;
   }

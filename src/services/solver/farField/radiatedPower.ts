@@ -11,18 +11,17 @@ const PANEL_PHASE_RAD = 2.5;
 const MAX_RESOLVED_RADIUS_RAD = 100;
 
 /** The mean EIRP of `forward` and `opposite` round one elevation, by the trapezoidal rule. */
-function computeMeanEirpW(farField: FarField, elevationRad: number, onSample: () => void): number {
+function computeMeanEirpW(farField: FarField, elevationRad: number): number {
   const { extentRad, hasGround, isElevated } = farField;
   const rangeRad = Math.min(Math.hypot(extentRad.x, extentRad.y), MAX_RESOLVED_RADIUS_RAD);
   const halfTurnCount = Math.ceil(1.1 * rangeRad * Math.cos(elevationRad)) + 4;
   const sampleCount = hasGround ? halfTurnCount : 2 * halfTurnCount;
-  const coherence = isElevated ? 0 : 1;
+  const interference = isElevated ? 'mean' : 'actual';
   let sumW = 0;
   for (let index = 0; index < sampleCount; index++) {
-    if (index % 16 === 0) onSample();
     farField.traceRays(elevationRad / RAD_PER_DEG, (180 * index) / halfTurnCount);
-    sumW += farField.getRayEirpW(farField.forward, coherence);
-    sumW += farField.getRayEirpW(farField.opposite, coherence);
+    sumW += farField.getRayEirpW(farField.forward, interference);
+    sumW += farField.getRayEirpW(farField.opposite, interference);
   }
   return sumW / (2 * sampleCount);
 }
@@ -38,10 +37,10 @@ export function computeRadiatedPowerW(farField: FarField, onProgress: ProgressCa
   let powerW = 0;
   for (let startRad = 0; startRad < Math.PI / 2;) {
     const endRad = Math.min(startRad + maxWidthRad, FIRST_PANEL_RAD + 4 * startRad, Math.PI / 2);
-    const fraction = Math.sin(startRad);
+    onProgress(Math.sin(startRad));
     for (let index = 0; index < nodes.length; index++) {
       const elevationRad = startRad + nodes[index] * (endRad - startRad);
-      const meanEirpW = computeMeanEirpW(farField, elevationRad, () => onProgress(fraction));
+      const meanEirpW = computeMeanEirpW(farField, elevationRad);
       powerW += meanEirpW * Math.cos(elevationRad) * weights[index] * (endRad - startRad);
     }
     startRad = endRad;

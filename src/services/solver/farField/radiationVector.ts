@@ -1,16 +1,5 @@
+import type { FieldVector } from './fieldVector';
 import type { Radiator } from './radiators';
-
-/** The θ (vertical) and φ (horizontal) components of a radiation vector, in A·m. */
-export interface FieldVector {
-  verticalRe: number;
-  verticalIm: number;
-  horizontalRe: number;
-  horizontalIm: number;
-}
-
-export function createFieldVector(): FieldVector {
-  return { verticalRe: 0, verticalIm: 0, horizontalRe: 0, horizontalIm: 0 };
-}
 
 /** The currents of one solution, as the series of `Radiator`. */
 export interface RadiatingCurrents {

@@ -9,7 +9,7 @@ import type { ComplexVector } from '../numerics/complexVector';
  *   F(u) = Σ I_i·l_i·exp(jk·s_i·u) = Σ c_n·uⁿ,   c_n = Σ I_i·l_i·(jk·s_i)ⁿ / n!
  *
  * over halves with current I, effective length l and offset s from the centre. The series needs at most
- * ten terms, so a direction costs one sine and cosine per radiator instead of one per half.
+ * eight terms, so a direction costs one sine and cosine per radiator instead of one per half.
  */
 export interface Radiator extends Vector3 {
   directionX: number;
@@ -24,14 +24,18 @@ export interface Radiator extends Vector3 {
 
 export interface RadiatorLayout {
   radiators: Radiator[];
-  /** s of each half. */
-  halfOffsetsM: Float64Array;
+  /** sⁿ/n! and sⁿ⁺¹/(n + 1)!: by radiator, then by even n, then by half. */
+  offsetPowers: Float64Array;
   valueCount: number;
 }
 
 /** The limit on k·|s|, which lets one radiator hold a half-wave element. */
 const MAX_PHASE_RAD = 1.75;
-const SERIES_TOLERANCE = 1e-4;
+/**
+ * The limit on the first omitted term for the outermost half, along the axis. The error in the field is
+ * about 50 times less, because inner halves contribute less and a wire does not radiate along its axis.
+ */
+const SERIES_TOLERANCE = 2.2e-3;
 
 /** An even count whose first omitted term is negligible even beside the first-order term. */
 function countSeriesTerms(maxPhaseRad: number): number {
@@ -42,6 +46,21 @@ function countSeriesTerms(maxPhaseRad: number): number {
     omittedTerm *= (maxPhaseRad * maxPhaseRad) / (termCount * (termCount - 1));
   }
   return termCount;
+}
+
+function tabulateOffsetPowers(radiators: Radiator[], halfOffsetsM: Float64Array): Float64Array {
+  const table: number[] = [];
+  const powers = new Float64Array(halfOffsetsM.length).fill(1);
+  radiators.forEach(({ startHalf, endHalf, startOffset, endOffset }) => {
+    for (let order = 0; order < (endOffset - startOffset) / 2; order += 2) {
+      for (let half = startHalf; half < endHalf; half++) {
+        const oddPower = (powers[half] * halfOffsetsM[half]) / (order + 1);
+        table.push(powers[half], oddPower);
+        powers[half] = (oddPower * halfOffsetsM[half]) / (order + 2);
+      }
+    }
+  });
+  return new Float64Array(table);
 }
 
 /** Groups the halves into radiators that are valid at every wavenumber up to maxWavenumber. */
@@ -82,32 +101,40 @@ export function createRadiatorLayout(segments: Segment[], maxWavenumber: number)
       endOffset: valueCount,
     });
   }
-  return { radiators, halfOffsetsM, valueCount };
+  return { radiators, offsetPowers: tabulateOffsetPowers(radiators, halfOffsetsM), valueCount };
 }
 
-/** The coefficients c_n of every radiator, in A·m. */
+/** The coefficients c_n of every radiator in A·m, from the moment I·l of each half. */
 export function computeSeriesCoefficients(
-  { radiators, halfOffsetsM, valueCount }: RadiatorLayout,
-  { re: currentRe, im: currentIm }: ComplexVector,
-  halfLengthsM: number[],
+  { radiators, offsetPowers, valueCount }: RadiatorLayout,
+  { re: momentRe, im: momentIm }: ComplexVector,
   wavenumber: number,
 ): Float64Array {
   const coefficients = new Float64Array(valueCount);
-  for (let index = 0; index < radiators.length; index++) {
+  for (let index = 0, powerIndex = 0; index < radiators.length; index++) {
     const { startHalf, endHalf, startOffset, endOffset } = radiators[index];
-    for (let half = startHalf; half < endHalf; half++) {
-      const phaseRad = wavenumber * halfOffsetsM[half];
-      const lengthM = halfLengthsM[half >> 1];
-      let termRe = currentRe[half] * lengthM;
-      let termIm = currentIm[half] * lengthM;
-      for (let offset = startOffset, order = 1; offset < endOffset; order++) {
-        coefficients[offset++] += termRe;
-        coefficients[offset++] += termIm;
-        const ratio = phaseRad / order;
-        const nextRe = -termIm * ratio;
-        termIm = termRe * ratio;
-        termRe = nextRe;
+    // (jk)ⁿ, which is real for even n.
+    let scale = 1;
+    for (let offset = startOffset; offset < endOffset; offset += 4) {
+      let evenRe = 0;
+      let evenIm = 0;
+      let oddRe = 0;
+      let oddIm = 0;
+      for (let half = startHalf; half < endHalf; half++, powerIndex += 2) {
+        const re = momentRe[half];
+        const im = momentIm[half];
+        const evenPower = offsetPowers[powerIndex];
+        const oddPower = offsetPowers[powerIndex + 1];
+        evenRe += re * evenPower;
+        evenIm += im * evenPower;
+        oddRe += re * oddPower;
+        oddIm += im * oddPower;
       }
+      coefficients[offset] = scale * evenRe;
+      coefficients[offset + 1] = scale * evenIm;
+      coefficients[offset + 2] = -scale * wavenumber * oddIm;
+      coefficients[offset + 3] = scale * wavenumber * oddRe;
+      scale *= -wavenumber * wavenumber;
     }
   }
   return coefficients;

@@ -31,6 +31,9 @@ export class CubicAxis {
   }
 }
 
+/** A cubic through close nodes would amplify their errors across a much wider interval beside them. */
+const MAX_STEP_RATIO = 1.5;
+
 /** At least four nodes from `start` to `end` or just beyond, spaced by at most getStep(node). */
 export function createAxisNodes(
   start: number,
@@ -38,8 +41,9 @@ export function createAxisNodes(
   getStep: (node: number) => number,
 ): number[] {
   const nodes = [start];
-  for (let node = start; node < end || nodes.length < 4;) {
-    node += Math.min(getStep(node), (end - start) / 2.99);
+  for (let node = start, step = Infinity; node < end || nodes.length < 4;) {
+    step = Math.min(getStep(node), MAX_STEP_RATIO * step, (end - start) / 2.99);
+    node += step;
     nodes.push(node);
   }
   return nodes;

@@ -15,7 +15,7 @@ import {
   GAUSS_8_POINT,
 } from '../numerics/gaussLegendre';
 import type { ProgressCallback } from '../progress';
-import { SommerfeldTable, type TableExtent } from './sommerfeldTable';
+import { MAX_DISTANCE_RAD, SommerfeldTable, type TableExtent } from './sommerfeldTable';
 
 /*
  * The remainder varies on the scale of the distance from the image. These limits on that distance, in
@@ -24,16 +24,19 @@ import { SommerfeldTable, type TableExtent } from './sommerfeldTable';
 const SEGMENT_POINT_DISTANCE = 4.37;
 const HALF_POINT_DISTANCE = 1.57;
 
-/** Above this k(z + z′), about 160 λ of height, the remainder changes an impedance by under 0.1 Ω. */
-const MAX_HEIGHT_SUM_RAD = 2000;
+/** No quadrature point is farther than this from the midpoint of its segment, in segment lengths. */
+const MAX_NODE_OFFSET = 0.497;
 
 const PEAKED_RULE = clusterAtEnds(GAUSS_4_POINT);
 
 function computeTableExtent(segments: Segment[]): TableExtent {
   const { minimum, maximum } = computeMeshBounds(segments);
+  const lowestPointsM = segments.map(
+    ({ z, directionZ, lengthM }) => z - MAX_NODE_OFFSET * Math.abs(directionZ) * lengthM,
+  );
   return {
     maxRangeM: Math.hypot(maximum.x - minimum.x, maximum.y - minimum.y),
-    minHeightSumM: 2 * minimum.z,
+    minHeightSumM: 2 * Math.min(...lowestPointsM),
     maxHeightSumM: 2 * maximum.z,
   };
 }
@@ -136,7 +139,7 @@ export function createSommerfeldTerm(
   onProgress: ProgressCallback,
 ): CouplingTerm {
   const extent = computeTableExtent(segments);
-  if (wavenumber * extent.minHeightSumM > MAX_HEIGHT_SUM_RAD) return () => {};
+  if (wavenumber * extent.minHeightSumM >= MAX_DISTANCE_RAD) return () => {};
   const table = new SommerfeldTable(wavenumber, permittivity, extent, onProgress);
   const halfLengthsM = computeHalfLengthsM(segments, 'galerkin', wavenumber);
   return row => addSommerfeldRow(row, segments, halfLengthsM, table, wavenumber);

@@ -13,6 +13,8 @@ export interface TableExtent {
   maxHeightSumM: number;
 }
 
+/** Beyond this kR from the image, about 320 λ, the remainder couples two dipoles by under 0.1 Ω. */
+export const MAX_DISTANCE_RAD = 2000;
 /** Node spacing as a fraction of the distance from the image. */
 const RELATIVE_STEP = 0.25;
 /** Node spacing where the lateral wave matters, as a phase in the soil. */
@@ -42,9 +44,12 @@ export class SommerfeldTable {
   constructor(
     private readonly wavenumber: number,
     permittivity: Complex,
-    { maxRangeM, minHeightSumM, maxHeightSumM }: TableExtent,
+    extent: TableExtent,
     onProgress: ProgressCallback,
   ) {
+    const { minHeightSumM } = extent;
+    const maxRangeM = Math.min(extent.maxRangeM, MAX_DISTANCE_RAD / wavenumber);
+    const maxHeightSumM = Math.min(extent.maxHeightSumM, MAX_DISTANCE_RAD / wavenumber);
     const minExtentM = MIN_RELATIVE_EXTENT * minHeightSumM;
     const lateralStepM = LATERAL_STEP_RAD / (wavenumber * permittivity.sqrt().abs());
     const rangesM = createAxisNodes(0, Math.max(maxRangeM, minExtentM), rangeM => {
@@ -111,6 +116,8 @@ export class SommerfeldTable {
   ): void {
     const { rangeAxis, columns, wavenumber } = this;
     const rangeM = Math.sqrt(dx * dx + dy * dy);
+    const distanceM = Math.sqrt(rangeM * rangeM + heightSumM * heightSumM);
+    if (wavenumber * distanceM > MAX_DISTANCE_RAD) return;
     const unitX = rangeM > 0 ? dx / rangeM : 1;
     const unitY = rangeM > 0 ? dy / rangeM : 0;
     const testRadial = test.directionX * unitX + test.directionY * unitY;
@@ -135,7 +142,6 @@ export class SommerfeldTable {
         nodeWeight *
         (radial * values[1] + transverse * values[3] + vertical * values[5] + mixed * values[7]);
     }
-    const distanceM = Math.sqrt(rangeM * rangeM + heightSumM * heightSumM);
     const waveRe = (weight * Math.cos(wavenumber * distanceM)) / distanceM;
     const waveIm = (-weight * Math.sin(wavenumber * distanceM)) / distanceM;
     sum.re += re * waveRe - im * waveIm;

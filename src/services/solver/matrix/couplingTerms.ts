@@ -27,10 +27,14 @@ export function estimateFillTimesUs(
 ): { setupUs: number; fillUs: number } {
   const hasSommerfeld = usesSommerfeldGround(mesh, environment);
   const termCount = (environment.groundType === 'free' ? 1 : 2) + (hasSommerfeld ? 2 : 0);
-  const pairTimeUs = environment.solverMethod === 'galerkin' ? 0.45 : 1.8;
+  const pairTimeUs = environment.solverMethod === 'galerkin' ? 0.55 : 2;
+  // In a wire grid, each segment is near to dozens of others.
+  const junctionCount = mesh.vertices.filter(({ halves }) => halves.length > 2).length;
+  const rowTimeUs =
+    pairTimeUs * termCount * mesh.segments.length + Math.min(2 * junctionCount, 600);
   return {
     setupUs: hasSommerfeld ? 10_000 : 0,
-    fillUs: pairTimeUs * termCount * testCount * mesh.segments.length,
+    fillUs: testCount * rowTimeUs,
   };
 }
 

@@ -39,23 +39,19 @@ function estimateDrift(surveyed: TrackedPoint, { solution, farField }: PatternPo
   );
 }
 
-function followLobes(farField: FarField, lobes: Lobe[], onStep: () => void): Lobe[] {
-  const followed = lobes.map(lobe => {
-    onStep();
-    return climbLobe(farField, lobe, { initialStepDeg: 0, coherence: 1 });
-  });
-  return mergeTiedLobes(followed);
+function followLobes(farField: FarField, lobes: Lobe[]): Lobe[] {
+  return mergeTiedLobes(lobes.map(lobe => climbLobe(farField, lobe, { initialStepDeg: 0 })));
 }
 
 /** Adds the lobes that appear at a point to the earlier points, for as long as they are distinct there. */
-function followBackward(earlierPoints: TrackedPoint[], lobes: Lobe[], onStep: () => void): void {
+function followBackward(earlierPoints: TrackedPoint[], lobes: Lobe[]): void {
   let newLobes = lobes;
   for (let index = earlierPoints.length - 1; index >= 0 && newLobes.length > 0; index--) {
     const point = earlierPoints[index];
     const movedLobes = newLobes.filter(lobe =>
       point.lobes.every(other => compareDirections(lobe, other) !== 0),
     );
-    newLobes = followLobes(point.farField, movedLobes, onStep).filter(
+    newLobes = followLobes(point.farField, movedLobes).filter(
       lobe => !point.lobes.some(other => isTied(lobe, other)),
     );
     if (newLobes.length > 0) point.lobes = mergeTiedLobes(point.lobes.concat(newLobes));
@@ -76,16 +72,15 @@ export class PeakTracker {
   addPoint(point: PatternPoint, isLast: boolean, onProgress: ProgressCallback): void {
     const { surveyed, pending } = this;
     const { farField, solution, onPeak } = point;
-    const onStep = (): void => onProgress(0);
     const canFollow =
       surveyed !== null &&
       !isLast &&
       pending.length < MAX_TRACKED_POINT_COUNT &&
       estimateDrift(surveyed, point) <= this.maxDrift;
     const lobes = canFollow
-      ? followLobes(farField, (pending[pending.length - 1] ?? surveyed).lobes, onStep)
+      ? followLobes(farField, (pending[pending.length - 1] ?? surveyed).lobes)
       : findMajorLobes(farField, onProgress);
-    followBackward(pending, lobes, onStep);
+    followBackward(pending, lobes);
     pending.push({ farField, solution, onPeak, lobes });
     if (canFollow) return;
 
@@ -94,7 +89,6 @@ export class PeakTracker {
     this.maxDrift = MAX_FIELD_CHANGE * Math.sqrt(lobes[0].eirpW / farField.computeMaxEirpW());
     this.pending = [];
     for (const finished of pending) {
-      onStep();
       finished.onPeak(resolvePeakTies(finished.farField, finished.lobes[0]));
     }
   }

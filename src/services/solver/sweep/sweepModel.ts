@@ -71,7 +71,12 @@ class Sweep implements SweepProblem {
     if (!this.hasGain) return;
 
     const { mesh, model } = this.solver;
-    const farField = new FarField(this.geometry, currents, point.frequencyMHz);
+    const farField = new FarField(
+      this.geometry,
+      currents,
+      point.frequencyMHz,
+      this.reporter.control,
+    );
     const { inputW } = computePowerBudget(mesh, model, currents, point.frequencyMHz, () =>
       computeRadiatedPowerW(farField, onProgress),
     );
