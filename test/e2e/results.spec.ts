@@ -52,7 +52,7 @@ test('Acceptance check 5: Frequency sweep', async ({ page }) => {
 
   const markerPath = await page.getByTestId('sweep-points').getAttribute('d');
   expect(markerPath.match(/M/g)).toHaveLength(21);
-  const [, lowestMHz] = (await getSwrChart(page).getAttribute('aria-label')).match(/at (\S+) MHz/);
+  const [, lowestMHz] = (await getSwrChart(page).getAttribute('aria-label')).match(/at (\S+)\sMHz/);
   expect(Math.abs(Number(lowestMHz) - 14)).toBeLessThan(0.25);
 });
 

@@ -57,7 +57,7 @@ test('the drawing follows each key of the keypad', async ({ page }) => {
 test('a can that is too narrow shows the usable diameters', async ({ page }) => {
   await openTemplateForm(page, 'Cantenna');
   await fillNumberFields(page, { 'Can diameter': '60' });
-  await expect(page.getByRole('alert')).toContainText('Enter 80 mm to 93.4 mm');
+  await expect(page.getByRole('alert')).toContainText('Enter 80 to 93.4 mm');
   await expect(getButton(page, 'Generate')).toBeDisabled();
 });
 

@@ -82,7 +82,7 @@ test('Resonate trims an imported dipole in one tap', async ({ page }) => {
   await openInEditor(page, { wires: ['0, -5.6, 0, 0, 5.6, 0, 0.001, -1'] });
   await calculateProject(page);
   await tapButton(page, 'Resonate');
-  await expect(getVisibleText(page, /^Radiator: 11\.200 m → 10\.2\d\d m\.$/)).toBeVisible();
+  await expect(getVisibleText(page, /^Radiator: 11\.200\sm → 10\.2\d\d\sm\.$/)).toBeVisible();
   await expect.poll(async () => Number(await readMetric(page, 'SWR at 50 Ω'))).toBeLessThan(1.5);
 });
 

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { normalizeSpaces } from './normalizeSpaces';
 
 const ANIMATION_TIMEOUT_MS = 600;
 
@@ -47,7 +48,7 @@ export async function fillNumberFields(page, textByLabel) {
 /** The "value unit" text of the MetricDisplay with this label. */
 export async function readMetric(page, label) {
   const metric = page.getByLabel(`${label}: `).filter({ visible: true }).first();
-  return (await metric.getAttribute('aria-label')).split(': ')[1];
+  return normalizeSpaces(await metric.getAttribute('aria-label')).split(': ')[1];
 }
 
 /** Writes build/screenshots/NAME-THEME.png once transitions have ended. */

@@ -1,5 +1,9 @@
 import { useContext, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import type { FormattedValue, Quantity } from '../../services/units/quantity';
+import {
+  formatFieldValue,
+  type FormattedValue,
+  type Quantity,
+} from '../../services/units/quantity';
 import { useLatestRef } from '../layout/useLatestRef';
 import { AppText } from '../theme/AppText';
 import type { KeypadTarget } from './activeField';
@@ -7,6 +11,7 @@ import { BaseInput } from './BaseInput';
 import { FieldFrame, type FieldTextProps } from './FieldFrame';
 import { FieldGroupContext, focusAdjacentInput, type InputElement } from './FieldGroup';
 import { deleteBackward, replaceSelection, replaceText, type EditableText } from './textEditing';
+import { useFittedFontSize } from './useFittedFontSize';
 import { useTextSelection } from './useTextSelection';
 
 export interface NumberFieldProps extends FieldTextProps {
@@ -17,6 +22,7 @@ export interface NumberFieldProps extends FieldTextProps {
   onChangeValue: (value: number | null) => void;
   onEditingChange?: (isEditing: boolean) => void;
   placeholder?: string;
+  autoFocus?: boolean;
 }
 
 /** The typed text, with the value that it stands for. */
@@ -31,13 +37,14 @@ function getEditingText(value: number | null, draft: Draft | null, quantity: Qua
   return value === null || Number.isNaN(value) ? '' : quantity.formatInput(value);
 }
 
-/** Shows a rounded value at rest, and full precision while it is edited with the app's keypad. */
+/** Edited with the app's keypad. A calculated value shows more digits while the field is focused. */
 export function NumberField({
   value,
   quantity,
   onChangeValue,
   onEditingChange,
   placeholder,
+  autoFocus,
   ...textProps
 }: NumberFieldProps): ReactElement {
   const inputRef = useRef<InputElement>(null);
@@ -85,7 +92,8 @@ export function NumberField({
   const { number, unit }: FormattedValue =
     isFocused || value === null || Number.isNaN(value)
       ? { number: text, unit: quantity.getInputUnit(text) }
-      : quantity.formatValue(value);
+      : formatFieldValue(quantity, value);
+  const fitProps = useFittedFontSize(number);
 
   return (
     <FieldFrame {...textProps} isFocused={isFocused}>
@@ -95,12 +103,14 @@ export function NumberField({
         accessibilityHint={textProps.errorText ?? unit}
         keypadTarget={keypadTarget}
         placeholder={placeholder}
+        autoFocus={autoFocus}
         value={number}
         selectTextOnFocus
         selection={isFocused ? selection : undefined}
         onChangeText={text => editDraft(current => replaceText(current, text))}
         onFocusChange={handleFocusChange}
         {...selectionProps}
+        {...fitProps}
       />
       <AppText variant="caption" color="textSecondary" aria-hidden>
         {unit}

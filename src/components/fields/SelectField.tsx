@@ -1,12 +1,7 @@
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Touchable } from '../controls/Touchable';
 import { OptionSheet, type SheetOption } from '../sheets/OptionSheet';
-import { AppText } from '../theme/AppText';
-import { Icon } from '../theme/Icon';
-import { CONTROL_GAP, MIN_TOUCH_TARGET } from '../theme/metrics';
-import { FieldFrame, type FieldTextProps } from './FieldFrame';
+import type { FieldTextProps } from './FieldFrame';
+import { PickerField } from './PickerField';
 
 interface SelectFieldProps<Value> extends FieldTextProps {
   options: readonly SheetOption<Value>[];
@@ -23,20 +18,13 @@ export function SelectField<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
   return (
-    <FieldFrame {...textProps}>
-      <Touchable
-        aria-label={`${textProps.label}: ${selectedOption?.label}`}
+    <>
+      <PickerField
+        {...textProps}
+        valueText={selectedOption?.label ?? ''}
+        detail={selectedOption?.detail}
         onPress={() => setIsOpen(true)}
-        style={styles.row}
-      >
-        <AppText variant="fieldValue" numberOfLines={1} style={styles.value}>
-          {selectedOption?.label}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {selectedOption?.detail}
-        </AppText>
-        <Icon icon={ChevronsUpDown} color="textSecondary" size={16} />
-      </Touchable>
+      />
       {isOpen && (
         <OptionSheet
           title={textProps.label}
@@ -46,17 +34,6 @@ export function SelectField<Value>({
           onClose={() => setIsOpen(false)}
         />
       )}
-    </FieldFrame>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: CONTROL_GAP,
-  },
-  value: { flex: 1 },
-});

@@ -5,7 +5,7 @@ import { FREQUENCY_RANGE } from '../../services/units/valueRange';
 import { KeypadHost } from './KeypadHost';
 import { ValidatedNumberField } from './ValidatedNumberField';
 
-const INITIAL_MHZ = 14.21234;
+const INITIAL_MHZ = 14.2123412345;
 
 const getInput = () => screen.getByLabelText('Frequency');
 
@@ -33,7 +33,7 @@ async function pressKeys(names) {
   for (const name of names) await fireEvent.press(screen.getByRole('button', { name }));
 }
 
-test('a focused field shows its value at full precision', async () => {
+test('a focused field shows more digits of a calculated value', async () => {
   await renderFocusedField();
   expect(getInput()).toHaveDisplayValue('14.21234');
 });

@@ -1,7 +1,7 @@
 import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useContext, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
@@ -47,13 +47,14 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
-  const { hostHeight, registerModalSheet } = useContext(SheetHostContext);
+  const id = useId();
+  const { hostHeight, registerSheet } = useContext(SheetHostContext);
   const maxHeight = hostHeight - useSafeAreaInsets().top - TOP_MARGIN - SHEET_HANDLE_HEIGHT;
   const marginHorizontal = Math.max((useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2, 0);
   const bottomPadding = useBottomPadding();
 
   useBackHandler(onClose);
-  useEffect(() => (isModal ? registerModalSheet() : undefined), [isModal, registerModalSheet]);
+  useEffect(() => registerSheet({ id, isModal }), [id, isModal, registerSheet]);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
@@ -80,8 +81,8 @@ export function BottomSheet({
       onDismiss={handleDismiss}
     >
       <BottomSheetView>
-        <View
-          role="dialog"
+        <SheetDialog
+          sheetId={id}
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={{ maxHeight, paddingBottom: footer ? 0 : bottomPadding }}
@@ -98,10 +99,20 @@ export function BottomSheet({
             </ScrollArea>
             {footer && <ActionBar>{footer}</ActionBar>}
           </IsOnSurfaceContext>
-        </View>
+        </SheetDialog>
       </BottomSheetView>
     </BottomSheetModal>
   );
+}
+
+/** Ignores touches while the sheet closes, so that a double tap cannot run its action twice. */
+function SheetDialog({
+  sheetId,
+  style,
+  ...viewProps
+}: ViewProps & { sheetId: string }): ReactElement {
+  const isOpen = useContext(SheetHostContext).openSheets.some(sheet => sheet.id === sheetId);
+  return <View role="dialog" {...viewProps} style={[style, !isOpen && styles.closing]} />;
 }
 
 const styles = StyleSheet.create({
@@ -112,4 +123,5 @@ const styles = StyleSheet.create({
     paddingRight: 8,
   },
   content: { paddingVertical: 4 },
+  closing: { pointerEvents: 'none' },
 });

@@ -10,16 +10,25 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../layout/useLayoutSize';
 
+interface OpenSheet {
+  id: string;
+  /** A modal sheet hides the screen from screen readers. */
+  isModal: boolean;
+}
+
 interface SheetHostState {
   /** The height above the keypad or keyboard; 0 before the first layout. */
   hostHeight: number;
-  /** Hides the screen from screen readers until the returned function is called. */
-  registerModalSheet: () => () => void;
+  /** Excludes a sheet that is still visible during its closing animation. */
+  openSheets: OpenSheet[];
+  /** Returns the function that unregisters the sheet. */
+  registerSheet: (sheet: OpenSheet) => () => void;
 }
 
 export const SheetHostContext = createContext<SheetHostState>({
   hostHeight: 0,
-  registerModalSheet: () => () => {},
+  openSheets: [],
+  registerSheet: () => () => {},
 });
 
 /**
@@ -28,21 +37,22 @@ export const SheetHostContext = createContext<SheetHostState>({
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const { height, onLayout } = useLayoutSize();
-  const [modalSheetCount, setModalSheetCount] = useState(0);
-  const registerModalSheet = useCallback(() => {
-    setModalSheetCount(count => count + 1);
-    return () => setModalSheetCount(count => count - 1);
+  const [openSheets, setOpenSheets] = useState<OpenSheet[]>([]);
+  const registerSheet = useCallback((sheet: OpenSheet) => {
+    setOpenSheets(sheets => [...sheets, sheet]);
+    return () => setOpenSheets(sheets => sheets.filter(otherSheet => otherSheet !== sheet));
   }, []);
   const hostState = useMemo(
-    () => ({ hostHeight: height, registerModalSheet }),
-    [height, registerModalSheet],
+    () => ({ hostHeight: height, openSheets, registerSheet }),
+    [height, openSheets, registerSheet],
   );
+  const hasModalSheet = openSheets.some(sheet => sheet.isModal);
 
   return (
     <View style={styles.container} onLayout={onLayout}>
       <SheetHostContext value={hostState}>
         <BottomSheetModalProvider>
-          <View collapsable={false} aria-hidden={modalSheetCount > 0} style={styles.container}>
+          <View collapsable={false} aria-hidden={hasModalSheet} style={styles.container}>
             {children}
           </View>
         </BottomSheetModalProvider>

@@ -1,3 +1,4 @@
+import { normalizeSpaces } from '../../../test/support/normalizeSpaces';
 import { createUnits } from '../../services/units/quantities';
 import { getCorrectionText } from './correctionText';
 
@@ -15,7 +16,7 @@ function describeChange(changeM, { lengthUnit = 'metric', wireDiameterMm = 2 } =
     frequencyMHz: 7.1,
     wireDiameterMm,
   });
-  return `${title}${amount}. ${message}`;
+  return normalizeSpaces(`${title}${amount}. ${message}`);
 }
 
 test('a change of the whole dipole is divided between its legs', () => {

@@ -30,7 +30,7 @@ function renderReopenedMoxon({ name = '20 m Moxon', isEdited = false } = {}) {
 test('an invalid field disables Generate', async () => {
   await renderDipoleForm();
   await fireEvent.changeText(screen.getByLabelText('Design frequency'), '3001');
-  expect(screen.getByText('Enter 0.01 MHz to 3000 MHz')).toBeOnTheScreen();
+  expect(screen.getByText('Enter 0.01 to 3000 MHz')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled();
 });
 

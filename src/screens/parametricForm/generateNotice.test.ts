@@ -14,7 +14,7 @@ test('an untrimmed antenna gets only its feed advice', async () => {
 test('a trim names its causes and both lengths', async () => {
   const notice = await createNotice('inverted-v', { groundHeightM: 6, insulationMaterial: 'pvc' });
   expect(notice).toMatch(
-    /^Trimmed for the height and the insulation\. Each leg: \d\.\d{3} m → \d\.\d{3} m\./,
+    /^Trimmed for the height and the insulation\. Each leg: \d\.\d{3}\sm → \d\.\d{3}\sm\./,
   );
 });
 

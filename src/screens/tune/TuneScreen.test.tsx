@@ -19,7 +19,7 @@ test('a screen reader adjusts a slider by one step', async () => {
   const event = { nativeEvent: { actionName: 'increment' } };
   await fireEvent(screen.getByRole('slider', { name: 'Radiator' }), 'accessibilityAction', event);
   expect(screen.getByRole('slider', { name: 'Radiator' })).toHaveAccessibilityValue({
-    text: '10.250 m',
+    text: '10.250\u00a0m',
   });
 });
 

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import { importSections } from '../../../test/support/maaFiles';
+import { normalizeSpaces } from '../../../test/support/normalizeSpaces';
 import { createFormModel } from '../../../test/support/templateModels';
 import {
   importReferenceModel,
@@ -19,11 +20,11 @@ function describeModel(model, lengthUnit = 'metric') {
 
 function listCuts(model, lengthUnit) {
   return describeModel(model, lengthUnit).cutItems.map(({ count, length, note }) =>
-    `${count} × ${joinFormattedValue(length)} ${note}`.trim(),
+    normalizeSpaces(`${count} × ${joinFormattedValue(length)} ${note}`).trim(),
   );
 }
 
-const formatRow = ({ label, value }) => `${label}: ${joinFormattedValue(value)}`;
+const formatRow = ({ label, value }) => normalizeSpaces(`${label}: ${joinFormattedValue(value)}`);
 
 function listTableRows(model, title) {
   return describeModel(model)

@@ -1,7 +1,9 @@
+import { clampValue, roundToDigits } from '../model/scalars';
+
 export const MINUS_SIGN = '−';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
-const EDITING_SIGNIFICANT_DIGITS = 9;
+const DEFAULT_DIGIT_COUNT = 9;
 const MAX_DECIMAL_COUNT = 20;
 
 /** Accepts a point or a comma as the decimal separator, and either minus. Otherwise returns NaN. */
@@ -26,12 +28,14 @@ export function formatSignedDecimal(value: number, decimalCount: number): string
 /** The number of decimals that shows `value` with digitCount significant digits. */
 export function getDecimalCount(value: number, digitCount: number): number {
   if (value === 0) return 0;
-  const integerDigitCount = Math.floor(Math.log10(Math.abs(value))) + 1;
-  return Math.min(Math.max(digitCount - integerDigitCount, 0), MAX_DECIMAL_COUNT);
+  // Rounding can add an integer digit: 9.996 has three significant digits as 10.0.
+  const magnitude = Math.abs(roundToDigits(value, digitCount));
+  const integerDigitCount = Math.floor(Math.log10(magnitude)) + 1;
+  return clampValue(digitCount - integerDigitCount, 0, MAX_DECIMAL_COUNT);
 }
 
 /** Shows up to digitCount significant digits, with no exponent and no trailing zeros. */
-export function formatSignificant(value: number, digitCount = EDITING_SIGNIFICANT_DIGITS): string {
+export function formatSignificant(value: number, digitCount = DEFAULT_DIGIT_COUNT): string {
   const text = formatDecimal(value, getDecimalCount(value, digitCount));
   return text.includes('.') ? text.replace(/\.?0+$/, '') : text;
 }

@@ -11,9 +11,11 @@ test.each([
   ['16′ 10 5/8″', 5.146675],
   ['6.5"', 0.1651],
   ['3/4″', 0.01905],
+  ['18″', 0.4572],
+  ['1.5', 0.4572],
   ['−1′ 6″', -0.4572],
 ])('parseFeetInchesM reads %s as %d m', (text, expectedM) => {
-  expect(parseFeetInchesM(text, METERS_PER_FOOT)).toBeCloseTo(expectedM, 9);
+  expect(parseFeetInchesM(text, METERS_PER_FOOT)).toBe(expectedM);
 });
 
 test.each(['', '1/0', "1' 2' 3", "1' -2", 'ft'])('parseFeetInchesM returns NaN for "%s"', text => {

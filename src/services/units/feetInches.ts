@@ -1,3 +1,4 @@
+import { roundToDigits } from '../model/scalars';
 import { MINUS_SIGN, parseDecimal } from './decimal';
 
 export const METERS_PER_INCH = 0.0254;
@@ -34,12 +35,16 @@ export function hasImperialMark(text: string): boolean {
   return FOOT_MARK.test(text) || INCH_MARK.test(text.trim());
 }
 
-/** Parses `16′ 10 5/8″`, `16 ft 10 in` or `6.5"` into metres. A bare number is in defaultUnitM. */
+/**
+ * Parses `16′ 10 5/8″`, `16 ft 10 in` or `6.5"` into metres. A bare number is in defaultUnitM.
+ * Equal lengths, such as 18″ and 1.5 ft, give identical numbers, so that their wire ends join.
+ */
 export function parseFeetInchesM(text: string, defaultUnitM: number): number {
   const trimmedText = text.trim();
-  return /^[-−]/.test(trimmedText)
+  const lengthM = /^[-−]/.test(trimmedText)
     ? -parseUnsignedLengthM(trimmedText.slice(1), defaultUnitM)
     : parseUnsignedLengthM(trimmedText, defaultUnitM);
+  return roundToDigits(lengthM);
 }
 
 /** Formats numerator ÷ denominator, where the denominator is a power of two, as `10 5/8`. */

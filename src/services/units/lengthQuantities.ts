@@ -1,3 +1,4 @@
+import { roundToDigits } from '../model/scalars';
 import {
   formatFeetInches,
   hasImperialMark,
@@ -16,6 +17,8 @@ export const INCH_KEYS: UnitKey[] = [
 ];
 
 const FEET_AND_INCH_KEYS: UnitKey[] = [{ label: 'ft', text: '′ ' }, ...INCH_KEYS];
+
+const MAX_INCH_DENOMINATOR = 64;
 
 interface LengthResolution {
   maxFrequencyMHz: number;
@@ -52,12 +55,20 @@ function createImperialQuantity(usesInches: boolean, decimalCount: number): Quan
 }
 
 function createFractionalQuantity(usesInches: boolean, denominator: number): Quantity {
+  const decimalQuantity = createImperialQuantity(usesInches, 0);
+  const includesFeet = !usesInches;
   return {
-    ...createImperialQuantity(usesInches, 0),
+    ...decimalQuantity,
     formatValue: lengthM => ({
-      number: formatFeetInches(lengthM, { denominator, includesFeet: !usesInches }),
+      number: formatFeetInches(lengthM, { denominator, includesFeet }),
       unit: '',
     }),
+    // 16′ 10″ is edited as it was typed, not as 16.83333 ft.
+    formatInput(lengthM) {
+      const text = formatFeetInches(lengthM, { denominator: MAX_INCH_DENOMINATOR, includesFeet });
+      const isExact = roundToDigits(decimalQuantity.parseInput(text)) === roundToDigits(lengthM);
+      return isExact ? text : decimalQuantity.formatInput(lengthM);
+    },
   };
 }
 
@@ -80,7 +91,12 @@ export function createCoordinateQuantity(lengthUnit: LengthUnit, frequencyMHz: n
 
 /** A mast height or cable length, whatever the frequency. Stored in m. */
 export function createDistanceQuantity(lengthUnit: LengthUnit): Quantity {
-  return lengthUnit === 'imperial'
-    ? createFractionalQuantity(false, 2)
-    : createDecimalQuantity('m', { digitCount: 4 });
+  if (lengthUnit === 'metric') return createDecimalQuantity('m', { digitCount: 4 });
+  const coarseQuantity = createFractionalQuantity(false, 2);
+  const fineQuantity = createFractionalQuantity(false, 32);
+  return {
+    ...coarseQuantity,
+    formatValue: lengthM =>
+      (Math.abs(lengthM) < METERS_PER_FOOT ? fineQuantity : coarseQuantity).formatValue(lengthM),
+  };
 }

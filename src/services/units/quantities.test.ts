@@ -1,20 +1,20 @@
-import { createUnits, formatImpedance, formatSwr } from './quantities';
+import { createUnits, formatImpedance, formatSwr, QUANTITIES } from './quantities';
 import { formatQuantity } from './quantity';
 
 const metric = createUnits({ lengthUnit: 'metric', gainUnit: 'dBi' });
 const imperial = createUnits({ lengthUnit: 'imperial', gainUnit: 'dBd' });
 
 test.each([
-  [0.137, 1066.8412, '1066.84 m'],
-  [14.2, 10.24312, '10.243 m'],
-  [145, 0.9662, '966 mm'],
-  [2437, 0.05563, '55.6 mm'],
+  [0.137, 1066.8412, '1066.84\u00a0m'],
+  [14.2, 10.24312, '10.243\u00a0m'],
+  [145, 0.9662, '966\u00a0mm'],
+  [2437, 0.05563, '55.6\u00a0mm'],
 ])('at %d MHz a length of %d m reads "%s"', (frequencyMHz, lengthM, expected) => {
   expect(formatQuantity(metric.getLengthQuantity(frequencyMHz), lengthM)).toBe(expected);
 });
 
 test('an imperial VHF length is in inches only', () => {
-  expect(formatQuantity(imperial.getLengthQuantity(145), 0.9668)).toBe('38 1/16″');
+  expect(formatQuantity(imperial.getLengthQuantity(145), 0.9668)).toBe('38\u00a01/16″');
 });
 
 test.each([
@@ -29,7 +29,7 @@ test.each([
 });
 
 test('a standard wire diameter displays as its gauge', () => {
-  expect(formatQuantity(imperial.wireDiameter, 1.628)).toBe('14 AWG');
+  expect(formatQuantity(imperial.wireDiameter, 1.628)).toBe('14\u00a0AWG');
 });
 
 test('the input text of a one-inch tube does not parse as gauge 1', () => {
@@ -53,8 +53,26 @@ test.each([
 
 test.each([
   [1.123, '1.12'],
+  [9.996, '10.0'],
   [25.46, '25.5'],
   [2000, '∞'],
 ])('formatSwr writes %d as "%s"', (swr, expected) => {
   expect(formatSwr(swr)).toBe(expected);
+});
+
+test.each([
+  [14.20049, '14.200'],
+  [0.137, '0.137'],
+  [0.1357, '0.1357'],
+])('a frequency of %d MHz reads "%s"', (frequencyMHz, expected) => {
+  expect(QUANTITIES.frequency.formatValue(frequencyMHz).number).toBe(expected);
+});
+
+test('an imperial height of 5 mm does not read as zero', () => {
+  expect(formatQuantity(imperial.distance, 0.005)).toBe('3/16″');
+});
+
+test('a length typed in feet and inches is edited in that form', () => {
+  const { formatInput, parseInput } = imperial.getLengthQuantity(14.2);
+  expect(formatInput(parseInput('16′ 10 5/8″'))).toBe('16′ 10 5/8″');
 });

@@ -1,3 +1,4 @@
+import { clampValue } from '../model/scalars';
 import { isSwrInfinite } from '../rf/swr';
 import { formatDecimal, getDecimalCount, MINUS_SIGN } from './decimal';
 import { METERS_PER_FOOT } from './feetInches';
@@ -27,7 +28,7 @@ export function formatSwr(swr: number): string {
 
 /** The decimals that show two significant digits of valueOhm, down to 0.1 mΩ. */
 function getOhmDecimalCount(valueOhm: number, minDecimalCount: number): number {
-  return Math.min(Math.max(minDecimalCount, getDecimalCount(valueOhm, 2)), 4);
+  return clampValue(getDecimalCount(valueOhm, 2), minDecimalCount, 4);
 }
 
 /** "52.2 + j5.2". A resistance or an impedance under 1 Ω keeps two significant digits. */
@@ -43,9 +44,19 @@ export function formatImpedance({ zR, zX }: { zR: number; zX: number }): Formatt
   };
 }
 
+/** Resolves 1 kHz, and 100 Hz below 1 MHz, where a whole band can be 2 kHz wide. */
+const FREQUENCY_QUANTITY: Quantity = {
+  ...createDecimalQuantity('MHz', { decimalCount: 3 }),
+  formatValue(frequencyMHz) {
+    const fineNumber = formatDecimal(frequencyMHz, 4);
+    const isFine = frequencyMHz < 1 && !fineNumber.endsWith('0');
+    return { number: isFine ? fineNumber : formatDecimal(frequencyMHz, 3), unit: 'MHz' };
+  },
+};
+
 /** The quantities that no setting changes. */
 export const QUANTITIES = {
-  frequency: createDecimalQuantity('MHz', { decimalCount: 3 }),
+  frequency: FREQUENCY_QUANTITY,
   impedance: createDecimalQuantity('Ω', { digitCount: 4 }),
   inductance: createDecimalQuantity('µH', { digitCount: 4 }),
   capacitance: createDecimalQuantity('pF', { digitCount: 4 }),

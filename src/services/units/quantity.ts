@@ -1,3 +1,4 @@
+import { roundToDigits } from '../model/scalars';
 import { formatDecimal, formatSignificant, parseDecimal } from './decimal';
 
 /** The two parts are separate because the unit is set in a smaller type style. */
@@ -14,7 +15,9 @@ export interface UnitKey {
 
 /** Converts between a stored value and the text that users read and type. */
 export interface Quantity {
-  /** The size of one displayed unit in stored units, for example 0.001 for mm stored as m. */
+  /** The unit in which a decimal number is typed. */
+  unit: string;
+  /** The size of `unit` in stored units, for example 0.001 for mm stored as m. */
   unitSize: number;
   /** A module-level constant, because the keypad compares it by identity. */
   unitKeys: UnitKey[];
@@ -28,11 +31,30 @@ export interface Quantity {
 }
 
 const NO_UNIT_KEYS: UnitKey[] = [];
+const NO_BREAK_SPACE = '\u00a0';
+/** A value with more significant digits than this was calculated or converted, not typed. */
+const MAX_TYPED_DIGIT_COUNT = 8;
+const CALCULATED_DIGIT_COUNT = 7;
+/** A smaller magnitude is binary rounding error, such as that of cos 90°. */
+const MIN_INPUT_MAGNITUDE = 1e-10;
+const MAX_RELATIVE_ROUNDING_ERROR = 0.01;
+const SMALL_VALUE_DIGIT_COUNT = 3;
 
 type Precision = { decimalCount: number } | { digitCount: number };
 
+function hasTypedPrecision(value: number): boolean {
+  return roundToDigits(value, MAX_TYPED_DIGIT_COUNT) === roundToDigits(value);
+}
+
+function formatInputNumber(value: number, calculatedDigitCount: number): string {
+  if (Math.abs(value) < MIN_INPUT_MAGNITUDE) return '0';
+  const digitCount = hasTypedPrecision(value) ? MAX_TYPED_DIGIT_COUNT : calculatedDigitCount;
+  return formatSignificant(value, digitCount);
+}
+
 export function createDecimalQuantity(unit: string, precision: Precision, unitSize = 1): Quantity {
   return {
+    unit,
     unitSize,
     unitKeys: NO_UNIT_KEYS,
     formatValue: value => ({
@@ -42,14 +64,30 @@ export function createDecimalQuantity(unit: string, precision: Precision, unitSi
           : formatSignificant(value / unitSize, precision.digitCount),
       unit,
     }),
-    formatInput: value => formatSignificant(value / unitSize),
-    parseInput: text => parseDecimal(text) * unitSize,
+    formatInput: value => formatInputNumber(value / unitSize, CALCULATED_DIGIT_COUNT),
+    parseInput: text => roundToDigits(parseDecimal(text) * unitSize),
     getInputUnit: () => unit,
   };
 }
 
+/**
+ * What a field shows while it is not being edited: `formatValue`, unless that would alter a typed
+ * value (7.0385 MHz) or round a small one by more than 1% (0.0004 m).
+ */
+export function formatFieldValue(quantity: Quantity, value: number): FormattedValue {
+  const rounded = quantity.formatValue(value);
+  const { unit, unitSize, formatInput, parseInput } = quantity;
+  const roundedValue = parseInput(rounded.number);
+  const isExact = formatInput(roundedValue) === formatInput(value);
+  const isClose = Math.abs(roundedValue / value - 1) <= MAX_RELATIVE_ROUNDING_ERROR;
+  if (isExact || (isClose && !hasTypedPrecision(value / unitSize))) return rounded;
+  return { number: formatInputNumber(value / unitSize, SMALL_VALUE_DIGIT_COUNT), unit };
+}
+
+/** Every space in the result is a no-break space, so that a line never wraps inside a value. */
 export function joinFormattedValue({ number, unit }: FormattedValue): string {
-  return ['', '°', '%'].includes(unit) ? number + unit : `${number} ${unit}`;
+  const text = ['', '°', '%'].includes(unit) ? number + unit : `${number} ${unit}`;
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** One string for running text, for example "14.200 MHz". */

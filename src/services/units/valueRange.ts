@@ -1,5 +1,6 @@
 import { MAX_FREQUENCY_MHZ, MIN_FREQUENCY_MHZ } from '../model/limits';
-import { formatQuantity, type Quantity } from './quantity';
+import { formatSignificant, getDecimalCount } from './decimal';
+import { joinFormattedValue, type Quantity } from './quantity';
 
 /** An omitted limit is unbounded. */
 export interface ValueRange {
@@ -15,6 +16,11 @@ export const FREQUENCY_RANGE: ValueRange = {
   maximum: MAX_FREQUENCY_MHZ,
 };
 
+/** A limit with a longer text is rounded. */
+const MAX_EXACT_LENGTH = 6;
+/** Only a narrow range needs more than the first. */
+const LIMIT_DIGIT_COUNTS = [3, 4, 5, 6];
+
 /** `value` is what a NumberField reports: null when empty and NaN when unparsable. */
 export function isInRange(value: number | null, range: ValueRange): value is number {
   const { minimum = -Infinity, maximum = Infinity, excludesMinimum, isInteger } = range;
@@ -23,19 +29,40 @@ export function isInRange(value: number | null, range: ValueRange): value is num
   return (excludesMinimum ? value > minimum : value >= minimum) && value <= maximum;
 }
 
+/** A short decimal number that is itself within the limits, so that typing it is accepted. */
+function formatLimit(
+  limitName: 'minimum' | 'maximum',
+  range: ValueRange,
+  { unitSize, parseInput }: Quantity,
+): string | null {
+  const storedLimit = range[limitName];
+  if (storedLimit === undefined) return null;
+  const limit = storedLimit / unitSize;
+  const roundInward = limitName === 'minimum' ? Math.ceil : Math.floor;
+  const roundedTexts = LIMIT_DIGIT_COUNTS.map(digitCount => {
+    const scale = 10 ** getDecimalCount(limit, digitCount);
+    return formatSignificant(roundInward(limit * scale) / scale);
+  });
+  const exactText = formatSignificant(limit);
+  const texts = exactText.length > MAX_EXACT_LENGTH ? roundedTexts : [exactText, ...roundedTexts];
+  const closedRange = { ...range, excludesMinimum: false };
+  return texts.find(text => isInRange(parseInput(text), closedRange)) ?? exactText;
+}
+
 function describeRange(range: ValueRange, quantity: Quantity): string {
-  const [minimum, maximum] = [range.minimum, range.maximum].map(limit =>
-    // Trailing zeros are noise in a limit: "3000 MHz", not "3000.000 MHz".
-    limit === undefined
-      ? null
-      : formatQuantity(quantity, limit).replace(/(\.\d*[1-9])0+\b|\.0+\b/, '$1'),
-  );
-  if (minimum === null) return maximum === null ? 'a number' : `${maximum} or less`;
-  if (maximum === null)
-    return range.excludesMinimum ? `more than ${minimum}` : `${minimum} or more`;
+  const minimum = formatLimit('minimum', range, quantity);
+  const maximum = formatLimit('maximum', range, quantity);
+  const appendUnit = (number: string): string =>
+    joinFormattedValue({ number, unit: quantity.unit });
+  if (minimum === null) return maximum === null ? 'a number' : `${appendUnit(maximum)} or less`;
+  if (maximum === null) {
+    return range.excludesMinimum
+      ? `more than ${appendUnit(minimum)}`
+      : `${appendUnit(minimum)} or more`;
+  }
   return range.excludesMinimum
-    ? `more than ${minimum}, up to ${maximum}`
-    : `${minimum} to ${maximum}`;
+    ? `more than ${minimum}, up to ${appendUnit(maximum)}`
+    : `${minimum} to ${appendUnit(maximum)}`;
 }
 
 /** The inline message for a value outside `range`; null when the value is valid. */

@@ -34,7 +34,7 @@ test('tapping a figure explains it', async () => {
 test('the gain follows the dBd setting', async () => {
   const { settingsStore } = await renderResults();
   await act(() => settingsStore.updateSettings({ gainUnit: 'dBd' }));
-  expect(readFigure('Gain')).toBe('0.0 dBd');
+  expect(readFigure('Gain')).toBe('0.0\u00a0dBd');
 });
 
 test('Open in Matching passes the impedance and frequency', async () => {

@@ -36,7 +36,7 @@ async function typeMeasurement(text) {
 test.each([
   [{ Start: '14', Stop: '14' }, 'Stop must be above start'],
   [{ Start: '15', Stop: '13' }, 'Stop must be above start'],
-  [{ Stop: '3001' }, 'Enter 0.01 MHz to 3000 MHz'],
+  [{ Stop: '3001' }, 'Enter 0.01 to 3000 MHz'],
   [{ Steps: '1' }, 'Enter a whole number, 2 to 201'],
   [{ Steps: '202' }, 'Enter a whole number, 2 to 201'],
 ])('%j is an inline error that disables Run sweep', async (textByLabel, expectedText) => {
