@@ -12,16 +12,11 @@ import { ScrollArea } from '../../components/layout/ScrollArea';
 import { ValueRow } from '../../components/layout/ValueRow';
 import { Viewport } from '../../components/layout/Viewport';
 import { supplyFrequency, type MaaImport } from '../../services/formats/maa/importMaa';
+import { GROUND_NAMES } from '../../services/model/groundNames';
 import { MAX_NAME_LENGTH } from '../../services/model/limits';
-import type { GroundType, ProjectDraft } from '../../services/model/types';
+import type { ProjectDraft } from '../../services/model/types';
 import { QUANTITIES } from '../../services/units/quantities';
 import { FREQUENCY_RANGE, getRangeErrorText, isInRange } from '../../services/units/valueRange';
-
-const GROUND_LABELS: Record<GroundType, string> = {
-  free: 'Free space',
-  perfect: 'Perfect ground',
-  real: 'Real ground',
-};
 
 interface ModelPreviewProps {
   maaImport: MaaImport;
@@ -81,7 +76,7 @@ export function ModelPreview({ maaImport, onConfirm, onCancel }: ModelPreviewPro
             {geometry.loads.length > 0 && (
               <ValueRow label="Loads" value={String(geometry.loads.length)} />
             )}
-            <ValueRow label="Ground" value={GROUND_LABELS[environment.groundType]} isLast />
+            <ValueRow label="Ground" value={GROUND_NAMES[environment.groundType]} isLast />
           </View>
           {maaImport.notes.map(note => (
             <InlineAlert key={note} message={note} />

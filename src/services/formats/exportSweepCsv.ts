@@ -1,7 +1,7 @@
 import { csvFormatRows } from 'd3-dsv';
 import type { OutputFile } from '../appServices';
+import { roundToDigits } from '../model/scalars';
 import type { SweepPoint } from '../solver/resultTypes';
-import { roundToDigits } from './fileNumbers';
 import { createTextFile } from './outputFile';
 
 /** ASCII, because spreadsheets guess the encoding of a CSV file. */

@@ -5,8 +5,3 @@ export function parseFileNumber(token: string): number | null {
   const value = NUMBER_PATTERN.test(token) ? Number(token) + 0 : NaN;
   return Number.isFinite(value) ? value : null;
 }
-
-/** The default removes the binary rounding error of a unit conversion, and nothing more. */
-export function roundToDigits(value: number, digitCount = 12): number {
-  return Number(value.toPrecision(digitCount));
-}

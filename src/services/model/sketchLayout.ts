@@ -3,6 +3,7 @@ import { computeBounds, type Bounds } from './bounds';
 import { findElements, isGrounded, isInsulator } from './connectivity';
 import { tracePolylines } from './polylines';
 import { VIEW_ANGLES, type ViewAngles } from './projection';
+import { RADIANS_PER_DEGREE } from './scalars';
 import type { Environment, Model, Wire, WirePosition } from './types';
 import {
   computeDistance,
@@ -82,7 +83,7 @@ function findFaceOnAngles(wires: Wire[], { size, longestSideM }: Bounds): ViewAn
   const isPlanar = offsets.every(
     ({ x, y }) => Math.abs(x * Math.cos(azimuthRad) + y * Math.sin(azimuthRad)) <= toleranceM,
   );
-  return isPlanar ? { azimuthDeg: (azimuthRad * 180) / Math.PI, elevationDeg: 0 } : null;
+  return isPlanar ? { azimuthDeg: azimuthRad / RADIANS_PER_DEGREE, elevationDeg: 0 } : null;
 }
 
 /** The line through the centres of the elements that are spaced along X; null without two. */
@@ -102,7 +103,7 @@ export function findBoom(wires: Wire[], { longestSideM }: Bounds): Vector3[] | n
 function findGroundLine(bounds: Bounds, { azimuthDeg }: ViewAngles): Vector3[] {
   const { center, size, minimum, longestSideM } = bounds;
   const halfLengthM = Math.max(size.x / 2, size.y / 2, GROUND_LINE_OVERHANG * longestSideM) * 1.2;
-  const azimuthRad = (azimuthDeg * Math.PI) / 180;
+  const azimuthRad = azimuthDeg * RADIANS_PER_DEGREE;
   return [-halfLengthM, halfLengthM].map(offsetM => ({
     x: center.x - offsetM * Math.sin(azimuthRad),
     y: center.y + offsetM * Math.cos(azimuthRad),

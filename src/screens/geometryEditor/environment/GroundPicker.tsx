@@ -6,13 +6,10 @@ import { Columns } from '../../../components/layout/Columns';
 import { AppText } from '../../../components/theme/AppText';
 import { RADII } from '../../../components/theme/metrics';
 import { createStylesHook, useColors } from '../../../components/theme/theme';
+import { GROUND_NAMES } from '../../../services/model/groundNames';
 import type { GroundType } from '../../../services/model/types';
 
-const GROUND_OPTIONS = [
-  { value: 'free', label: 'Free space' },
-  { value: 'perfect', label: 'Perfect ground' },
-  { value: 'real', label: 'Real ground' },
-] as const;
+const GROUND_TYPES = Object.keys(GROUND_NAMES) as GroundType[];
 
 const SOIL_HATCHING = `M4 38${'l6-8m1 8'.repeat(7)}l6-8`;
 
@@ -26,17 +23,17 @@ export function GroundPicker({ value, onChange }: GroundPickerProps): ReactEleme
   return (
     <View role="radiogroup" aria-label="Ground">
       <Columns>
-        {GROUND_OPTIONS.map(option => (
+        {GROUND_TYPES.map(groundType => (
           <Touchable
-            key={option.value}
+            key={groundType}
             role="radio"
-            aria-checked={option.value === value}
-            onPress={() => onChange(option.value)}
-            style={[styles.tile, option.value === value && styles.selectedTile]}
+            aria-checked={groundType === value}
+            onPress={() => onChange(groundType)}
+            style={[styles.tile, groundType === value && styles.selectedTile]}
           >
-            <GroundIcon groundType={option.value} />
+            <GroundIcon groundType={groundType} />
             <AppText variant="label" align="center">
-              {option.label}
+              {GROUND_NAMES[groundType]}
             </AppText>
           </Touchable>
         ))}

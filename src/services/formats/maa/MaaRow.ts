@@ -1,3 +1,4 @@
+import { clampValue } from '../../model/scalars';
 import { parseFileNumber } from '../fileNumbers';
 import { getLinesAround, type TextLine } from '../textLines';
 import { MaaError, type MaaFault } from './maaError';
@@ -47,7 +48,7 @@ export class MaaRow {
   /** Checks that 1 to maxPairCount whole pairs of fields start at firstFieldIndex, and counts them. */
   countPairs(firstFieldIndex: number, maxPairCount: number): number {
     const startedPairCount = Math.ceil((this.fields.length - firstFieldIndex) / 2);
-    const pairCount = Math.min(Math.max(startedPairCount, 1), maxPairCount);
+    const pairCount = clampValue(startedPairCount, 1, maxPairCount);
     this.checkFieldCount(firstFieldIndex + 2 * pairCount);
     return pairCount;
   }

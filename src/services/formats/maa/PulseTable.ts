@@ -7,9 +7,9 @@ import {
 } from '../../model/connectivity';
 import { computeMmanaSegmentRuns, getMmanaSegmentation } from '../../model/mmanaSegmentation';
 import type { WireEnd } from '../../model/modelIssue';
+import { clampValue, roundToDigits } from '../../model/scalars';
 import type { Environment, Wire, WirePosition } from '../../model/types';
 import { getWireLengthM } from '../../model/wireGeometry';
-import { roundToDigits } from '../fileNumbers';
 import { ANCHOR_POSITIONS_PCT, type PulseAnchor, type RelativePosition } from './maaPosition';
 
 /** MMANA-GAL substitutes this for a frequency of 0. */
@@ -85,7 +85,7 @@ export class PulseTable {
   findNearestPulse({ wireIndex, positionPct }: WirePosition): Pulse | undefined {
     const candidates = this.getRuns(wireIndex).map(({ firstIndex, count, firstPct, stepPct }) => {
       const stepCount = Math.round((positionPct - firstPct) / stepPct);
-      const indexInRun = Math.min(Math.max(stepCount, 0), count - 1);
+      const indexInRun = clampValue(stepCount, 0, count - 1);
       return {
         pulseIndex: firstIndex + indexInRun,
         positionPct: roundToDigits(firstPct + indexInRun * stepPct),

@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
+import { roundToDigits } from '../../model/scalars';
 import type { Load } from '../../model/types';
-import { roundToDigits } from '../fileNumbers';
 import { computeTotalResistanceOhm } from '../loadResistance';
 import {
   convertRlcToLaplace,

@@ -1,5 +1,5 @@
+import { roundToDigits } from '../../model/scalars';
 import type { LaplaceLoad, RlcLoad, RxLoad, WirePosition } from '../../model/types';
-import { roundToDigits } from '../fileNumbers';
 
 export type RlcCircuit = Omit<RlcLoad, keyof WirePosition>;
 export type LaplaceCircuit = Omit<LaplaceLoad, keyof WirePosition>;

@@ -1,6 +1,6 @@
 import { cross, range } from 'd3-array';
+import { roundToDigits } from '../../model/scalars';
 import type { Geometry, Wire } from '../../model/types';
-import { roundToDigits } from '../fileNumbers';
 
 /** A grid of copies of the whole model, centred in Y. `alignment` applies to Z. */
 export interface MaaStack {

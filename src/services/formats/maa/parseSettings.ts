@@ -3,9 +3,9 @@ import {
   type MaaSettings,
   type MmanaSegmentation,
 } from '../../model/maaSettings';
+import { roundToDigits } from '../../model/scalars';
 import type { Soil } from '../../model/soils';
 import type { Environment, GroundType } from '../../model/types';
-import { roundToDigits } from '../fileNumbers';
 import type { MaaReader } from './MaaReader';
 import type { MaaRow, ValueRule } from './MaaRow';
 

@@ -1,7 +1,7 @@
 import { MAX_WIRE_COUNT } from '../../model/limits';
 import { MAX_SEGMENT_DIVISOR, packSegmentCode } from '../../model/mmanaSegmentation';
+import { roundToDigits } from '../../model/scalars';
 import type { TaperSection, TaperSections, Wire } from '../../model/types';
-import { roundToDigits } from '../fileNumbers';
 import type { MaaReader } from './MaaReader';
 import { COUNT_RULE, type MaaRow, type ValueRule } from './MaaRow';
 import type { MaaStack } from './maaStack';

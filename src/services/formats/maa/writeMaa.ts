@@ -1,5 +1,6 @@
 import { DEFAULT_MAA_SETTINGS } from '../../model/maaSettings';
 import { getMmanaSegmentation } from '../../model/mmanaSegmentation';
+import { roundToDigits } from '../../model/scalars';
 import type {
   Environment,
   Model,
@@ -8,7 +9,6 @@ import type {
   Wire,
   WirePosition,
 } from '../../model/types';
-import { roundToDigits } from '../fileNumbers';
 import { removeControlCharacters, splitLines } from '../textLines';
 import { createExtension } from './createExtension';
 import { getLoadFields } from './loadFields';

@@ -1,4 +1,4 @@
-import { roundToDigits } from '../fileNumbers';
+import { roundToDigits } from '../../model/scalars';
 import { encodeUtf8 } from '../textEncoding';
 import { removeControlCharacters, splitLines } from '../textLines';
 

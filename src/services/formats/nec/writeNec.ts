@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import type { Model, ProjectDraft, Source } from '../../model/types';
 import { getWavelengthM } from '../../model/wavelength';
 import { getWireLengthM } from '../../model/wireGeometry';
@@ -69,7 +70,7 @@ function formatSourceCards(sources: Source[], mesh: NecWire[]): string[] {
     const segment = findNecSegment(mesh, source);
     // NEC-2 replaces 0 V with 1 V.
     if (!segment || source.voltage === 0) return [];
-    const phaseRad = (source.phaseDeg * Math.PI) / 180;
+    const phaseRad = source.phaseDeg * RADIANS_PER_DEGREE;
     const voltages = [Math.cos(phaseRad), Math.sin(phaseRad)].map(
       component => source.voltage * roundToMicro(component),
     );

@@ -1,7 +1,7 @@
 import type { OutputFile } from '../../appServices';
+import { roundToDigits } from '../../model/scalars';
 import type { ImpedancePoint } from '../../model/types';
 import { computeReflectionCoefficient } from '../../rf/swr';
-import { roundToDigits } from '../fileNumbers';
 import { createTextFile } from '../outputFile';
 import { removeControlCharacters } from '../textLines';
 

@@ -1,6 +1,7 @@
 import Complex from 'complex.js';
+import { roundToDigits } from '../../model/scalars';
 import type { ImpedancePoint } from '../../model/types';
-import { parseFileNumber, roundToDigits } from '../fileNumbers';
+import { parseFileNumber } from '../fileNumbers';
 import { splitLines, type TextLine } from '../textLines';
 import { TouchstoneError } from './touchstoneError';
 

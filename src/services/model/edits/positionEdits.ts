@@ -1,4 +1,5 @@
 import { getEndpoint, isGrounded, isInsulator } from '../connectivity';
+import { roundToDigits } from '../scalars';
 import type { Load, Model, WirePosition } from '../types';
 import { updateEnvironment, updateGeometry } from './itemEdits';
 
@@ -67,11 +68,11 @@ export function addLoad(model: Model, wireIndex: number): Model {
     type: 'RLC',
     topology: 'series',
     r: 0,
-    l: Number(inductanceUh.toPrecision(1)),
+    l: roundToDigits(inductanceUh, 1),
     c: 0,
     qualityFactor: DEFAULT_COIL_QUALITY_FACTOR,
   };
-  // A file without loads can have them switched off, which would leave the first one without effect.
+  // The switch stays off when the last load is deleted, which would leave this one without effect.
   const loadsEnabled = model.environment.loadsEnabled || loads.length === 0;
   return updateEnvironment(updateGeometry(model, { loads: [...loads, load] }), { loadsEnabled });
 }

@@ -1,5 +1,6 @@
 import { computeBounds } from '../bounds';
 import { computeConnectivity, isGrounded } from '../connectivity';
+import { RADIANS_PER_DEGREE } from '../scalars';
 import type { Load, Model, Wire } from '../types';
 import { addVectors, scaleVector, subtractVectors, type Vector3 } from '../vector';
 import { createEndpoints, getEnd1, getEnd2 } from '../wireGeometry';
@@ -68,8 +69,8 @@ export function moveModel(model: Model, offsetM: Vector3): Model {
 export function rotateModel(model: Model, axis: Axis, angleDeg: number): Model {
   const pivot = findPivot(model);
   const [first, second] = ROTATION_PLANES[axis];
-  const sine = Math.sin((angleDeg * Math.PI) / 180);
-  const cosine = Math.cos((angleDeg * Math.PI) / 180);
+  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
   return mapEndpoints(model, point => {
     const offset = subtractVectors(point, pivot);
     return {

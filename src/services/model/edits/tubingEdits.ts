@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import { roundToDigits } from '../scalars';
 import { getWireSections } from '../taperSections';
 import type { TaperSection, TaperSections, Wire } from '../types';
 import { getWireLengthM } from '../wireGeometry';
@@ -54,8 +55,8 @@ export function getTipLengthM(wire: Wire): number {
 export function addSection(wire: Wire): Wire {
   const { sections } = getTubing(wire);
   const tip = sections[sections.length - 1];
-  const lengthM = Number(((getTipLengthM(wire) || getWireLengthM(wire)) / 2).toPrecision(2));
-  const radiusMm = Number((tip.radiusMm * RADIUS_STEP_RATIO).toPrecision(2));
+  const lengthM = roundToDigits((getTipLengthM(wire) || getWireLengthM(wire)) / 2, 2);
+  const radiusMm = roundToDigits(tip.radiusMm * RADIUS_STEP_RATIO, 2);
   return updateTubing(wire, {
     sections: [...sections.slice(0, -1), { ...tip, lengthM }, { lengthM, radiusMm }],
   });

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../scalars';
 import type { Model, WireEndpoints } from '../types';
 import { computeNorm, scaleVector, subtractVectors } from '../vector';
 import { createEndpoints, getEnd1, getEnd2, getPointOnWire } from '../wireGeometry';
@@ -11,8 +12,6 @@ export interface WireVector {
   azimuthDeg: number;
   elevationDeg: number;
 }
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The azimuth is from 0° to 360°, and is 0° for a vertical wire. */
 export function getWireVector(wire: WireEndpoints): WireVector {

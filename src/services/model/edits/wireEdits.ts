@@ -3,6 +3,7 @@ import { computeBounds } from '../bounds';
 import { getEndpoint, isInsulator } from '../connectivity';
 import { AUTOMATIC_SEGMENTATION, DEFAULT_ENVIRONMENT } from '../defaults';
 import type { WireEnd } from '../modelIssue';
+import { roundToDigits } from '../scalars';
 import type { Model, Wire } from '../types';
 import type { Vector3 } from '../vector';
 import { getWavelengthM } from '../wavelength';
@@ -22,7 +23,7 @@ const DEFAULT_HEIGHT = 0.5;
 /** A length with three significant digits, which is easy to read and to type over. */
 function convertWavelengthsToM({ environment }: Model, wavelengthCount: number): number {
   const wavelengthM = getWavelengthM(environment.frequencyMHz || DEFAULT_ENVIRONMENT.frequencyMHz);
-  return Number((wavelengthM * wavelengthCount).toPrecision(3));
+  return roundToDigits(wavelengthM * wavelengthCount, 3);
 }
 
 function appendWire(model: Model, wire: Wire): Model {
