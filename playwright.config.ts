@@ -17,6 +17,8 @@ function findChromiumPath() {
   return chromiumPath;
 }
 
+const executablePath = findChromiumPath();
+
 export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
@@ -31,11 +33,18 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: { executablePath },
     screenshot: 'only-on-failure',
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    {
+      name: 'benchmarks',
+      testDir: 'test/benchmarks',
+      timeout: 600_000,
+      // Without its JIT compiler, V8 is an interpreter, as Hermes is.
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
+    },
     ...(['light', 'dark'] as const).map(colorScheme => ({
       name: `screenshots-${colorScheme}`,
       testDir: 'test/screenshots',

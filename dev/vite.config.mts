@@ -21,5 +21,10 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: { resolve: { extensions } },
   },
   server: { headers },
-  build: { outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 5000 },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 5000,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
 }));
