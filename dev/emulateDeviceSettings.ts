@@ -1,18 +1,31 @@
 // Applies the URL's `fontScale=2` and `insets=47,34`, which a browser has no setting for.
-// Import this module before App, because styles copy TEXT_STYLES when they load.
-import { Dimensions } from 'react-native';
-import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '../src/components/theme/typography';
+import type { ReactNode } from 'react';
+import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+
+/** react-native-web's Text and TextInput are forwardRef components. */
+interface TextComponent {
+  render(props: TextProps, ref: unknown): ReactNode;
+}
+
+/** Scales as a phone does, up to the element's maxFontSizeMultiplier. */
+function scaleFontSize(component: TextComponent, fontScale: number): void {
+  const { render } = component;
+  component.render = (props, ref) => {
+    const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+    const factor = Math.min(fontScale, props.maxFontSizeMultiplier ?? Infinity);
+    const scaledStyle = {
+      fontSize: fontSize && fontSize * factor,
+      lineHeight: lineHeight && lineHeight * factor,
+    };
+    return render({ ...props, style: [props.style, scaledStyle] }, ref);
+  };
+}
 
 function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get;
   Dimensions.get = name => Object.assign(getDimensions(name), { fontScale });
-
-  // The axis style is SVG text, which a phone does not scale.
-  const variants = Object.keys(TEXT_STYLES).filter(variant => variant !== 'axis') as TextVariant[];
-  for (const variant of variants) {
-    const factor = Math.min(fontScale, getMaxFontScale(variant));
-    TEXT_STYLES[variant].fontSize *= factor;
-    TEXT_STYLES[variant].lineHeight *= factor;
+  for (const component of [Text, TextInput]) {
+    scaleFontSize(component as unknown as TextComponent, fontScale);
   }
 }
 
