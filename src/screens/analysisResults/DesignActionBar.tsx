@@ -6,10 +6,10 @@ import { ResultsActionBar } from './ResultsActionBar';
 import { useResultsNavigation } from './useResultsNavigation';
 
 /** The action bar of every tab but Sweep. */
-export function DesignActionBar({ hasDivider }: { hasDivider?: boolean }): ReactElement {
+export function DesignActionBar(): ReactElement {
   const navigation = useResultsNavigation();
   return (
-    <ResultsActionBar hasDivider={hasDivider}>
+    <ResultsActionBar>
       <Button
         title="Tune"
         icon={SlidersHorizontal}

@@ -10,16 +10,11 @@ import { SaveFailureAlert } from '../common/SaveFailureAlert';
 import { CalculationFailureAlert } from './calculation/CalculationFailureAlert';
 
 interface ResultsActionBarProps {
-  /** Defaults to running the analysis. */
-  onRecalculate?: () => void;
-  hasDivider?: boolean;
   /** The buttons for a current result. A running sweep or the stale banner replaces them. */
   children: ReactNode;
 }
 
 export const ResultsActionBar = observer(function ResultsActionBar({
-  onRecalculate,
-  hasDivider,
   children,
 }: ResultsActionBarProps) {
   const { openProjectStore, calculationStore } = useStores();
@@ -34,7 +29,7 @@ export const ResultsActionBar = observer(function ResultsActionBar({
   if (state.status === 'running' && state.runType === 'sweep') {
     const count = `${state.progress.sweepPoints?.length ?? 0} of ${state.frequenciesMHz.length} steps`;
     return (
-      <ActionBar alerts={alerts}>
+      <ActionBar alerts={alerts} hasDivider>
         <View
           accessible
           role="progressbar"
@@ -61,12 +56,12 @@ export const ResultsActionBar = observer(function ResultsActionBar({
       <StaleBanner
         alerts={alerts}
         description={openProjectStore.lastEditDescription}
-        onRecalculate={onRecalculate ?? calculationStore.runAnalysis}
+        onRecalculate={calculationStore.runAnalysis}
       />
     );
   }
   return (
-    <ActionBar alerts={alerts} hasDivider={hasDivider}>
+    <ActionBar alerts={alerts} hasDivider>
       {children}
     </ActionBar>
   );

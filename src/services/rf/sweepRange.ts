@@ -1,7 +1,8 @@
 import { tickStep } from 'd3-array';
 import { interpolateNumber, quantize } from 'd3-interpolate';
 import { MAX_FREQUENCY_MHZ, MIN_FREQUENCY_MHZ } from '../model/limits';
-import type { ImpedanceAnalysis } from '../solver/resultTypes';
+import { roundToDigits } from '../model/scalars';
+import type { AnalysisResult, ImpedanceAnalysis } from '../solver/resultTypes';
 import { findBand, getAmateurBands, type Band, type IaruRegion } from './bands';
 import { convertSwrToDetuning, doRangesOverlap, type FrequencyRange } from './sweepAnalysis';
 
@@ -19,19 +20,20 @@ export interface SweepRange extends FrequencyRange {
 
 type DesignPoint = Pick<ImpedanceAnalysis, 'frequencyMHz' | 'swr' | 'segmentCount'>;
 
-/** Removes the binary rounding error of a sum of decimal frequencies. */
-function roundFrequency(frequencyMHz: number): number {
-  return Number(frequencyMHz.toPrecision(12));
-}
-
 export function getSweepFrequencies({ startMHz, stopMHz, pointCount }: SweepRange): number[] {
-  return quantize(interpolateNumber(startMHz, stopMHz), pointCount).map(roundFrequency);
+  return quantize(interpolateNumber(startMHz, stopMHz), pointCount).map(frequencyMHz =>
+    roundToDigits(frequencyMHz),
+  );
 }
 
 /** The inverse of getSweepFrequencies. */
 export function getSweepRange(frequenciesMHz: number[]): SweepRange {
   const pointCount = frequenciesMHz.length;
   return { startMHz: frequenciesMHz[0], stopMHz: frequenciesMHz[pointCount - 1], pointCount };
+}
+
+export function getSavedSweepRange({ sweep }: AnalysisResult): SweepRange | null {
+  return sweep.length === 0 ? null : getSweepRange(sweep.map(point => point.frequencyMHz));
 }
 
 /** A sweep with a round step that covers frequenciesMHz and has a point at the design frequency. */
@@ -44,12 +46,12 @@ export function createCoveringSweep(
   const stepCount = segmentCount > MAX_SEGMENT_COUNT_FOR_FINE_STEPS ? 15 : 30;
   const stepMHz = tickStep(lowMHz, highMHz, stepCount);
   const countSteps = (spanMHz: number, maxSpanMHz: number): number =>
-    Math.min(Math.ceil(roundFrequency(spanMHz / stepMHz)), Math.floor(maxSpanMHz / stepMHz));
+    Math.min(Math.ceil(roundToDigits(spanMHz / stepMHz)), Math.floor(maxSpanMHz / stepMHz));
   const lowerStepCount = countSteps(frequencyMHz - lowMHz, frequencyMHz - MIN_FREQUENCY_MHZ);
   const upperStepCount = countSteps(highMHz - frequencyMHz, MAX_FREQUENCY_MHZ - frequencyMHz);
   return {
-    startMHz: roundFrequency(frequencyMHz - lowerStepCount * stepMHz),
-    stopMHz: roundFrequency(frequencyMHz + upperStepCount * stepMHz),
+    startMHz: roundToDigits(frequencyMHz - lowerStepCount * stepMHz),
+    stopMHz: roundToDigits(frequencyMHz + upperStepCount * stepMHz),
     pointCount: lowerStepCount + upperStepCount + 1,
   };
 }

@@ -149,3 +149,26 @@ describe('sweep', () => {
     expect(openProjectStore.result.sweep).toEqual([]);
   });
 });
+
+describe('the latest sweep range', () => {
+  beforeEach(() => store.runSweep(FREQUENCIES_MHZ));
+
+  test('remains after two edits, each with an analysis', async () => {
+    for (const frequencyMHz of [14.1, 14.3]) {
+      editFrequency(stores, frequencyMHz);
+      await store.runAnalysis();
+    }
+    expect(store.getLatestSweepRange()).toEqual({ startMHz: 14, stopMHz: 14.4, pointCount: 3 });
+  });
+
+  test('is null once the design frequency has moved out of it', () => {
+    editFrequency(stores, 7);
+    expect(store.getLatestSweepRange()).toBeNull();
+  });
+
+  test('is null for another project', async () => {
+    await store.runAnalysis();
+    await addDipole(stores);
+    expect(store.getLatestSweepRange()).toBeNull();
+  });
+});

@@ -4,6 +4,8 @@ import type { Solver } from '../jobs/solver';
 import { requestAnalysis, requestSweep } from '../jobs/solverRequests';
 import { getModelHash } from '../model/modelHash';
 import type { Project } from '../model/types';
+import { containsFrequency } from '../rf/sweepAnalysis';
+import { getSavedSweepRange, type SweepRange } from '../rf/sweepRange';
 import type { AnalysisResult, SolveProgress } from '../solver/resultTypes';
 import type { OpenProjectStore } from './OpenProjectStore';
 
@@ -28,6 +30,8 @@ const IDLE_STATE: CalculationState = { status: 'idle' };
 export class CalculationStore {
   state: CalculationState = IDLE_STATE;
   private abortController: AbortController | null = null;
+  /** The latest result with a sweep that a run started from. */
+  private previousSweptResult: AnalysisResult | null = null;
 
   constructor(
     private readonly solver: Solver,
@@ -44,6 +48,21 @@ export class CalculationStore {
       () => openProjectStore.project,
       (project, previousProject) => this.handleProjectChange(project, previousProject),
     );
+  }
+
+  /**
+   * The range of the project's latest sweep, also after an analysis has replaced its points. null when
+   * there is none, or when the design frequency has moved out of it.
+   */
+  getLatestSweepRange(): SweepRange | null {
+    const { project } = this.openProjectStore;
+    const result = this.findSweptResult();
+    const range = result && getSavedSweepRange(result);
+    if (!project || !range) return null;
+    const { frequencyMHz } = project.environment;
+    return result.frequencyMHz === frequencyMHz || containsFrequency(range, frequencyMHz)
+      ? range
+      : null;
   }
 
   runAnalysis(): Promise<void> {
@@ -74,6 +93,7 @@ export class CalculationStore {
   ): Promise<void> {
     const { project } = this.openProjectStore;
     if (!project) return;
+    this.previousSweptResult = this.findSweptResult();
     this.abortController?.abort();
     this.abortController = new AbortController();
     const { signal } = this.abortController;
@@ -128,6 +148,12 @@ export class CalculationStore {
   private findCurrentResult(project: Project): AnalysisResult | null {
     const { result } = this.openProjectStore;
     return result?.modelHash === getModelHash(project) ? result : null;
+  }
+
+  private findSweptResult(): AnalysisResult | null {
+    const { project, result } = this.openProjectStore;
+    if (result && result.sweep.length > 0) return result;
+    return this.previousSweptResult?.projectId === project?.id ? this.previousSweptResult : null;
   }
 
   /** A run belongs to one project, and a failure to one model of it. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Band } from '../../../services/rf/bands';
 import { formatSignificant } from '../../../services/units/decimal';
-import type { Size } from '../../layout/useLayoutSize';
+import { useLayoutSize, type Size } from '../../layout/useLayoutSize';
 import { useColors } from '../../theme/theme';
 import { ChartMarker } from '../ChartMarker';
 import { STROKES, useResultColorNames } from '../chartStyle';
@@ -13,8 +13,7 @@ import { BandShading } from './BandShading';
 import { createTracePath, getPlotRight, PLOT_LEFT, type LinearScale } from './sweepScales';
 import { ValueGrid } from './ValueGrid';
 
-/** The legend is above this y. */
-const PLOT_TOP = 24;
+const PLOT_TOP = 7;
 const BOTTOM_MARGIN = 7;
 const TICK_SPACING = 28;
 /** The axis extends this far beyond the values, so that a constant does not show its noise. */
@@ -61,18 +60,28 @@ export function SeriesChart({
 }: SeriesChartProps): ReactElement {
   const colors = useColors();
   const { frequencyScale, seriesList } = traceProps;
-  const valueScale = useMemo(() => createValueScale(seriesList, height), [seriesList, height]);
+  const legend = useLayoutSize();
+  const plotHeight = Math.max(height - legend.height, 0);
+  const valueScale = useMemo(
+    () => createValueScale(seriesList, plotHeight),
+    [seriesList, plotHeight],
+  );
   const cursorPoint = seriesList[0].points[cursorIndex];
   const cursorX = cursorPoint && frequencyScale(cursorPoint.frequencyMHz);
 
   return (
     <View>
-      <Svg width={width} height={height}>
+      <View style={styles.legend} onLayout={legend.onLayout}>
+        {seriesList.map(({ stroke, label }) => (
+          <TraceLegend key={stroke} stroke={stroke} label={label} />
+        ))}
+      </View>
+      <Svg width={width} height={plotHeight}>
         <SeriesTraces {...traceProps} valueScale={valueScale} />
         {cursorPoint && (
           <>
             <Path
-              d={`M${cursorX},${PLOT_TOP}V${height - BOTTOM_MARGIN}`}
+              d={`M${cursorX},${PLOT_TOP}V${plotHeight - BOTTOM_MARGIN}`}
               {...STROKES.annotation}
               stroke={colors.text}
             />
@@ -87,11 +96,6 @@ export function SeriesChart({
           </>
         )}
       </Svg>
-      <View style={styles.legend}>
-        {seriesList.map(({ stroke, label }) => (
-          <TraceLegend key={stroke} stroke={stroke} label={label} />
-        ))}
-      </View>
     </View>
   );
 }
@@ -134,5 +138,5 @@ const SeriesTraces = memo(function SeriesTraces({
 });
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', left: PLOT_LEFT, flexDirection: 'row', gap: 12 },
+  legend: { paddingLeft: PLOT_LEFT, flexDirection: 'row', gap: 12 },
 });

@@ -42,11 +42,13 @@ interface SmithChartProps extends SmithTracesProps {
   measuredCursor: Impedance | null;
 }
 
+/** A negative resistance has |Γ| above 1, and is drawn on the outer circle. */
 export function getSmithPosition(
   impedance: Impedance,
   { diameter, refImpedanceOhm }: SmithLayout,
 ): ScreenPoint {
-  const { re, im } = computeReflectionCoefficient(impedance, refImpedanceOhm);
+  const gamma = computeReflectionCoefficient(impedance, refImpedanceOhm);
+  const { re, im } = gamma.div(Math.max(gamma.abs(), 1));
   const center = diameter / 2;
   return { x: center + re * (center - MARGIN), y: center - im * (center - MARGIN) };
 }
@@ -113,7 +115,7 @@ const SmithGrid = memo(function SmithGrid({
   refImpedanceOhm,
 }: SmithLayout): ReactElement {
   const colors = useColors();
-  const { traceLabel } = useResultColorNames();
+  const { traceLabel, patternFill } = useResultColorNames();
   const center = diameter / 2;
   const radius = center - MARGIN;
   const right = center + radius;
@@ -142,7 +144,13 @@ const SmithGrid = memo(function SmithGrid({
   return (
     <>
       <Circle cx={center} cy={center} r={radius} fill={colors.surface} stroke={colors.outline} />
-      <Circle cx={center} cy={center} r={discRadius} fill={colors.patternFill} fillOpacity={0.18} />
+      <Circle
+        cx={center}
+        cy={center}
+        r={discRadius}
+        fill={colors[patternFill]}
+        fillOpacity={0.18}
+      />
       <Path d={gridPath} {...STROKES.grid} stroke={colors.grid} />
       <Circle cx={center} cy={center} r={1.6} fill={colors.text} />
       {removeOverlappingLabels(resistanceLabels).map(({ text, x }) => (

@@ -34,6 +34,8 @@ interface SwrSeriesProps {
   frequencyScale: LinearScale;
   bands: Band[];
   points: SwrPoint[];
+  /** `points`, with any that are interpolated between them. */
+  curvePoints?: SwrPoint[];
   measuredPoints: SwrPoint[];
 }
 
@@ -60,13 +62,13 @@ export function SwrChart({
   ...seriesProps
 }: SwrChartProps): ReactElement {
   const colors = useColors();
-  const { frequencyScale, points, measuredPoints } = seriesProps;
+  const { frequencyScale, points, curvePoints = points, measuredPoints } = seriesProps;
   const plotBottom = height - FREQUENCY_AXIS_HEIGHT;
   const reflectionScale = useMemo(
-    () => createReflectionScale([...points, ...measuredPoints], plotBottom),
-    [points, measuredPoints, plotBottom],
+    () => createReflectionScale([...curvePoints, ...measuredPoints], plotBottom),
+    [curvePoints, measuredPoints, plotBottom],
   );
-  const bandwidths = useMemo(() => findSwrBandwidths(points), [points]);
+  const bandwidths = useMemo(() => findSwrBandwidths(curvePoints), [curvePoints]);
   const getY = (swr: number): number => reflectionScale(convertSwrToReflectionMagnitude(swr));
   const cursorLabel = cursor && { x: frequencyScale(cursor.frequencyMHz), text: cursor.text };
 
@@ -118,6 +120,7 @@ const SwrSeries = memo(function SwrSeries({
   reflectionScale,
   bands,
   points,
+  curvePoints = points,
   measuredPoints,
 }: SwrSeriesProps & { reflectionScale: LinearScale }): ReactElement {
   const colors = useColors();
@@ -126,10 +129,10 @@ const SwrSeries = memo(function SwrSeries({
     x: frequencyScale(frequencyMHz),
     y: reflectionScale(convertSwrToReflectionMagnitude(swr)),
   });
-  const positions = points.map(getPosition);
-  const lowestIndex = findLowestSwrIndex(points);
+  const positions = curvePoints.map(getPosition);
+  const lowestIndex = findLowestSwrIndex(curvePoints);
   const lowest =
-    lowestIndex >= 0 && !isSwrInfinite(points[lowestIndex].swr) && positions[lowestIndex];
+    lowestIndex >= 0 && !isSwrInfinite(curvePoints[lowestIndex].swr) && positions[lowestIndex];
 
   return (
     <>
@@ -147,7 +150,11 @@ const SwrSeries = memo(function SwrSeries({
       />
       <Path d={createTracePath(positions)} {...STROKES.calculated} stroke={traceColor} />
       {points.length <= MAX_VISIBLE_POINT_COUNT && (
-        <Path testID="sweep-points" d={createCirclesPath(positions, 2.2)} fill={traceColor} />
+        <Path
+          testID="sweep-points"
+          d={createCirclesPath(points.map(getPosition), 2.2)}
+          fill={traceColor}
+        />
       )}
       {lowest && <Path d={`M${lowest.x},${lowest.y - 9}l-4.5,-7h9Z`} fill={traceColor} />}
       <Path

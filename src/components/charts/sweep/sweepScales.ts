@@ -27,7 +27,7 @@ const generateCurve = line<ScreenPoint>(
   .curve(curveMonotoneX)
   .digits(1);
 
-/** A smooth curve with no extreme between points, so it never suggests an uncalculated minimum. */
+/** A smooth curve that adds no minimum or maximum between its points. */
 export function createTracePath(points: ScreenPoint[]): string {
   return generateCurve(points) ?? '';
 }

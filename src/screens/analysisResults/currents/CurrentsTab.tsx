@@ -13,7 +13,7 @@ import type { Geometry, Source } from '../../../services/model/types';
 import { QUANTITIES } from '../../../services/units/quantities';
 import { formatQuantity, type Quantity } from '../../../services/units/quantity';
 import { DesignActionBar } from '../DesignActionBar';
-import type { ResultTabProps } from '../resultTabProps';
+import type { ResultProps } from '../resultTabProps';
 import {
   createCurrentQuantity,
   createCurrentRows,
@@ -33,7 +33,7 @@ function getMagnitudeHeading(sources: Source[], currentQuantity: Quantity): stri
   return `Magnitude${excitation}, ${currentQuantity.formatValue(0).unit}`;
 }
 
-export function CurrentsTab({ project, result }: ResultTabProps): ReactElement {
+export function CurrentsTab({ project, result }: ResultProps): ReactElement {
   const { currents } = result;
   const { wires, sources, loads } = useContext(IsStaleContext)
     ? UNKNOWN_GEOMETRY
@@ -95,7 +95,7 @@ export function CurrentsTab({ project, result }: ResultTabProps): ReactElement {
           onSelect={setSelectedIndex}
         />
       </ContentPanel>
-      <DesignActionBar hasDivider />
+      <DesignActionBar />
     </>
   );
 }

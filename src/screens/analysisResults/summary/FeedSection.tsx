@@ -7,12 +7,12 @@ import { ValueRow } from '../../../components/layout/ValueRow';
 import { AppText } from '../../../components/theme/AppText';
 import { getTemplateModel } from '../../../services/templates/templateModel';
 import { formatImpedance, formatSwr } from '../../../services/units/quantities';
-import type { ResultTabProps } from '../resultTabProps';
+import type { ResultProps } from '../resultTabProps';
 import { useResultsNavigation } from '../useResultsNavigation';
 import { MethodComparisonSheet } from './MethodComparisonSheet';
 
 /** The template's feed advice, every source's impedance, and the tools that start from it. */
-export function FeedSection({ project, result }: ResultTabProps): ReactElement {
+export function FeedSection({ project, result }: ResultProps): ReactElement {
   const navigation = useResultsNavigation();
   const isStale = useContext(IsStaleContext);
   const { figure } = useResultColorNames();

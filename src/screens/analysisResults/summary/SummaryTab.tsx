@@ -9,7 +9,7 @@ import { hasApproximateResults } from '../../../services/templates/templateModel
 import { formatCount } from '../../../services/units/formatCount';
 import { ResonateAlert } from '../../common/ResonateAlert';
 import { DesignActionBar } from '../DesignActionBar';
-import type { ResultTabProps } from '../resultTabProps';
+import type { ResultProps } from '../resultTabProps';
 import { ScrollingTab } from '../ScrollingTab';
 import { CutSection } from './CutSection';
 import { FeedSection } from './FeedSection';
@@ -18,7 +18,7 @@ import { createFigures } from './figures';
 import { MatchOverview } from './MatchOverview';
 import { PowerSplitSection } from './PowerSplitSection';
 
-export function SummaryTab({ project, result }: ResultTabProps): ReactElement {
+export function SummaryTab({ project, result }: ResultProps): ReactElement {
   const figures = createFigures(result, useUnits());
   return (
     <>
@@ -64,7 +64,7 @@ export function SummaryTab({ project, result }: ResultTabProps): ReactElement {
           {formatCount(result.segmentCount, 'segment')}. Tap a figure to see what it means.
         </AppText>
       </ScrollingTab>
-      <DesignActionBar hasDivider />
+      <DesignActionBar />
     </>
   );
 }

@@ -6,6 +6,8 @@ import { MetricDisplay } from '../../../components/layout/MetricDisplay';
 import { AppText } from '../../../components/theme/AppText';
 import { SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { useUnits } from '../../../components/theme/units';
+import { useIsLargeText } from '../../../components/theme/useIsLargeText';
+import type { SwrImpedancePoint } from '../../../services/rf/sweepCurve';
 import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatImpedance, formatSwr } from '../../../services/units/quantities';
 import {
@@ -13,14 +15,13 @@ import {
   joinFormattedValue,
   type Quantity,
 } from '../../../services/units/quantity';
-import type { MeasuredPoint } from './measurementOverlay';
 import { getViewReadout, type SweepView } from './sweepViews';
 
 interface CursorReadoutsProps {
   view: SweepView;
   frequencyQuantity: Quantity;
   cursor: SweepPoint | null;
-  measuredCursor: MeasuredPoint | null;
+  measuredCursor: SwrImpedancePoint | null;
 }
 
 /** The values at the cursor, above the charts so that the finger never covers them. */
@@ -31,6 +32,7 @@ export function CursorReadouts({
   measuredCursor,
 }: CursorReadoutsProps): ReactElement {
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const { figure } = useResultColorNames();
   if (cursor === null) {
     return (
@@ -52,12 +54,16 @@ export function CursorReadouts({
           value={{ number: formatSwr(cursor.swr), unit: '' }}
           color={figure}
         />
-        <MetricDisplay {...getViewReadout(view, cursor, units)} color={figure} align="right" />
+        <MetricDisplay
+          {...getViewReadout(view, cursor, units)}
+          color={figure}
+          align={isLargeText ? 'left' : 'right'}
+        />
       </View>
       {measuredCursor && (
         <View accessible style={styles.row}>
           <TraceLegend stroke="measured" label={`Measured ${formatSwr(measuredCursor.swr)}`} />
-          {view === 'impedance' && (
+          {(view === 'impedance' || view === 'smith') && (
             <AppText variant="label" color="textSecondary">
               {joinFormattedValue(formatImpedance(measuredCursor))}
             </AppText>
@@ -76,5 +82,5 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 8,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, justifyContent: 'space-between' },
 });

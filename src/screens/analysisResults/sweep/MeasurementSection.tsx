@@ -1,4 +1,4 @@
-import { useContext, useRef, type ComponentRef, type ReactElement } from 'react';
+import { useContext, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TraceLegend } from '../../../components/charts/TraceLegend';
 import { Divider } from '../../../components/layout/Divider';
@@ -12,31 +12,32 @@ import { LengthCorrectionCard } from '../../common/LengthCorrectionCard';
 import { formatFrequency } from '../resultText';
 
 interface MeasurementSectionProps {
-  measurement: Measurement;
+  measurement: Measurement | null;
   /** The reference of the measured SWR. */
   refImpedanceOhm: number;
   chartRange: FrequencyRange;
-  /** Scrolls the advice into view: on a small phone it is below the charts. */
-  isNew: boolean;
 }
 
-/** The trimming advice and the measurement's legend, then the legend of the model's rows below. */
+/** The trimming advice and the measurement's legend. It renders nothing without a measurement. */
 export function MeasurementSection({
   measurement,
   refImpedanceOhm,
   chartRange,
-  isNew,
-}: MeasurementSectionProps): ReactElement {
+}: MeasurementSectionProps): ReactElement | null {
   const sectionRef = useRef<ComponentRef<typeof View>>(null);
   const keepVisible = useContext(KeepVisibleContext);
+  const [initialMeasurement] = useState(measurement);
+  if (measurement === null) return null;
+
   const isFile = measurement.type === 'sweep';
   const points = isFile ? measurement.points : [measurement];
   const label = isFile
     ? `Measured at ${formatQuantity(QUANTITIES.impedance, refImpedanceOhm)} · ${measurement.fileName}`
     : `Lowest SWR measured at ${formatFrequency(measurement.frequencyMHz)}`;
 
+  /** On a small phone, the advice for a new measurement is below the charts. */
   function scrollIntoView(): void {
-    if (!isNew || sectionRef.current === null) return;
+    if (measurement === initialMeasurement || sectionRef.current === null) return;
     const releaseSection = keepVisible(sectionRef.current);
     releaseSection();
   }
@@ -51,7 +52,6 @@ export function MeasurementSection({
         </AppText>
       )}
       <Divider />
-      <TraceLegend stroke="calculated" label="Model" />
     </View>
   );
 }

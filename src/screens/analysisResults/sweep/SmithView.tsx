@@ -7,10 +7,11 @@ import { getSmithPosition, SmithChart } from '../../../components/charts/sweep/S
 import { TraceLegend } from '../../../components/charts/TraceLegend';
 import { AppText } from '../../../components/theme/AppText';
 import type { ScreenPoint } from '../../../services/model/projection';
+import type { SwrImpedancePoint } from '../../../services/rf/sweepCurve';
 import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatImpedance, formatSwr } from '../../../services/units/quantities';
 import { joinFormattedValue } from '../../../services/units/quantity';
-import type { MeasuredPoint, MeasurementOverlay } from './measurementOverlay';
+import type { MeasurementOverlay } from './measurementOverlay';
 import { NO_VALUE } from './sweepViews';
 import type { SweepCursor } from './useSweepCursor';
 
@@ -21,16 +22,20 @@ interface SmithViewProps {
   diameter: number;
   refImpedanceOhm: number;
   points: SweepPoint[];
+  curvePoints: SwrImpedancePoint[];
   overlay: MeasurementOverlay;
   cursor: SweepCursor;
-  measuredCursor: MeasuredPoint | null;
+  measuredCursor: SwrImpedancePoint | null;
+  hasReadouts: boolean;
 }
 
 export function SmithView({
   points,
+  curvePoints,
   overlay,
   cursor,
   measuredCursor,
+  hasReadouts,
   ...layout
 }: SmithViewProps): ReactElement {
   function selectNearestPoint({ x, y }: ScreenPoint): void {
@@ -49,19 +54,21 @@ export function SmithView({
       >
         <SmithChart
           {...layout}
-          points={points}
+          points={curvePoints}
           measuredPoints={overlay.points}
           measuredRefImpedanceOhm={overlay.refImpedanceOhm}
           cursor={cursor.point}
           measuredCursor={measuredCursor}
         />
       </CursorArea>
-      <View style={styles.readouts}>
-        <SmithReadout stroke="calculated" label="Model SWR" point={cursor.point} />
-        {overlay.points.length > 0 && (
-          <SmithReadout stroke="measured" label="Measured SWR" point={measuredCursor} />
-        )}
-      </View>
+      {hasReadouts && (
+        <View style={styles.readouts}>
+          <SmithReadout stroke="calculated" label="Model SWR" point={cursor.point} />
+          {overlay.points.length > 0 && (
+            <SmithReadout stroke="measured" label="Measured SWR" point={measuredCursor} />
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -69,7 +76,7 @@ export function SmithView({
 interface SmithReadoutProps {
   stroke: 'calculated' | 'measured';
   label: string;
-  point: MeasuredPoint | null;
+  point: SwrImpedancePoint | null;
 }
 
 function SmithReadout({ stroke, label, point }: SmithReadoutProps): ReactElement {
@@ -88,6 +95,12 @@ function SmithReadout({ stroke, label, point }: SmithReadoutProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 13 },
-  readouts: { flex: 1, gap: 14 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: 8,
+  },
+  readouts: { flexBasis: 150, flexShrink: 1, gap: 14 },
 });

@@ -27,7 +27,8 @@ export function SweepActionBar({
   onChangeMeasurement,
 }: SweepActionBarProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'measurement' | 'removal' | null>(null);
-  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_LONG_TITLE;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_WINDOW_WIDTH_FOR_LONG_TITLE * fontScale;
   const closeSheet = (): void => setOpenSheet(null);
 
   function submitMeasurement(measurement: Measurement): void {
@@ -37,17 +38,20 @@ export function SweepActionBar({
 
   return (
     <>
-      <ResultsActionBar
-        hasDivider={hasMeasurement}
-        onRecalculate={isRangeValid ? onRunSweep : undefined}
-      >
+      <ResultsActionBar>
         {hasMeasurement ? (
-          <Button title="Remove" variant="secondary" onPress={() => setOpenSheet('removal')} />
+          <Button
+            title="Remove"
+            variant="secondary"
+            flexGrow={1}
+            onPress={() => setOpenSheet('removal')}
+          />
         ) : (
           <Button
             title="Compare"
             icon={FileInput}
             variant="secondary"
+            flexGrow={1}
             onPress={() => setOpenSheet('measurement')}
           />
         )}
@@ -55,14 +59,14 @@ export function SweepActionBar({
           <Button
             title={isNarrow ? 'Measure again' : 'New measurement'}
             icon={FileInput}
-            flexGrow={1}
+            flexGrow={4}
             onPress={() => setOpenSheet('measurement')}
           />
         ) : (
           <Button
             title="Run sweep"
             icon={Play}
-            flexGrow={1}
+            flexGrow={4}
             isDisabled={!isRangeValid}
             onPress={onRunSweep}
           />

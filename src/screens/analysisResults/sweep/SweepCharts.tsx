@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CursorArea } from '../../../components/charts/CursorArea';
 import { SeriesChart } from '../../../components/charts/sweep/SeriesChart';
@@ -8,12 +8,14 @@ import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { useLayoutSize } from '../../../components/layout/useLayoutSize';
 import { SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { useUnits } from '../../../components/theme/units';
+import { useIsLargeText } from '../../../components/theme/useIsLargeText';
 import type { IaruRegion } from '../../../services/rf/bands';
 import {
   findLowestSwrIndex,
   findNearestPointIndex,
   type FrequencyRange,
 } from '../../../services/rf/sweepAnalysis';
+import type { SwrImpedancePoint } from '../../../services/rf/sweepCurve';
 import { findBandsInRange } from '../../../services/rf/sweepRange';
 import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatCount } from '../../../services/units/formatCount';
@@ -28,41 +30,51 @@ import {
 } from './sweepViews';
 import { describeSweepPoint, useSweepCursor } from './useSweepCursor';
 
-/** The charts keep this much height however long the panel is. Two traces need more room. */
+/** The charts keep this much height however long the panel is. */
 const MIN_HEIGHT = 370;
-const WINDOW_FRACTION = 0.47;
-const MEASUREMENT_WINDOW_FRACTION = 0.54;
+const WINDOW_FRACTION = 0.5;
 /** The lower chart's share of the height. */
-const SERIES_HEIGHT_FRACTION = 0.38;
+const SERIES_HEIGHT_FRACTION = 0.35;
 const SMITH_HEIGHT_FRACTION = 0.56;
 
 interface SweepChartsProps {
   range: FrequencyRange;
   points: SweepPoint[];
+  /** `points`, with any that are interpolated between them. */
+  curvePoints: SwrImpedancePoint[];
   overlay: MeasurementOverlay;
   designFrequencyMHz: number;
   refImpedanceOhm: number;
   region: IaruRegion;
+  view: SweepView;
+  onChangeView: (view: SweepView) => void;
 }
 
-function describeSweep(points: SweepPoint[], range: FrequencyRange): string {
-  if (points.length === 0) return 'SWR chart';
-  const lowest = describeSweepPoint(points[findLowestSwrIndex(points)], range);
-  return `SWR chart, ${formatCount(points.length, 'point')}, lowest ${lowest}`;
+function describeSweep(
+  pointCount: number,
+  curvePoints: SwrImpedancePoint[],
+  range: FrequencyRange,
+): string {
+  if (pointCount === 0) return 'SWR chart';
+  const lowest = describeSweepPoint(curvePoints[findLowestSwrIndex(curvePoints)], range);
+  return `SWR chart, ${formatCount(pointCount, 'point')}, lowest ${lowest}`;
 }
 
 export function SweepCharts({
   range,
   points,
+  curvePoints,
   overlay,
   designFrequencyMHz,
   refImpedanceOhm,
   region,
+  view,
+  onChangeView,
 }: SweepChartsProps): ReactElement {
   const units = useUnits();
   const windowHeight = useWindowDimensions().height;
   const { width, height, onLayout } = useLayoutSize();
-  const [view, setView] = useState<SweepView>('impedance');
+  const isLargeText = useIsLargeText();
   const cursor = useSweepCursor(points, range, designFrequencyMHz);
   const frequencyScale = useMemo(() => createFrequencyScale(range, width), [range, width]);
   const bands = useMemo(
@@ -74,22 +86,19 @@ export function SweepCharts({
 
   const frequencyQuantity = getFrequencyQuantity(range);
   const measuredCursor = cursor.point && sampleOverlay(overlay, cursor.point.frequencyMHz);
-  const hasMeasurement = overlay.points.length > 0;
   const isSmith = view === 'smith';
+  const hasSideReadouts = isSmith && !isLargeText;
   const lowerHeight = Math.round(
     isSmith
       ? Math.min(SMITH_HEIGHT_FRACTION * height, width - SMITH_READOUTS_WIDTH)
       : SERIES_HEIGHT_FRACTION * height,
   );
-  const minHeight = Math.max(
-    MIN_HEIGHT,
-    windowHeight * (hasMeasurement ? MEASUREMENT_WINDOW_FRACTION : WINDOW_FRACTION),
-  );
+  const minHeight = Math.max(MIN_HEIGHT, windowHeight * WINDOW_FRACTION);
   const chartProps = { width, frequencyScale, bands };
 
   return (
     <View style={[styles.viewport, { minHeight }]}>
-      {!isSmith && (
+      {!hasSideReadouts && (
         <CursorReadouts
           view={view}
           frequencyQuantity={frequencyQuantity}
@@ -100,7 +109,7 @@ export function SweepCharts({
       <View style={styles.charts} onLayout={onLayout}>
         <View style={StyleSheet.absoluteFill}>
           <CursorArea
-            label={describeSweep(points, range)}
+            label={describeSweep(points.length, curvePoints, range)}
             valueText={cursor.spokenValues}
             onMove={({ x }) =>
               cursor.selectIndex(findNearestPointIndex(points, frequencyScale.invert(x)))
@@ -113,6 +122,7 @@ export function SweepCharts({
                 {...chartProps}
                 height={height - lowerHeight}
                 points={points}
+                curvePoints={curvePoints}
                 measuredPoints={visibleOverlay.points}
                 measuredMinimumMHz={visibleOverlay.minimumMHz}
                 designFrequencyMHz={designFrequencyMHz}
@@ -138,6 +148,8 @@ export function SweepCharts({
               diameter={lowerHeight}
               refImpedanceOhm={refImpedanceOhm}
               points={points}
+              curvePoints={curvePoints}
+              hasReadouts={hasSideReadouts}
               overlay={visibleOverlay}
               cursor={cursor}
               measuredCursor={measuredCursor}
@@ -150,7 +162,7 @@ export function SweepCharts({
           label="Lower chart"
           options={SWEEP_VIEW_OPTIONS}
           value={view}
-          onChange={setView}
+          onChange={onChangeView}
         />
       </View>
     </View>
@@ -159,6 +171,6 @@ export function SweepCharts({
 
 const styles = StyleSheet.create({
   viewport: { flexGrow: 1 },
-  charts: { flexGrow: 1, minHeight: 260 },
+  charts: { flexGrow: 1, minHeight: 280 },
   chips: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 2 },
 });

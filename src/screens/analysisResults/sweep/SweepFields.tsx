@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NumberField } from '../../../components/fields/NumberField';
+import { InlineAlert } from '../../../components/layout/InlineAlert';
 import { CONTROL_GAP } from '../../../components/theme/metrics';
 import { QUANTITIES } from '../../../services/units/quantities';
 import { createDecimalQuantity } from '../../../services/units/quantity';
-import type { SweepFormValidation, SweepFormValues } from './sweepForm';
+import type { SweepFormValues } from './sweepForm';
+import type { SweepForm } from './useSweepForm';
 
 /** Three decimals would hide the limits of a narrow sweep, and overflow the field at 2400 MHz. */
 const SWEEP_LIMIT = createDecimalQuantity('MHz', { digitCount: 7 });
@@ -18,33 +20,42 @@ const FIELDS = [
 /** A field with an error takes at least this width, so that its message is readable. */
 const MIN_ERROR_WIDTH = 128;
 
-interface SweepFieldsProps extends Pick<SweepFormValidation, 'errorTexts'> {
-  values: SweepFormValues;
+interface SweepFieldsProps {
+  form: SweepForm;
   onChange: (values: SweepFormValues) => void;
 }
 
-export function SweepFields({ values, errorTexts, onChange }: SweepFieldsProps): ReactElement {
+export function SweepFields({ form, onChange }: SweepFieldsProps): ReactElement {
+  const { values, errorTexts, coarseWireIndex } = form;
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.row}>
-      {FIELDS.map(({ name, label, quantity, minWidth }) => (
-        <View
-          key={name}
-          style={[
-            styles.field,
-            { flexBasis: (errorTexts[name] ? MIN_ERROR_WIDTH : minWidth) * fontScale },
-          ]}
-        >
-          <NumberField
-            label={label}
-            quantity={quantity}
-            value={values[name]}
-            errorText={errorTexts[name]}
-            onChangeValue={value => onChange({ ...values, [name]: value })}
-          />
-        </View>
-      ))}
-    </View>
+    <>
+      <View style={styles.row}>
+        {FIELDS.map(({ name, label, quantity, minWidth }) => (
+          <View
+            key={name}
+            style={[
+              styles.field,
+              { flexBasis: (errorTexts[name] ? MIN_ERROR_WIDTH : minWidth) * fontScale },
+            ]}
+          >
+            <NumberField
+              label={label}
+              quantity={quantity}
+              value={values[name]}
+              errorText={errorTexts[name]}
+              onChangeValue={value => onChange({ ...values, [name]: value })}
+            />
+          </View>
+        ))}
+      </View>
+      {coarseWireIndex !== null && (
+        <InlineAlert
+          tone="warning"
+          message={`Wire ${coarseWireIndex + 1} has too few segments for the stop frequency, so the top of the sweep is less accurate.`}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,73 +1,115 @@
+import { least } from 'd3-array';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useResultColorNames } from '../../../components/charts/chartStyle';
+import { Divider } from '../../../components/layout/Divider';
+import { InlineAlert } from '../../../components/layout/InlineAlert';
+import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { ValueRow } from '../../../components/layout/ValueRow';
-import {
-  findLowestSwrIndex,
-  findSwrBandwidths,
-  type SwrBandwidth,
-} from '../../../services/rf/sweepAnalysis';
-import { isSwrInfinite } from '../../../services/rf/swr';
-import type { SweepPoint } from '../../../services/solver/resultTypes';
-import { formatSwr } from '../../../services/units/quantities';
-import type { FormattedValue, Quantity } from '../../../services/units/quantity';
+import { AppText } from '../../../components/theme/AppText';
+import { CONTROL_GAP } from '../../../components/theme/metrics';
+import { ValueText } from '../../../components/theme/ValueText';
+import { clampValue } from '../../../services/model/scalars';
+import { findSwrBandwidths } from '../../../services/rf/sweepAnalysis';
+import type { SweepCurve } from '../../../services/rf/sweepCurve';
+import { joinFormattedValue, type FormattedValue } from '../../../services/units/quantity';
+import { formatBandwidth, formatLowestSwr } from './findingText';
 import { NO_VALUE } from './sweepViews';
 
-/** A wideband antenna whose SWR ripples about 2 has many ranges; the chart brackets them all. */
-const MAX_BANDWIDTH_ROW_COUNT = 6;
-
-const LOWEST_SWR_LABEL = 'Lowest SWR';
 const BANDWIDTH_LABEL = 'SWR under 2';
 
 interface Finding {
   label: string;
-  value: FormattedValue | string;
+  value: FormattedValue;
 }
 
-function formatBandwidth(bandwidth: SwrBandwidth, frequencyQuantity: Quantity): FormattedValue {
-  const { startMHz, stopMHz, isStartOpen, isStopOpen } = bandwidth;
-  if (isStartOpen && isStopOpen) return { number: 'The whole sweep', unit: '' };
-  const [start, stop] = [startMHz, stopMHz].map(frequencyQuantity.formatValue);
+/** Of several ranges, the one nearest to the design frequency. */
+function describeBandwidth(curve: SweepCurve | null, designFrequencyMHz: number): Finding {
+  if (curve === null) return { label: BANDWIDTH_LABEL, value: NO_VALUE };
+  const bandwidths = findSwrBandwidths(curve.points);
+  const nearest = least(bandwidths, ({ startMHz, stopMHz }) =>
+    Math.abs(clampValue(designFrequencyMHz, startMHz, stopMHz) - designFrequencyMHz),
+  );
+  if (nearest === undefined) {
+    const number = curve.isResolved ? 'Not in this sweep' : 'Not at these steps';
+    return { label: BANDWIDTH_LABEL, value: { number, unit: '' } };
+  }
+  const position = ` · range ${bandwidths.indexOf(nearest) + 1} of ${bandwidths.length}`;
   return {
-    number: `${isStartOpen ? '<' : ''}${start.number} – ${isStopOpen ? '>' : ''}${stop.number}`,
-    unit: stop.unit,
+    label: BANDWIDTH_LABEL + (bandwidths.length > 1 ? position : ''),
+    value: formatBandwidth(nearest, curve),
   };
 }
 
 interface SweepFindingsProps {
-  /** Empty until a sweep has finished. */
-  points: SweepPoint[];
-  frequencyQuantity: Quantity;
+  /** null until a sweep has finished. */
+  curve: SweepCurve | null;
+  designFrequencyMHz: number;
+  hasMeasurement: boolean;
 }
 
-function describeLowestSwr({ points, frequencyQuantity }: SweepFindingsProps): Finding {
-  const lowestIndex = findLowestSwrIndex(points);
-  const { swr, frequencyMHz } = points[lowestIndex];
-  if (isSwrInfinite(swr)) return { label: LOWEST_SWR_LABEL, value: '∞ throughout' };
-  const isAtEdge = lowestIndex === 0 || lowestIndex === points.length - 1;
-  const { number, unit } = frequencyQuantity.formatValue(frequencyMHz);
-  return {
-    label: isAtEdge ? 'SWR still falling' : LOWEST_SWR_LABEL,
-    value: { number: `${formatSwr(swr)} at ${number}`, unit },
-  };
+/** The lowest SWR and the 2:1 range of the model. */
+export function SweepFindings({
+  curve,
+  designFrequencyMHz,
+  hasMeasurement,
+}: SweepFindingsProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <View style={styles.findings}>
+        <FindingDisplay
+          label={hasMeasurement ? 'Model’s lowest SWR' : 'Lowest SWR'}
+          value={curve ? formatLowestSwr(curve) : NO_VALUE}
+        />
+        <FindingDisplay {...describeBandwidth(curve, designFrequencyMHz)} />
+      </View>
+      {curve && !curve.isResolved ? (
+        <InlineAlert
+          tone="warning"
+          message="The steps are too far apart to find every dip. Use more steps or a narrower range."
+        />
+      ) : (
+        <Divider />
+      )}
+    </View>
+  );
 }
 
-function listFindings({ points, frequencyQuantity }: SweepFindingsProps): Finding[] {
-  if (points.length === 0) {
-    return [LOWEST_SWR_LABEL, BANDWIDTH_LABEL].map(label => ({ label, value: NO_VALUE }));
-  }
-  const ranges = findSwrBandwidths(points)
-    .slice(0, MAX_BANDWIDTH_ROW_COUNT)
-    .map(bandwidth => formatBandwidth(bandwidth, frequencyQuantity));
-  const values = ranges.length > 0 ? ranges : ['Not in this sweep'];
-  return [
-    describeLowestSwr({ points, frequencyQuantity }),
-    ...values.map(value => ({ label: BANDWIDTH_LABEL, value })),
-  ];
+function FindingDisplay({ label, value }: Finding): ReactElement {
+  return (
+    <View accessible aria-label={`${label}: ${joinFormattedValue(value)}`} style={styles.finding}>
+      <AppText variant="label" color="textSecondary">
+        {label}
+      </AppText>
+      <ValueText value={value} color={useResultColorNames().figure} />
+    </View>
+  );
 }
 
-export function SweepFindings(props: SweepFindingsProps): ReactElement[] {
+/** Every 2:1 range of a multiband antenna. It renders nothing for fewer than two. */
+export function BandwidthList({ curve }: { curve: SweepCurve }): ReactElement | null {
   const { figure } = useResultColorNames();
-  return listFindings(props).map((finding, index) => (
-    <ValueRow key={index} {...finding} color={figure} />
-  ));
+  const bandwidths = findSwrBandwidths(curve.points);
+  if (bandwidths.length < 2) return null;
+  return (
+    <View style={styles.list}>
+      <SectionHeader title={BANDWIDTH_LABEL} />
+      {bandwidths.map((bandwidth, index) => (
+        <ValueRow
+          key={bandwidth.startMHz}
+          label={`Range ${index + 1}`}
+          value={formatBandwidth(bandwidth, curve)}
+          color={figure}
+          isLast={index === bandwidths.length - 1}
+        />
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: 10, paddingTop: 14 },
+  findings: { flexDirection: 'row', flexWrap: 'wrap', gap: CONTROL_GAP },
+  finding: { flexGrow: 1 },
+  list: { paddingTop: CONTROL_GAP },
+});

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeSweep } from '../../../../test/fakes/fakeAnalysis';
 import { createPickedFile } from '../../../../test/fakes/fakeServices';
+import { importSections } from '../../../../test/support/maaFiles';
 import {
   editEnvironment,
   pressControl,
@@ -37,6 +38,8 @@ test.each([
   [{ Start: '14', Stop: '14' }, 'Stop must be above start'],
   [{ Start: '15', Stop: '13' }, 'Stop must be above start'],
   [{ Stop: '3001' }, 'Enter 0.01 to 3000 MHz'],
+  [{ Start: '14.2', Stop: '14.2000001' }, 'Stop is too close to start'],
+  [{ Stop: '3000' }, 'Too high: needs over 2000 segments'],
   [{ Steps: '1' }, 'Enter a whole number, 2 to 201'],
   [{ Steps: '202' }, 'Enter a whole number, 2 to 201'],
 ])('%j is an inline error that disables Run sweep', async (textByLabel, expectedText) => {
@@ -73,6 +76,37 @@ test('Recalculate repeats the sweep for the edited model', async () => {
   await act(() => editEnvironment(app, { refImpedanceOhm: 72 }));
   await pressControl('Recalculate');
   expect(screen.getByLabelText('SWR at 14.200 MHz: 1.00')).toBeOnTheScreen();
+});
+
+test('a sweep is repeated over its range after Recalculate on another tab', async () => {
+  const app = await renderResults();
+  await act(() => app.calculationStore.runSweep([14, 14.1, 14.2, 14.3]));
+  await act(() => editEnvironment(app, { refImpedanceOhm: 72 }));
+  await pressControl('Recalculate');
+  await pressControl('Sweep', 'tab');
+  expect(screen.getByLabelText(/^SWR chart, 4\spoints, lowest SWR 1.00/)).toBeOnTheScreen();
+});
+
+test('a typed range remains after a visit to another tab', async () => {
+  await renderSweepTab();
+  await fillFields({ Start: '12' });
+  await pressControl('Summary', 'tab');
+  await pressControl('Sweep', 'tab');
+  expect(screen.getByLabelText('Start')).toHaveDisplayValue('12');
+});
+
+test('two steps on either side of a dip do not deny that there is one', async () => {
+  await renderSweepTab();
+  await fillFields({ Start: '13', Stop: '15', Steps: '2' });
+  await pressControl('Run sweep');
+  expect(screen.getByLabelText('SWR under 2: Not at these steps')).toBeOnTheScreen();
+  expect(screen.getByText(/steps are too far apart/)).toBeOnTheScreen();
+});
+
+test('a stop frequency that is too high for a fixed segment count has a warning', async () => {
+  await renderResults({ draft: importSections(), initialTab: 'sweep' });
+  await fillFields({ Stop: '100' });
+  expect(screen.getByText(/^Wire 1 has too few segments/)).toBeOnTheScreen();
 });
 
 test('a screen reader moves the cursor one point at a time', async () => {

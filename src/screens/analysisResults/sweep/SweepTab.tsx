@@ -1,57 +1,60 @@
 import { dequal } from 'dequal';
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Measurement } from '../../../services/model/types';
-import { getSweepFrequencies, getSweepRange } from '../../../services/rf/sweepRange';
+import { createSweepCurve } from '../../../services/rf/sweepCurve';
+import {
+  getSavedSweepRange,
+  getSweepFrequencies,
+  getSweepRange,
+} from '../../../services/rf/sweepRange';
 import { useStores } from '../../../services/stores/storesContext';
 import type { ResultTabProps } from '../resultTabProps';
 import { ScrollingTab } from '../ScrollingTab';
-import {
-  getDefaultSweepRange,
-  getSavedSweepRange,
-  includeMeasuredMinimum,
-} from './defaultSweepRange';
+import { includeMeasuredMinimum } from './defaultSweepRange';
 import { createMeasurementOverlay } from './measurementOverlay';
 import { MeasurementSection } from './MeasurementSection';
 import { SweepActionBar } from './SweepActionBar';
 import { SweepCharts } from './SweepCharts';
 import { SweepFields } from './SweepFields';
-import { SweepFindings } from './SweepFindings';
-import { validateSweepForm, type SweepFormValues } from './sweepForm';
-import { getFrequencyQuantity } from './sweepViews';
+import { BandwidthList, SweepFindings } from './SweepFindings';
+import { useSweepForm } from './useSweepForm';
 
 export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
   const { openProjectStore, calculationStore, settingsStore } = useStores();
-  const { project, result } = tabProps;
+  const { project, result, options, onChangeOptions } = tabProps;
   const { measurement, environment } = project;
   const { state } = calculationStore;
-  const region = settingsStore.settings.iaruRegion;
-  const [initialMeasurement] = useState(measurement);
   const overlay = useMemo(
     () => createMeasurementOverlay(measurement, environment),
     [measurement, environment],
   );
-
-  const defaultRange = getDefaultSweepRange(tabProps, {
-    isStale: openProjectStore.isStale,
-    region,
-    measuredMinimumMHz: overlay.minimumMHz,
-  });
-  const [typedValues, setTypedValues] = useState<SweepFormValues | null>(null);
-  const formValues = typedValues ?? defaultRange;
-  const { range: formRange, errorTexts } = validateSweepForm(formValues);
+  const form = useSweepForm(tabProps, overlay.minimumMHz);
 
   const savedRange = getSavedSweepRange(result);
+  const savedCurve = useMemo(
+    () => createSweepCurve(result.sweep, result.refImpedanceOhm),
+    [result],
+  );
   const isSweeping = state.status === 'running' && state.runType === 'sweep';
   const points = isSweeping ? (state.progress.sweepPoints ?? []) : result.sweep;
+  const curve = savedRange && !isSweeping ? savedCurve : null;
   const chartRange = isSweeping
     ? getSweepRange(state.frequenciesMHz)
-    : (savedRange ?? formRange ?? defaultRange);
+    : (savedRange ?? form.range ?? form.prefilledRange);
 
   function runSweep(): void {
-    if (formRange) void calculationStore.runSweep(getSweepFrequencies(formRange));
+    if (form.range) void calculationStore.runSweep(getSweepFrequencies(form.range));
   }
+
+  // Repeats a sweep that Recalculate replaced, and gives a measurement a curve to compare with.
+  const runMissingSweep = useEffectEvent(() => {
+    const isExpected = calculationStore.getLatestSweepRange() !== null || measurement !== null;
+    const canRun = state.status === 'idle' && !openProjectStore.isStale;
+    if (savedRange === null && isExpected && canRun) runSweep();
+  });
+  useEffect(() => runMissingSweep(), []);
 
   /** Also runs a sweep, unless the saved one already shows the new measurement. */
   function changeMeasurement(nextMeasurement: Measurement | null): void {
@@ -60,7 +63,7 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
     const { minimumMHz } = createMeasurementOverlay(nextMeasurement, environment);
     const range = includeMeasuredMinimum(chartRange, minimumMHz, tabProps);
     if (range === savedRange) return;
-    setTypedValues(range);
+    onChangeOptions({ sweepFormValues: range });
     void calculationStore.runSweep(getSweepFrequencies(range));
   }
 
@@ -71,33 +74,38 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
           <SweepCharts
             range={chartRange}
             points={points}
+            curvePoints={curve?.points ?? points}
             overlay={overlay}
             designFrequencyMHz={environment.frequencyMHz}
-            refImpedanceOhm={(isSweeping ? environment : result).refImpedanceOhm}
-            region={region}
+            refImpedanceOhm={result.refImpedanceOhm}
+            region={settingsStore.settings.iaruRegion}
+            view={options.sweepView}
+            onChangeView={sweepView => onChangeOptions({ sweepView })}
           />
         }
       >
         <View>
-          {measurement && (
-            <MeasurementSection
-              measurement={measurement}
-              refImpedanceOhm={overlay.refImpedanceOhm}
-              chartRange={chartRange}
-              isNew={measurement !== initialMeasurement}
-            />
-          )}
+          <MeasurementSection
+            measurement={measurement}
+            refImpedanceOhm={overlay.refImpedanceOhm}
+            chartRange={chartRange}
+          />
           <SweepFindings
-            points={isSweeping ? [] : points}
-            frequencyQuantity={getFrequencyQuantity(chartRange)}
+            curve={curve}
+            designFrequencyMHz={environment.frequencyMHz}
+            hasMeasurement={measurement !== null}
           />
         </View>
-        <SweepFields values={formValues} errorTexts={errorTexts} onChange={setTypedValues} />
+        <SweepFields
+          form={form}
+          onChange={sweepFormValues => onChangeOptions({ sweepFormValues })}
+        />
+        {curve && <BandwidthList curve={curve} />}
       </ScrollingTab>
       <SweepActionBar
         hasMeasurement={measurement !== null}
-        isRangeSwept={dequal(formValues, savedRange)}
-        isRangeValid={formRange !== null}
+        isRangeSwept={dequal(form.values, savedRange)}
+        isRangeValid={form.range !== null}
         onRunSweep={runSweep}
         onChangeMeasurement={changeMeasurement}
       />

@@ -1,4 +1,4 @@
-import type { Environment, ImpedancePoint, Measurement } from '../../../services/model/types';
+import type { Environment, Measurement } from '../../../services/model/types';
 import {
   findMeasuredDip,
   selectMeasurementRefImpedanceOhm,
@@ -8,18 +8,15 @@ import {
   interpolateImpedance,
   type FrequencyRange,
 } from '../../../services/rf/sweepAnalysis';
+import type { SwrImpedancePoint } from '../../../services/rf/sweepCurve';
 import { computeSwr } from '../../../services/rf/swr';
 
 /** More points than this are closer together than a chart can show. */
 const MAX_DRAWN_POINT_COUNT = 401;
 
-export interface MeasuredPoint extends ImpedancePoint {
-  swr: number;
-}
-
 export interface MeasurementOverlay {
   /** Empty unless the measurement is a file. */
-  points: MeasuredPoint[];
+  points: SwrImpedancePoint[];
   /** Differs from the model's when the antenna was measured through its transformer. */
   refImpedanceOhm: number;
   minimumMHz: number | null;
@@ -58,7 +55,7 @@ export function clipOverlay(
 export function sampleOverlay(
   overlay: MeasurementOverlay,
   frequencyMHz: number,
-): MeasuredPoint | null {
+): SwrImpedancePoint | null {
   const point = interpolateImpedance(overlay.points, frequencyMHz);
   return point && { ...point, swr: computeSwr(point, overlay.refImpedanceOhm) };
 }

@@ -1,4 +1,8 @@
-import { MAX_SWEEP_POINT_COUNT, MIN_SWEEP_POINT_COUNT } from '../../../services/model/limits';
+import {
+  MAX_SEGMENT_COUNT,
+  MAX_SWEEP_POINT_COUNT,
+  MIN_SWEEP_POINT_COUNT,
+} from '../../../services/model/limits';
 import type { SweepRange } from '../../../services/rf/sweepRange';
 import { QUANTITIES } from '../../../services/units/quantities';
 import {
@@ -23,11 +27,22 @@ const POINT_COUNT_RANGE: ValueRange = {
   isInteger: true,
 };
 
-export function validateSweepForm({
-  startMHz,
-  stopMHz,
-  pointCount,
-}: SweepFormValues): SweepFormValidation {
+/** A fraction of the start frequency. In a narrower sweep, rounding would make steps equal. */
+const MIN_RELATIVE_SPAN = 1e-6;
+
+function getStopErrorText(startMHz: number, stopMHz: number, segmentCount: number): string | null {
+  if (stopMHz <= startMHz) return 'Stop must be above start';
+  if (stopMHz < startMHz * (1 + MIN_RELATIVE_SPAN)) return 'Stop is too close to start';
+  return segmentCount > MAX_SEGMENT_COUNT
+    ? `Too high: needs over ${MAX_SEGMENT_COUNT} segments`
+    : null;
+}
+
+/** segmentCount is that of the mesh for stopMHz, which the whole sweep uses. */
+export function validateSweepForm(
+  { startMHz, stopMHz, pointCount }: SweepFormValues,
+  segmentCount: number,
+): SweepFormValidation {
   const errorTexts = {
     startMHz: getRangeErrorText(startMHz, FREQUENCY_RANGE, QUANTITIES.frequency),
     stopMHz: getRangeErrorText(stopMHz, FREQUENCY_RANGE, QUANTITIES.frequency),
@@ -36,9 +51,10 @@ export function validateSweepForm({
   if (!isInRange(startMHz, FREQUENCY_RANGE) || !isInRange(stopMHz, FREQUENCY_RANGE)) {
     return { range: null, errorTexts };
   }
-  if (stopMHz <= startMHz) {
-    return { range: null, errorTexts: { ...errorTexts, stopMHz: 'Stop must be above start' } };
-  }
-  const range = isInRange(pointCount, POINT_COUNT_RANGE) ? { startMHz, stopMHz, pointCount } : null;
-  return { range, errorTexts };
+  const stopErrorText = getStopErrorText(startMHz, stopMHz, segmentCount);
+  const isValid = stopErrorText === null && isInRange(pointCount, POINT_COUNT_RANGE);
+  return {
+    range: isValid ? { startMHz, stopMHz, pointCount } : null,
+    errorTexts: { ...errorTexts, stopMHz: stopErrorText },
+  };
 }

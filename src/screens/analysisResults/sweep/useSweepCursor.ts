@@ -4,6 +4,7 @@ import {
   findLowestSwrIndex,
   findNearestPointIndex,
   type FrequencyRange,
+  type SwrPoint,
 } from '../../../services/rf/sweepAnalysis';
 import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatImpedance, formatSwr } from '../../../services/units/quantities';
@@ -20,7 +21,7 @@ export interface SweepCursor {
   stepIndex: (direction: -1 | 1) => void;
 }
 
-export function describeSweepPoint(point: SweepPoint, range: FrequencyRange): string {
+export function describeSweepPoint(point: SwrPoint, range: FrequencyRange): string {
   const frequency = formatQuantity(getFrequencyQuantity(range), point.frequencyMHz);
   return `SWR ${formatSwr(point.swr)} at ${frequency}`;
 }
