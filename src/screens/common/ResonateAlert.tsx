@@ -20,7 +20,7 @@ function describeMismatch({ model, impedance }: ResonateOutput): string {
 function ResonatedAlert({ output }: { output: ResonateOutput }): ReactElement {
   const { resonanceStore } = useStores();
   const { model, startImpedance, impedance, changes } = output;
-  const changeText = describeTrimChanges(changes, useUnits(), model.environment.frequencyMHz);
+  const changeText = describeTrimChanges(changes, useUnits(), model);
   const isMatched = getMatchQuality(impedance.swr) === 'good';
   return (
     <InlineAlert

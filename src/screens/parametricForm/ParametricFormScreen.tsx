@@ -1,3 +1,4 @@
+import Cable from 'lucide-react-native/icons/cable';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/controls/Button';
@@ -15,11 +16,14 @@ import { TemplateFormStore } from '../../services/stores/TemplateFormStore';
 import { hasManualEdits } from '../../services/templates/reopenedForm';
 import { getTemplate } from '../../services/templates/templateRegistry';
 import type { RouteParams, ScreenProps } from '../routes';
-import { FormNotes } from './FormNotes';
 import { FormViewport } from './FormViewport';
 import { ParameterFields } from './ParameterFields';
+import { SolutionStatus } from './SolutionStatus';
 import { TrimProgress } from './TrimProgress';
 import { useSaveGenerated } from './useSaveGenerated';
+
+/** How long the entries must stay unchanged before they are solved. */
+const SOLVE_DEBOUNCE_MS = 350;
 
 function useFormStore({
   templateId,
@@ -36,6 +40,10 @@ function useFormStore({
     );
   });
   useEffect(() => store.cancelGeneration, [store]);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => store.solveForm(), SOLVE_DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [store, store.form]);
   return store;
 }
 
@@ -46,9 +54,9 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
   const store = useFormStore(route.params);
   const saveGenerated = useSaveGenerated(store, navigation);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { template, reopenedModel, generation } = store;
+  const { template, reopenedModel, generationStatus } = store;
   const isProgressVisible = useDelayedFlag(
-    generation.status === 'running',
+    generationStatus === 'running',
     DURATIONS_MS.progressDelay,
   );
   const needsConfirmation = (): boolean => reopenedModel !== null && hasManualEdits(reopenedModel);
@@ -58,11 +66,11 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
     if (generated !== null) saveGenerated(generated);
   }
 
-  const failureAlert = generation.status === 'failed' && (
+  const failureAlert = (
     <InlineAlert
       tone="danger"
       title="Could not calculate"
-      message="The antenna could not be trimmed, so nothing was changed."
+      message="The antenna’s sizes could not be checked, so nothing was changed."
       action={{ title: 'Try again', onPress: generateAndSave }}
     />
   );
@@ -76,16 +84,19 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
       />
       <FormViewport store={store} />
       <ContentPanel>
-        {isProgressVisible && generation.status === 'running' ? (
-          <TrimProgress fraction={generation.fraction} />
+        {isProgressVisible ? (
+          <TrimProgress fraction={store.progressFraction} />
         ) : (
           <ScrollArea>
             <ParameterFields store={store} />
-            <FormNotes template={template} parameters={store.lastValidParameters} />
+            <InlineAlert icon={Cable} message={store.feedAdvice} />
           </ScrollArea>
         )}
       </ContentPanel>
-      <ActionBar hasDivider alerts={failureAlert}>
+      <ActionBar
+        hasDivider
+        alerts={generationStatus === 'failed' ? failureAlert : <SolutionStatus store={store} />}
+      >
         {isProgressVisible ? (
           <Button
             title="Cancel"
@@ -105,7 +116,7 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
       {isConfirming && (
         <ConfirmSheet
           title="Replace your edits?"
-          message="You have changed this antenna’s wires, sources or loads by hand. Generate replaces them with the template’s."
+          message="You have edited or tuned this antenna. Generate replaces its wires, sources and loads with the template’s."
           confirmTitle="Replace"
           onConfirm={generateAndSave}
           onClose={() => setIsConfirming(false)}

@@ -9,10 +9,14 @@ export function TrimProgress({ fraction }: { fraction: number }): ReactElement {
   const progressPct = Math.floor(100 * fraction);
   return (
     <EmptyState
-      title="Trimming"
-      message="Adjusting it to your frequency."
+      title="Checking the sizes"
+      message="Solving it at your frequency."
       illustration={
-        <CircularProgress label="Trimming" diameter={DIAL_DIAMETER} progressPct={progressPct}>
+        <CircularProgress
+          label="Checking the sizes"
+          diameter={DIAL_DIAMETER}
+          progressPct={progressPct}
+        >
           <ValueText variant="metricLarge" value={{ number: String(progressPct), unit: '%' }} />
         </CircularProgress>
       }

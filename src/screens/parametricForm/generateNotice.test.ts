@@ -18,7 +18,12 @@ test('a trim names its causes and both lengths', async () => {
   );
 });
 
-test('a match that trimming cannot reach is reported', async () => {
-  // Flat radials give about 23 Ω.
-  expect(await createNotice('ground-plane', { droopDeg: 0 })).toMatch(/The SWR is still 2\.\d\d\./);
+test('a poor match is reported for a design that is never trimmed', async () => {
+  const enteredValues = { groundHeightM: 0.2 };
+  expect(await createNotice('moxon-rectangle', enteredValues)).toMatch(/^The SWR is high: \d/);
+});
+
+test('trimmed lengths without their boom correction are not offered for cutting', async () => {
+  const notice = await createNotice('yagi-3-element', { groundHeightM: 3, boomDiameterMm: 25 });
+  expect(notice).toContain('adds the boom correction');
 });

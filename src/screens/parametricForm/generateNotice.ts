@@ -1,6 +1,7 @@
 import type { Environment } from '../../services/model/types';
 import { getMatchQuality } from '../../services/rf/swr';
 import type { GeneratedProject } from '../../services/templates/generateProject';
+import { findFeedAdvice } from '../../services/templates/templateModel';
 import { formatSwr, type Units } from '../../services/units/quantities';
 import { describeTrimChanges } from '../common/variableChangeText';
 
@@ -9,21 +10,20 @@ function describeCause({ groundType, insulation }: Environment): string {
   return causes.filter(Boolean).join(' and ') || 'resonance';
 }
 
-/** What Generate trimmed, whether the match is still poor, and how to feed the antenna. */
+/** What Generate trimmed, whether the match is poor, and how to feed the antenna. */
 export function createGenerateNotice(
-  { draft, trim, feedAdvice }: GeneratedProject,
+  { draft, changes, impedance }: GeneratedProject,
   units: Units,
 ): string {
-  const { environment } = draft;
   const sentences: string[] = [];
-  if (trim !== null && trim.changes.length > 0) {
+  if (changes.length > 0) {
     sentences.push(
-      `Trimmed for ${describeCause(environment)}.`,
-      describeTrimChanges(trim.changes, units, environment.frequencyMHz),
+      `Trimmed for ${describeCause(draft.environment)}.`,
+      describeTrimChanges(changes, units, draft),
     );
   }
-  if (trim !== null && getMatchQuality(trim.impedance.swr) !== 'good') {
-    sentences.push(`The SWR is still ${formatSwr(trim.impedance.swr)}.`);
+  if (impedance !== null && getMatchQuality(impedance.swr) !== 'good') {
+    sentences.push(`The SWR is high: ${formatSwr(impedance.swr)}.`);
   }
-  return [...sentences, feedAdvice].join(' ');
+  return [...sentences, findFeedAdvice(draft)].join(' ');
 }

@@ -1,9 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
 import { InlineAlert } from '../../components/layout/InlineAlert';
-import { AppText } from '../../components/theme/AppText';
-import { Icon } from '../../components/theme/Icon';
+import { StatusLine } from '../../components/layout/StatusLine';
 import type { OptimizeStore } from '../../services/stores/OptimizeStore';
 import { formatCount } from '../../services/units/formatCount';
 import { formatSwr, QUANTITIES } from '../../services/units/quantities';
@@ -43,21 +41,11 @@ export const OptimizationStatus = observer(function OptimizationStatus({
     return <InlineAlert tone="danger" title="Could not optimise" message="Nothing was changed." />;
   }
   return (
-    <View style={styles.row}>
-      {status === 'completed' && <Icon icon={Check} color="success" size={16} />}
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        aria-live={status === 'running' ? 'off' : 'polite'}
-        style={styles.text}
-      >
-        {describeStatus(store)}
-      </AppText>
-    </View>
+    <StatusLine
+      text={describeStatus(store)}
+      icon={status === 'completed' ? Check : undefined}
+      iconColor="success"
+      isLive={status !== 'running'}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: 2 },
-  text: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { roundToDigits } from '../model/scalars';
 import { QUANTITIES, type Units } from '../units/quantities';
 import { createDecimalQuantity, type FormattedValue, type Quantity } from '../units/quantity';
 import type { Dimension } from './drawing';
@@ -10,7 +11,7 @@ function getDimensionQuantity(
   units: Units,
   frequencyMHz: number,
 ): Quantity {
-  if (kind === 'length') return units.getLengthQuantity(frequencyMHz);
+  if (kind === 'length' || kind === 'boomCorrection') return units.getLengthQuantity(frequencyMHz);
   if (kind === 'thickness') return units.thickness;
   return kind === 'voltage' ? KILOVOLTS : QUANTITIES[kind];
 }
@@ -20,7 +21,8 @@ export function formatDimension(
   units: Units,
   frequencyMHz: number,
 ): FormattedValue {
-  return getDimensionQuantity(kind, units, frequencyMHz).formatValue(value);
+  const shownValue = kind === 'thickness' || kind === 'impedance' ? roundToDigits(value, 3) : value;
+  return getDimensionQuantity(kind, units, frequencyMHz).formatValue(shownValue);
 }
 
 /** The letter that links each dimension's line to its table row; empty where it has no line. */

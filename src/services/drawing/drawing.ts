@@ -18,8 +18,16 @@ export interface DimensionLine {
 /** One row of the dimension table. */
 export interface Dimension {
   label: string;
-  /** In m, degrees, µH, pF, V and Ω respectively. `thickness` is in mm. */
-  kind: 'length' | 'angle' | 'inductance' | 'capacitance' | 'voltage' | 'impedance' | 'thickness';
+  /** In m, m, degrees, µH, pF, V, Ω and mm respectively. */
+  kind:
+    | 'length'
+    | 'boomCorrection'
+    | 'angle'
+    | 'inductance'
+    | 'capacitance'
+    | 'voltage'
+    | 'impedance'
+    | 'thickness';
   value: number;
   /** An element's distance along the boom. */
   positionM?: number;

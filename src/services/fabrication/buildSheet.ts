@@ -1,16 +1,21 @@
 import type { Drawing } from '../drawing/drawing';
 import { computeBounds } from '../model/bounds';
 import type { ModelError } from '../model/modelIssue';
-import type { Environment, Geometry, Model, ParametricModel } from '../model/types';
+import type { Environment, Model, ParametricModel } from '../model/types';
 import { getPointOnWire } from '../model/wireGeometry';
-import { computeElementLayout, type AxisLayout } from '../optimization/derived/elementLayout';
-import { nameElementGroups } from '../optimization/derived/elementNames';
+import {
+  computeElementLayout,
+  type Axis,
+  type AxisLayout,
+} from '../optimization/derived/elementLayout';
+import { isBeam, nameElementGroups } from '../optimization/derived/elementNames';
 import { groupByKey } from '../optimization/derived/groupByKey';
-import { getTemplateModel, type TemplateModel } from '../templates/templateModel';
+import { findFeedAdvice } from '../templates/templateModel';
+import { createBuiltModel } from './builtModel';
 import { convertToConductor, traceConductors, type Conductor } from './conductors';
 import { createCutList, createSpacer, listConductorPieces, type CutItem } from './cutList';
 import { listSpacerLengthsM } from './gapSpacers';
-import { isShortCircuit, listLoadParts, type LoadPart } from './loadParts';
+import { listLoadParts, type LoadPart } from './loadParts';
 import { drawModel } from './modelDrawing';
 
 interface ElementPosition {
@@ -23,14 +28,15 @@ export interface BuildSheet {
   environment: Environment;
   drawing: Drawing;
   cutItems: CutItem[];
-  /** Whether the lengths include one. `drawing` lists its size. */
-  hasBoomCorrection: boolean;
+  /** Already included in the length of each element. */
+  boomCorrectionM: number;
   loadParts: LoadPart[];
   /** The parts that the model represents by a grid of wires. */
   sheetNames: string[];
   /** From the first element. */
   positions: ElementPosition[];
-  isStackedVertically: boolean;
+  /** The direction in which `positions` run. */
+  positionAxis: Axis | 'boom';
   /** Empty in free space. */
   heights: { name: string; heightM: number }[];
   feedAdvice: string | null;
@@ -82,21 +88,6 @@ function listHeights({ geometry: { wires, sources }, environment }: Model): Buil
   }));
 }
 
-/** Omits the sources and loads at which a builder does not cut the wire. */
-function selectBuiltGeometry(
-  { geometry, environment }: Model,
-  templateModel: TemplateModel | null,
-): Geometry {
-  // A template's RX load stands for the loss of the earth connection, and is not a part.
-  const loads = geometry.loads.filter(
-    load =>
-      environment.loadsEnabled && !isShortCircuit(load) && !(templateModel && load.type === 'RX'),
-  );
-  // A magnetic loop is not cut at its source, which stands for a separate coupling loop.
-  const sources = templateModel?.template.usesResonantResistance ? [] : geometry.sources;
-  return { wires: geometry.wires, sources, loads };
-}
-
 /** Other errors, such as a missing source, prevent only a calculation. */
 export function preventsBuildSheet({ code }: ModelError): boolean {
   return GEOMETRY_ERROR_CODES.includes(code);
@@ -105,8 +96,7 @@ export function preventsBuildSheet({ code }: ModelError): boolean {
 /** Requires a model that has no error for which `preventsBuildSheet` is true. */
 export function createBuildSheet(model: ParametricModel): BuildSheet {
   const { environment } = model;
-  const templateModel = getTemplateModel(model);
-  const geometry = selectBuiltGeometry(model, templateModel);
+  const { geometry, boomCorrectionM, templateModel } = createBuiltModel(model);
   const layout = computeElementLayout(model);
   const [boom] = layout.axes;
   const groups = nameElementGroups(layout);
@@ -114,23 +104,22 @@ export function createBuildSheet(model: ParametricModel): BuildSheet {
   const conductors =
     templateModel?.elements.map(convertToConductor) ?? traceConductors(geometry.wires, groups);
   const drawing = templateModel?.drawing ?? drawModel(geometry, boom, groups);
-  const boomCorrectionM = templateModel?.boomCorrectionM ?? 0;
   const pieces = [
-    ...listConductorPieces(conductors, geometry, boomCorrectionM),
+    ...listConductorPieces(conductors, geometry),
     ...listSpacerLengthsM(model, layout.elements).map(createSpacer),
   ];
   return {
     environment,
     drawing,
     cutItems: createCutList(pieces, layout.toleranceM),
-    hasBoomCorrection: boomCorrectionM > 0,
+    boomCorrectionM,
     loadParts: listLoadParts(geometry),
     sheetNames: [
       ...new Set(conductors.filter(({ shape }) => shape === 'sheet').map(({ name }) => name)),
     ],
     positions: listPositions(drawing, boom, conductors),
-    isStackedVertically: boom.axis === 'z',
+    positionAxis: templateModel !== null || isBeam(layout) ? 'boom' : boom.axis,
     heights: listHeights(model),
-    feedAdvice: templateModel?.feedAdvice ?? null,
+    feedAdvice: findFeedAdvice(model),
   };
 }

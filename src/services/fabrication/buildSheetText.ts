@@ -74,8 +74,7 @@ function listOtherDimensions(
   const isShownElsewhere = ({ line, positionM, kind }: Dimension): boolean =>
     line !== undefined ||
     positionM !== undefined ||
-    kind === 'inductance' ||
-    kind === 'capacitance';
+    ['inductance', 'capacitance', 'boomCorrection'].includes(kind);
   const isCutLength = ({ kind, value }: Dimension): boolean =>
     kind === 'length' &&
     cutItems.some(
@@ -89,11 +88,15 @@ function listOtherDimensions(
     }));
 }
 
-function writeCuttingNote({ cutItems, hasBoomCorrection }: BuildSheet): string {
+function writeCuttingNote(
+  { cutItems, boomCorrectionM }: BuildSheet,
+  lengthQuantity: Quantity,
+): string {
+  const correctionText = formatQuantity(lengthQuantity, boomCorrectionM);
   const endTypes = cutItems.flatMap(item => item.endTypes);
   return [
     `Lengths are finished sizes${endTypes.includes('feed') ? ', from the middle of the feed gap' : ''}.`,
-    hasBoomCorrection && 'They include the boom correction.',
+    boomCorrectionM > 0 && `Each element includes ${correctionText} of boom correction.`,
     'Cut a little long for fixing and trimming.',
     endTypes.includes('diameterStep') && 'Where one tube slides into another, add the overlap.',
   ]
@@ -120,7 +123,10 @@ export function describeBuildSheet(sheet: BuildSheet, units: Units): BuildSheetT
   const tables = [
     { title: 'Parts', rows: listParts(sheet, lengthQuantity) },
     {
-      title: sheet.isStackedVertically ? 'Vertical positions' : 'Positions along the boom',
+      title:
+        sheet.positionAxis === 'boom'
+          ? 'Positions along the boom'
+          : `Element centres along ${sheet.positionAxis.toUpperCase()}`,
       rows: positionRows,
     },
     { title: 'Other dimensions', rows: listOtherDimensions(sheet, units) },
@@ -130,6 +136,6 @@ export function describeBuildSheet(sheet: BuildSheet, units: Units): BuildSheetT
     cutItems: sheet.cutItems.map(item => describeCutItem(item, itemFormat)),
     totals,
     tables: tables.filter(({ rows }) => rows.length > 0),
-    cuttingNote: writeCuttingNote(sheet),
+    cuttingNote: writeCuttingNote(sheet, lengthQuantity),
   };
 }

@@ -4,7 +4,7 @@ import type { WireEnd } from '../model/modelIssue';
 import { getWireSections } from '../model/taperSections';
 import type { Geometry, Wire, WirePosition } from '../model/types';
 import { computeDotProduct } from '../model/vector';
-import { getWireLengthM } from '../model/wireGeometry';
+import { getPointOnWire, getWireLengthM } from '../model/wireGeometry';
 import { getInwardDirection, getOppositeEnd, type Conductor } from './conductors';
 
 /** Of several features at one point, the earliest in this list is kept. */
@@ -53,6 +53,15 @@ function listEntryFeatures(
   return getJoinedEnds(connectivity, entry).length > 1 ? ['junction'] : [];
 }
 
+/** A source or load at a junction belongs to one wire, but the others end at it too. */
+function getEndType({ wires, sources, loads }: Geometry, { wireIndex, end }: WireEnd): FeatureType {
+  const endpoint = getEndpoint(wires[wireIndex], end);
+  const isAtEnd = (item: WirePosition): boolean =>
+    isSamePoint(getPointOnWire(wires[item.wireIndex], item.positionPct), endpoint);
+  if (sources.some(isAtEnd)) return 'feed';
+  return loads.some(isAtEnd) ? 'load' : 'end';
+}
+
 function mergeFeatures(features: Feature[]): Feature[] {
   const merged: Feature[] = [];
   for (const feature of sort(features, ({ offsetM }) => offsetM)) {
@@ -67,9 +76,10 @@ function mergeFeatures(features: Feature[]): Feature[] {
 
 export function straightenConductor(
   { entries }: Conductor,
-  { wires, sources, loads }: Geometry,
+  geometry: Geometry,
   connectivity: Connectivity,
 ): StraightenedConductor {
+  const { wires, sources, loads } = geometry;
   const isClosed = isClosedRun(wires, entries);
   const features: Feature[] = [];
   const sections: StraightenedConductor['sections'] = [];
@@ -107,6 +117,13 @@ export function straightenConductor(
   }
   const allFeatures: Feature[] = isClosed
     ? features.map(({ type, offsetM }) => ({ type, offsetM: offsetM % lengthM }))
-    : [...features, { type: 'end', offsetM: 0 }, { type: 'end', offsetM: lengthM }];
+    : [
+        ...features,
+        { type: getEndType(geometry, entries[0]), offsetM: 0 },
+        {
+          type: getEndType(geometry, getOppositeEnd(entries[entries.length - 1])),
+          offsetM: lengthM,
+        },
+      ];
   return { lengthM, isClosed, features: mergeFeatures(allFeatures), sections };
 }

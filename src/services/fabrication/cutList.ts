@@ -28,11 +28,7 @@ const HALF_NAMES: Record<string, string | undefined> = {
   Radiator: 'Radiator half',
 };
 
-export function listConductorPieces(
-  conductors: Conductor[],
-  geometry: Geometry,
-  boomCorrectionM: number,
-): NamedPiece[] {
+export function listConductorPieces(conductors: Conductor[], geometry: Geometry): NamedPiece[] {
   const connectivity = computeConnectivity(geometry.wires);
   return conductors
     .filter(({ shape }) => shape === 'wire' || shape === 'curve')
@@ -47,7 +43,7 @@ export function listConductorPieces(
         return {
           ...piece,
           name: (isHalf && HALF_NAMES[conductor.name]) || conductor.name,
-          lengthM: lengthFactor * piece.lengthM + share * boomCorrectionM,
+          lengthM: lengthFactor * piece.lengthM,
           marks: isCurved ? [] : piece.marks,
           isCurved,
         };

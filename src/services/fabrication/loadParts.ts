@@ -48,17 +48,20 @@ export function isShortCircuit(load: Load): boolean {
   return load.r === 0 && (load.type === 'RX' ? load.x === 0 : load.l === 0 && load.c === 0);
 }
 
-/** Different loads are told apart by their distance from the first source. */
+/** Gives the distance from the first source where it is 0, or where it tells different loads apart. */
 export function listLoadParts({ wires, sources, loads }: Geometry): LoadPart[] {
   const getPoint = ({ wireIndex, positionPct }: WirePosition): Vector3 =>
     getPointOnWire(wires[wireIndex], positionPct);
   const descriptions = loads.map(describeLoad);
-  const needsDistance =
-    sources.length > 0 && descriptions.some(other => !dequal(other, descriptions[0]));
-  const parts = loads.map((load, index) => ({
-    ...descriptions[index],
-    feedDistanceM: needsDistance ? computeDistance(getPoint(load), getPoint(sources[0])) : null,
-  }));
+  const areAllEqual = descriptions.every(other => dequal(other, descriptions[0]));
+  const parts = loads.map((load, index) => {
+    const distanceM =
+      sources.length > 0 ? computeDistance(getPoint(load), getPoint(sources[0])) : null;
+    return {
+      ...descriptions[index],
+      feedDistanceM: areAllEqual && distanceM !== 0 ? null : distanceM,
+    };
+  });
   return groupByKey(parts, part =>
     [part.name, part.valueText, part.feedDistanceM?.toFixed(3)].join(),
   ).map(group => ({ ...group[0], count: group.length }));

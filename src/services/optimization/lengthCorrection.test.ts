@@ -48,6 +48,7 @@ describe.each([
   ['end-fed-half-wave', {}],
   ['ground-plane', {}],
   ['delta-loop', {}],
+  ['quad-2-element', {}],
 ])('following the advice puts the SWR minimum of %s within 0.2%', (templateId, enteredValues) => {
   let model;
   beforeAll(async () => {

@@ -8,6 +8,7 @@ import {
 import { analyzeModel } from '../solver/analyzeModel';
 import { JobCancelledError, NO_OP_CONTROL } from '../solver/jobControl';
 import { validateModel } from '../solver/validation/validateModel';
+import { regenerateModel } from '../templates/templateModel';
 import { classifyResonance } from './resonanceOutcome';
 import { resonateModel } from './resonateModel';
 
@@ -79,6 +80,28 @@ test('a beam that trimming cannot match is scaled as a whole', () => {
   });
   const analysis = analyzeModel(runResonate(model).model, 'cuts', NO_OP_CONTROL);
   expect(analysis.fbDb).toBeGreaterThan(20);
+});
+
+test.each([
+  ['yagi-3-element', 0.95 * 145],
+  ['long-yagi', 1.08 * 432],
+])('%s keeps its pattern when it is moved to %d MHz', (templateId, frequencyMHz) => {
+  const { model } = runResonate(changeEnvironment(createFormModel(templateId), { frequencyMHz }));
+  expect(analyzeModel(model, 'cuts', NO_OP_CONTROL).fbDb).toBeGreaterThan(20);
+});
+
+test('of a Yagi whose driven element is too long, only that element changes', () => {
+  const { changes } = runResonate(
+    regenerateModel(createFormModel('yagi-3-element'), { drivenM: 1.06 }),
+  );
+  expect(changes.map(({ variable }) => variable.label)).toEqual(['Driven element']);
+});
+
+test.each([3.6, 7.1, 21.2])('a 20 m magnetic loop is retuned to %d MHz', frequencyMHz => {
+  const { model } = runResonate(
+    changeEnvironment(createFormModel('magnetic-loop'), { frequencyMHz }),
+  );
+  expect(computeSwrAt(model, frequencyMHz)).toBeLessThan(1.05);
 });
 
 test('the legs of an inverted V are not lengthened into the ground', () => {

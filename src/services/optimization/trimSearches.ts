@@ -1,3 +1,4 @@
+import type { DesignVariable } from '../model/designVariable';
 import type { TrimStep } from '../templates/template';
 import type { DesignAnalyzer } from './designAnalyzer';
 import { selectVariables, type DesignSpace } from './designSpace';
@@ -8,10 +9,11 @@ export interface TrimSearch {
   goal: TrimStep['goal'];
   frequencyMHz: number;
   searchSpace: SearchSpace;
+  isFallback?: boolean;
 }
 
 /** Scales all lengths and spacings together. */
-export function planScalingSearch({ variables }: DesignSpace, frequencyMHz: number): TrimSearch {
+export function planScalingSearch(variables: DesignVariable[], frequencyMHz: number): TrimSearch {
   const sizes = variables.filter(({ kind }) => kind === 'length' || kind === 'spacing');
   return { goal: 'minimumSwr', frequencyMHz, searchSpace: createProportionalSpace(sizes) };
 }
@@ -34,10 +36,15 @@ export function planTrimSearches(
   analyzer: DesignAnalyzer,
   modelFrequencyMHz: number,
 ): TrimSearch[] {
-  if (space.trimPlan?.length === 0) return [planScalingSearch(space, modelFrequencyMHz)];
+  if (space.trimPlan?.length === 0) return [planScalingSearch(space.variables, modelFrequencyMHz)];
   const steps = space.trimPlan ?? deriveTrimPlan(space, analyzer, modelFrequencyMHz);
-  return steps.map(({ goal, variableIds, frequencyMHz = modelFrequencyMHz }) => {
+  return steps.map(({ goal, variableIds, isFallback, frequencyMHz = modelFrequencyMHz }) => {
     const variables = selectVariables(space.variables, variableIds);
-    return { goal, frequencyMHz, searchSpace: createIndependentSpace(variables, frequencyMHz) };
+    return {
+      goal,
+      frequencyMHz,
+      isFallback,
+      searchSpace: createIndependentSpace(variables, frequencyMHz),
+    };
   });
 }

@@ -34,6 +34,26 @@ test('the drawing keeps its last valid values while a field is invalid', () => {
   expect(store.drawing).toEqual(expectedDrawing);
 });
 
+test('a solved form shows the capacitor that Generate uses', async () => {
+  const store = createStore('magnetic-loop');
+  await store.solveForm();
+  const { value } = store.drawing.dimensions.find(({ label }) => label === 'Capacitor');
+  expect((await store.generateProject()).draft.geometry.loads[0].c).toBe(value);
+});
+
+test('Generate reuses the solution that the form shows', async () => {
+  const store = createStore('j-pole');
+  expect(await store.solveForm()).toBe(await store.generateProject());
+});
+
+test('a solution that arrives after another entry is discarded', async () => {
+  const store = createStore('half-wave-dipole');
+  const pendingSolution = store.solveForm();
+  store.setValue('frequencyMHz', 7.1);
+  await pendingSolution;
+  expect(store.solution).toBeNull();
+});
+
 test('a second tap on Generate produces no second project', async () => {
   const store = createStore('moxon-rectangle');
   await store.generateProject();
@@ -89,6 +109,12 @@ describe('a reopened form', () => {
     const store = reopenForm('long-yagi', {}, { elementCount: 14 });
     store.setValue('frequencyMHz', 2437);
     expect(store.lastValidParameters).toMatchObject({ wireDiameterMm: 2, elementCount: 14 });
+  });
+
+  test('drops an alternative feed that the new entries do not need', async () => {
+    const store = reopenForm('ground-plane', { refImpedanceOhm: 28 }, { droopDeg: 0 });
+    store.setValue('droopDeg', 45);
+    expect((await generateEnvironment(store)).refImpedanceOhm).toBe(50);
   });
 
   test('keeps the soil and the conductor', async () => {

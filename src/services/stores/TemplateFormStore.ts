@@ -1,4 +1,4 @@
-import { action, actionBound, computed, makeObservable, observableRef } from 'mobx';
+import { action, actionBound, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { Drawing } from '../drawing/drawing';
 import type { Solver } from '../jobs/solver';
 import { DEFAULT_ENVIRONMENT } from '../model/defaults';
@@ -9,20 +9,29 @@ import { resolveForm, type EnteredValues, type FormState } from '../templates/fo
 import { generateProject, type GeneratedProject } from '../templates/generateProject';
 import type { AnyParameters, ParameterValue } from '../templates/parameterField';
 import { getReopenedValues } from '../templates/reopenedForm';
-import type { Template } from '../templates/template';
+import { findAlternativeFeed, type Template } from '../templates/template';
+import { findFeedAdvice, getTemplateModel } from '../templates/templateModel';
 
-type FinalStatus = 'idle' | 'failed' | 'completed';
-type GenerationState = { status: FinalStatus } | { status: 'running'; fraction: number };
+/** `running` lasts from a tap on Generate until the form's design has been solved. */
+type GenerationStatus = 'idle' | 'running' | 'failed' | 'completed';
+
+interface SolverRun {
+  abortController: AbortController;
+  result: Promise<GeneratedProject | null>;
+}
 
 /** The Parametric Form of one template. `reopenedModel` is null for a new project. */
 export class TemplateFormStore {
   form: FormState;
   /** The drawing keeps these while the form has an error. */
   lastValidParameters: AnyParameters;
-  generation: GenerationState = { status: 'idle' };
+  /** What Generate gives for `lastValidParameters`; null until that has been solved. */
+  solution: GeneratedProject | null = null;
+  progressFraction = 0;
+  generationStatus: GenerationStatus = 'idle';
 
   private enteredValues: EnteredValues;
-  private abortController: AbortController | null = null;
+  private run: SolverRun | null = null;
 
   constructor(
     readonly template: Template,
@@ -35,19 +44,30 @@ export class TemplateFormStore {
       : {};
     this.form = this.resolveEnteredValues();
     this.lastValidParameters = this.form.parameters;
-    makeObservable<this, 'setGeneration'>(this, {
+    makeObservable<this, 'setGenerationStatus' | 'setProgress'>(this, {
       form: observableRef,
       lastValidParameters: observableRef,
-      generation: observableRef,
+      solution: observableRef,
+      progressFraction: observableRef,
+      generationStatus: observableRef,
       drawing: computed,
+      feedAdvice: computed,
       setValue: actionBound,
       cancelGeneration: actionBound,
-      setGeneration: action,
+      setGenerationStatus: action,
+      setProgress: actionBound,
     });
   }
 
+  /** Has the closed-form dimensions at once, and the trimmed ones when they have been solved. */
   get drawing(): Drawing {
-    return createClosedFormDrawing(this.template, this.lastValidParameters);
+    const solvedDrawing = this.solution && getTemplateModel(this.solution.draft)?.drawing;
+    return solvedDrawing ?? createClosedFormDrawing(this.template, this.lastValidParameters);
+  }
+
+  get feedAdvice(): string {
+    const solvedAdvice = this.solution && findFeedAdvice(this.solution.draft);
+    return solvedAdvice ?? this.template.getFeed(this.lastValidParameters).advice;
   }
 
   /** Also cancels a running generation, whose result would no longer match the form. */
@@ -55,45 +75,60 @@ export class TemplateFormStore {
     this.cancelGeneration();
     this.enteredValues = { ...this.enteredValues, [fieldId]: value };
     this.form = this.resolveEnteredValues();
-    if (this.form.isValid) this.lastValidParameters = this.form.parameters;
+    if (!this.form.isValid) return;
+    this.lastValidParameters = this.form.parameters;
+    this.solution = null;
   }
 
-  /** Resolves to null when the form is invalid, and after a cancellation or a failure. */
+  /**
+   * Sets `solution`. Calls for the same entries share one solver run. Resolves to null when the
+   * form is invalid, and after a cancellation or a failure.
+   */
+  async solveForm(): Promise<GeneratedProject | null> {
+    if (!this.form.isValid) return null;
+    const run = (this.run ??= this.startRun());
+    const solution = await run.result;
+    if (run.abortController.signal.aborted) return null;
+    if (solution === null) this.run = null;
+    runInAction(() => (this.solution = solution));
+    return solution;
+  }
+
+  /** As `solveForm`, except that a second tap resolves to null, so it creates no second project. */
   async generateProject(): Promise<GeneratedProject | null> {
-    const { status } = this.generation;
-    // A second tap must not create a second project.
-    if (!this.form.isValid || status === 'running' || status === 'completed') return null;
-    this.abortController = new AbortController();
-    const { signal } = this.abortController;
+    if (!this.form.isValid || ['running', 'completed'].includes(this.generationStatus)) return null;
+    this.setGenerationStatus('running');
+    const { signal } = (this.run ??= this.startRun()).abortController;
+    const solution = await this.solveForm();
+    if (!signal.aborted) this.setGenerationStatus(solution === null ? 'failed' : 'completed');
+    return solution;
+  }
+
+  cancelGeneration(): void {
+    this.run?.abortController.abort();
+    this.run = null;
+    this.generationStatus = 'idle';
+  }
+
+  private startRun(): SolverRun {
+    const abortController = new AbortController();
     const request = {
       template: this.template,
       parameters: this.form.parameters,
       baseEnvironment: this.getBaseEnvironment(),
       iaruRegion: this.settings.iaruRegion,
     };
-    const onProgress = ({ fraction }: { fraction: number }): void =>
-      this.setGeneration({ status: 'running', fraction });
-    onProgress({ fraction: 0 });
-    const generated = await generateProject(request, this.solver, signal, onProgress).catch(
-      () => null,
-    );
-    if (signal.aborted) return null;
-    this.endGeneration(generated === null ? 'failed' : 'completed');
-    return generated;
+    this.setProgress({ fraction: 0 });
+    const result = generateProject(request, this.solver, abortController.signal, this.setProgress);
+    return { abortController, result: result.catch(() => null) };
   }
 
-  cancelGeneration(): void {
-    this.endGeneration('idle');
+  private setProgress({ fraction }: { fraction: number }): void {
+    this.progressFraction = fraction;
   }
 
-  /** After a finished job, the abort discards progress that the solver thread delivers late. */
-  private endGeneration(status: FinalStatus): void {
-    this.abortController?.abort();
-    this.setGeneration({ status });
-  }
-
-  private setGeneration(generation: GenerationState): void {
-    this.generation = generation;
+  private setGenerationStatus(status: GenerationStatus): void {
+    this.generationStatus = status;
   }
 
   private resolveEnteredValues(): FormState {
@@ -103,12 +138,13 @@ export class TemplateFormStore {
   }
 
   private getBaseEnvironment(): Environment {
-    if (this.reopenedModel) return this.reopenedModel.environment;
-    const { defaultGroundType, defaultRefImpedanceOhm } = this.settings;
-    return {
-      ...DEFAULT_ENVIRONMENT,
-      groundType: defaultGroundType,
-      refImpedanceOhm: defaultRefImpedanceOhm,
-    };
+    const { defaultGroundType: groundType, defaultRefImpedanceOhm: refImpedanceOhm } =
+      this.settings;
+    if (this.reopenedModel === null) return { ...DEFAULT_ENVIRONMENT, groundType, refImpedanceOhm };
+    const { environment } = this.reopenedModel;
+    // An alternative feed suited the previous entries, so Generate selects the feed again.
+    const hasAlternativeFeed =
+      findAlternativeFeed(this.template, environment.refImpedanceOhm) !== undefined;
+    return hasAlternativeFeed ? { ...environment, refImpedanceOhm } : environment;
   }
 }

@@ -1,10 +1,22 @@
 import type { Drawing } from '../drawing/drawing';
 import { DEFAULT_ENVIRONMENT } from '../model/defaults';
-import type { Environment, GroundType, ParametricModel, TemplateParams } from '../model/types';
+import type {
+  Environment,
+  Geometry,
+  GroundType,
+  ParametricModel,
+  TemplateParams,
+} from '../model/types';
+import { buildGeometry } from './elements';
 import { getInsulation } from './insulation';
 import type { AnyParameters } from './parameterField';
 import type { Template } from './template';
-import { generateGeometry } from './templateModel';
+
+export function generateGeometry(template: Template, templateParams: TemplateParams): Geometry {
+  const parameters = templateParams.parameters as AnyParameters;
+  const elements = template.createElements(templateParams.variableValues, parameters);
+  return buildGeometry(elements, parameters.wireDiameterMm);
+}
 
 export function computeClosedFormValues(
   template: Template,
@@ -15,7 +27,11 @@ export function computeClosedFormValues(
 }
 
 export function createClosedFormDrawing(template: Template, parameters: AnyParameters): Drawing {
-  return template.createDrawing(computeClosedFormValues(template, parameters), parameters);
+  return template.createDrawing(
+    computeClosedFormValues(template, parameters),
+    parameters,
+    parameters.frequencyMHz,
+  );
 }
 
 /** An entered height always selects a ground, so that it is never ignored. */

@@ -2,7 +2,7 @@ import { createFormModel, generateFromForm } from '../../../test/support/templat
 import { getWireLengthM } from '../model/wireGeometry';
 import { analyzeModel } from '../solver/analyzeModel';
 import { NO_OP_CONTROL } from '../solver/jobControl';
-import { getTemplateModel } from './templateModel';
+import { findFeedAdvice, getTemplateModel } from './templateModel';
 
 function analyzeAt({ geometry, environment }, frequencyMHz, patternDetail = 'none') {
   return analyzeModel(
@@ -13,8 +13,8 @@ function analyzeAt({ geometry, environment }, frequencyMHz, patternDetail = 'non
 }
 
 test('a bare dipole in free space keeps its closed-form 10.24 m', async () => {
-  const { draft, trim } = await generateFromForm('half-wave-dipole');
-  expect(trim).toBeNull();
+  const { draft, changes } = await generateFromForm('half-wave-dipole');
+  expect(changes).toEqual([]);
   expect(getWireLengthM(draft.geometry.wires[0])).toBeCloseTo(10.24, 2);
 });
 
@@ -37,6 +37,36 @@ test('a low inverted V in insulated wire is trimmed to resonance', async () => {
   };
   const { draft } = await generateFromForm('inverted-v', enteredValues);
   expect(Math.abs(analyzeAt(draft, 7.1).zX)).toBeLessThan(1);
+});
+
+test('a low 160 m end-fed is matched to its 49:1 transformer by its counterpoise', async () => {
+  const { draft } = await generateFromForm('end-fed-half-wave', {
+    frequencyMHz: 1.85,
+    groundHeightM: 8,
+  });
+  expect(analyzeAt(draft, 1.85)).toMatchObject({
+    refImpedanceOhm: 2450,
+    swr: expect.closeTo(1, 1),
+  });
+});
+
+test('an end-fed that its radiator matches keeps the usual counterpoise', async () => {
+  const { changes } = await generateFromForm('end-fed-half-wave', { groundHeightM: 8 });
+  expect(changes.map(({ variable }) => variable.label)).toEqual(['Radiator']);
+});
+
+describe.each([
+  ['ground-plane', { droopDeg: 0 }, 'two 75 Ω coax cables'],
+  ['off-center-fed-dipole', { feedPositionPct: 33, groundHeightM: 8 }, 'Use a 2:1 balun'],
+])('%s with %j', (templateId, enteredValues, expectedAdvice) => {
+  test('has an SWR under 1.5 with an alternative feed', async () => {
+    expect((await generateFromForm(templateId, enteredValues)).impedance.swr).toBeLessThan(1.5);
+  });
+
+  test('has the advice for that feed', async () => {
+    const { draft } = await generateFromForm(templateId, enteredValues);
+    expect(findFeedAdvice(draft)).toContain(expectedAdvice);
+  });
 });
 
 test('a trimmed model still belongs to its template', async () => {

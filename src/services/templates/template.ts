@@ -19,6 +19,8 @@ export interface TrimStep<VariableId extends string = string> {
   variableIds: VariableId[];
   /** Defaults to the model's frequency. */
   frequencyMHz?: number;
+  /** Whether it runs only where the earlier steps leave the SWR above 2. */
+  isFallback?: boolean;
 }
 
 /** What a builder changes to move the resonance: "Shorten each leg by 23 cm". */
@@ -75,14 +77,20 @@ export interface Template<Parameters = AnyParameters, VariableId extends string 
   fields?: ParameterField<Parameters>[];
 
   getFeed(parameters: Parameters): Feed;
+  /** Generate selects one of these where the feed of `getFeed` leaves the SWR above 2. */
+  alternativeFeeds?: Required<Feed>[];
   computeVariables(parameters: Parameters): Record<VariableId, VariableDefinition>;
   /** Beams point along +X with their elements along Y. z excludes the height above ground. */
   createElements(values: Record<VariableId, number>, parameters: Parameters): Element[];
-  /** Lengths are those to cut, so they include any boom correction. */
-  createDrawing(values: Record<VariableId, number>, parameters: Parameters): Drawing;
+  /** Lengths are those to cut, so they include any boom correction. `frequencyMHz` is the model's. */
+  createDrawing(
+    values: Record<VariableId, number>,
+    parameters: Parameters,
+    frequencyMHz: number,
+  ): Drawing;
   /** Omitted for a design that must not be trimmed. `frequencyMHz` is the model's. */
   getTrimPlan?(parameters: Parameters, frequencyMHz: number): TrimStep<NoInfer<VariableId>>[];
-  /** Omitted where no single part sets the resonance, so that all lengths change together. */
+  /** Omitted for a wideband or approximate design, which gets no trim advice. */
   getLengthCorrection?(
     parameters: Parameters,
     frequencyMHz: number,
@@ -106,6 +114,11 @@ export function getTrimSteps(
   frequencyMHz = parameters.frequencyMHz,
 ): TrimStep[] {
   return template.getTrimPlan?.(parameters, frequencyMHz) ?? [];
+}
+
+/** The alternative feed that a model with this reference impedance uses, if any. */
+export function findAlternativeFeed(template: Template, refImpedanceOhm: number): Feed | undefined {
+  return template.alternativeFeeds?.find(feed => feed.refImpedanceOhm === refImpedanceOhm);
 }
 
 export function defineLength(label: string, valueM: number): VariableDefinition {

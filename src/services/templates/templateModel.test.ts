@@ -1,5 +1,6 @@
 import { createFormModel } from '../../../test/support/templateModels';
-import { getTemplateModel, regenerateModel } from './templateModel';
+import { changeEnvironment } from '../../../test/support/tuningModels';
+import { findFeedAdvice, getTemplateModel, regenerateModel } from './templateModel';
 
 const dipole = createFormModel('half-wave-dipole');
 
@@ -37,4 +38,25 @@ test.each([
     environment: { ...model.environment, frequencyMHz },
   });
   expect(lengthCorrection.variableId).toBe(expectedId);
+});
+
+test('stored parameters that the form rejects give no template', () => {
+  const model = createFormModel('long-yagi');
+  const parameters = { ...model.templateParams.parameters, elementCount: 1e9 };
+  const templateParams = { ...model.templateParams, parameters };
+  expect(getTemplateModel({ ...model, templateParams })).toBeNull();
+});
+
+test('the feed advice is withdrawn when the reference impedance is no longer that of the feed', () => {
+  const model = changeEnvironment(createFormModel('end-fed-half-wave'), { refImpedanceOhm: 450 });
+  expect(findFeedAdvice(model)).toBeNull();
+});
+
+test('the capacitor voltage of a magnetic loop follows the frequency of the model', () => {
+  const getVoltageV = model =>
+    getTemplateModel(model).drawing.dimensions.find(({ kind }) => kind === 'voltage').value;
+  const retunedModel = changeEnvironment(createFormModel('magnetic-loop'), { frequencyMHz: 10.1 });
+  expect(getVoltageV(retunedModel)).toBe(
+    getVoltageV(createFormModel('magnetic-loop', { frequencyMHz: 10.1 })),
+  );
 });

@@ -1,10 +1,13 @@
 import { dequal } from 'dequal';
 import type { Drawing } from '../drawing/drawing';
 import type { DesignVariable } from '../model/designVariable';
-import type { Geometry, ParametricModel, TemplateParams } from '../model/types';
-import { buildGeometry, listNamedElements, type NamedElement } from './elements';
+import type { ParametricModel, TemplateParams } from '../model/types';
+import { generateGeometry } from './closedFormModel';
+import { listNamedElements, type NamedElement } from './elements';
+import { resolveForm } from './formParameters';
 import type { AnyParameters } from './parameterField';
 import {
+  findAlternativeFeed,
   getTrimSteps,
   type LengthCorrection,
   type Template,
@@ -25,9 +28,6 @@ export interface TemplateModel {
   lengthCorrection: LengthCorrection | null;
   elements: NamedElement[];
   drawing: Drawing;
-  feedAdvice: string;
-  /** The length to add to each element in a cut list. `drawing` already includes it. */
-  boomCorrectionM: number;
 }
 
 /** A variable without limits of its own can be divided or multiplied by this. */
@@ -43,10 +43,23 @@ function createDesignVariable(
   return { id, minimum: value / factor, maximum: value * factor, ...definition, value };
 }
 
-export function generateGeometry(template: Template, templateParams: TemplateParams): Geometry {
-  const parameters = templateParams.parameters as AnyParameters;
-  const elements = template.createElements(templateParams.variableValues, parameters);
-  return buildGeometry(elements, parameters.wireDiameterMm);
+/** The template and form from which a model was generated, whatever has been edited since. */
+export interface TemplateOrigin {
+  template: Template;
+  parameters: AnyParameters;
+  variableValues: VariableValues;
+}
+
+/** Returns null for a model without a template, or with stored parameters that its form rejects. */
+export function findTemplateOrigin({
+  templateId,
+  templateParams,
+}: ParametricModel): TemplateOrigin | null {
+  const template = findTemplate(templateId);
+  if (template === undefined || templateParams === null) return null;
+  const { parameters } = resolveForm(template, templateParams.parameters);
+  if (!dequal(parameters, templateParams.parameters)) return null;
+  return { template, parameters, variableValues: templateParams.variableValues };
 }
 
 /**
@@ -54,13 +67,12 @@ export function generateGeometry(template: Template, templateParams: TemplatePar
  * that its `templateParams` generate. The environment is not compared.
  */
 export function getTemplateModel(model: ParametricModel): TemplateModel | null {
-  const { templateId, templateParams, geometry, environment } = model;
-  const template = findTemplate(templateId);
-  if (template === undefined || templateParams === null) return null;
-  if (!dequal(generateGeometry(template, templateParams), geometry)) return null;
+  const origin = findTemplateOrigin(model);
+  if (origin === null) return null;
+  const { template, parameters, variableValues: values } = origin;
+  const { geometry, environment } = model;
+  if (!dequal(generateGeometry(template, origin), geometry)) return null;
 
-  const parameters = templateParams.parameters as AnyParameters;
-  const values = templateParams.variableValues;
   return {
     template,
     variables: Object.entries(template.computeVariables(parameters)).map(([id, definition]) =>
@@ -69,10 +81,18 @@ export function getTemplateModel(model: ParametricModel): TemplateModel | null {
     trimPlan: getTrimSteps(template, parameters, environment.frequencyMHz),
     lengthCorrection: template.getLengthCorrection?.(parameters, environment.frequencyMHz) ?? null,
     elements: listNamedElements(template.createElements(values, parameters)),
-    drawing: template.createDrawing(values, parameters),
-    feedAdvice: template.getFeed(parameters).advice,
-    boomCorrectionM: template.getBoomCorrectionM?.(parameters) ?? 0,
+    drawing: template.createDrawing(values, parameters, environment.frequencyMHz),
   };
+}
+
+/** Returns null without a template, and where the reference impedance is no longer the feed's. */
+export function findFeedAdvice(model: ParametricModel): string | null {
+  const origin = findTemplateOrigin(model);
+  if (origin === null) return null;
+  const { template, parameters } = origin;
+  const { refImpedanceOhm } = model.environment;
+  const feed = findAlternativeFeed(template, refImpedanceOhm) ?? template.getFeed(parameters);
+  return (feed.refImpedanceOhm ?? refImpedanceOhm) === refImpedanceOhm ? feed.advice : null;
 }
 
 /** Regenerates the geometry. Variables that `changedValues` omits keep their values. */

@@ -5,7 +5,7 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { SettingRow } from '../../../components/layout/SettingRow';
 import { ValueRow } from '../../../components/layout/ValueRow';
 import { AppText } from '../../../components/theme/AppText';
-import { getTemplateModel } from '../../../services/templates/templateModel';
+import { findFeedAdvice } from '../../../services/templates/templateModel';
 import { formatImpedance, formatSwr } from '../../../services/units/quantities';
 import type { ResultProps } from '../resultTabProps';
 import { useResultsNavigation } from '../useResultsNavigation';
@@ -17,14 +17,14 @@ export function FeedSection({ project, result }: ResultProps): ReactElement {
   const isStale = useContext(IsStaleContext);
   const { figure } = useResultColorNames();
   const [isComparisonOpen, setIsComparisonOpen] = useState(false);
-  const feedAdvice = useMemo(() => getTemplateModel(project)?.feedAdvice, [project]);
+  const feedAdvice = useMemo(() => findFeedAdvice(project), [project]);
   const { frequencyMHz, zR, zX, sourceImpedances } = result;
   const isImported = project.environment.maaSettings !== null;
 
   return (
     <View>
       <SectionHeader title="Feed point" />
-      {feedAdvice !== undefined && (
+      {feedAdvice !== null && (
         <AppText color="textSecondary" style={styles.advice}>
           {feedAdvice}
         </AppText>

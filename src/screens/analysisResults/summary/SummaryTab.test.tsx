@@ -10,7 +10,7 @@ import { createFormModel } from '../../../../test/support/templateModels';
 import { createDipoleDraft } from '../../../../test/support/testStores';
 import { importMaa } from '../../../services/formats/maa/importMaa';
 import { DEFAULT_ENVIRONMENT } from '../../../services/model/defaults';
-import { getTemplateModel } from '../../../services/templates/templateModel';
+import { findFeedAdvice } from '../../../services/templates/templateModel';
 
 function importReferenceModel(fileName) {
   return importMaa(readFileSync(`test/fixtures/reference/${fileName}`), fileName).draft;
@@ -54,7 +54,7 @@ test('a second source has its own row', async () => {
 test('a template project shows its feed advice', async () => {
   const model = createFormModel('folded-dipole', {});
   await renderResults({ draft: createDipoleDraft(model) });
-  expect(screen.getByText(getTemplateModel(model).feedAdvice)).toBeOnTheScreen();
+  expect(screen.getByText(findFeedAdvice(model))).toBeOnTheScreen();
 });
 
 test('the results of a Cantenna are labelled approximate', async () => {

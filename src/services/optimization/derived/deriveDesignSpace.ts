@@ -2,7 +2,7 @@ import type { Model, ParametricModel } from '../../model/types';
 import type { DesignSpace } from '../designSpace';
 import { computeElementLayout, type ElementLayout } from './elementLayout';
 import { nameElementGroups } from './elementNames';
-import { applyGeometryChange, type DerivedVariable, type GeometryChange } from './geometryChange';
+import { applyGeometryChange, createGeometryChange, type DerivedVariable } from './geometryChange';
 import { deriveLoadVariables } from './loadVariables';
 import { deriveSizeVariables } from './sizeVariables';
 import { deriveSpacingVariables } from './spacingVariables';
@@ -34,12 +34,7 @@ export function deriveDesignSpace(model: ParametricModel): DesignSpace {
       trim ? { ...trim, variableId: variable.id } : [],
     ),
     buildModel(values) {
-      const change: GeometryChange = {
-        innerScales: new Map(),
-        tipScales: new Map(),
-        translations: new Map(),
-        loads: [...model.geometry.loads],
-      };
+      const change = createGeometryChange(model.geometry);
       for (const { variable, recordChange } of derivedVariables) {
         const value = values[variable.id] ?? variable.value;
         if (value !== variable.value) recordChange(change, value);

@@ -1,3 +1,4 @@
+import { reverse, sort } from 'd3-array';
 import type { ConnectedElement } from './connectedElements';
 import type { ElementLayout } from './elementLayout';
 
@@ -7,9 +8,7 @@ const MAX_LISTED_WIRE_COUNT = 4;
 
 /** "Wire 3", "Wires 2, 4", or "Wires 2–17" for a longer list. */
 export function nameWires(wireIndices: number[]): string {
-  const numbers = wireIndices
-    .map(wireIndex => wireIndex + 1)
-    .sort((first, second) => first - second);
+  const numbers = sort(wireIndices).map(wireIndex => wireIndex + 1);
   if (numbers.length === 1) return `Wire ${numbers[0]}`;
   if (numbers.length <= MAX_LISTED_WIRE_COUNT) return `Wires ${numbers.join(', ')}`;
   const lastNumber = numbers[numbers.length - 1];
@@ -41,17 +40,31 @@ export interface NamedGroup {
   elements: ConnectedElement[];
 }
 
-/** Names each symmetric group. The order runs along the boom, from the rear of a beam. */
-export function nameElementGroups({ symmetricGroups, axes }: ElementLayout): NamedGroup[] {
-  if (symmetricGroups.length === 1) return [{ name: 'Radiator', elements: symmetricGroups[0] }];
-  const [{ axis }] = axes;
-  const ascending = [...symmetricGroups].sort(
-    ([first], [second]) => first.anchor[axis] - second.anchor[axis],
-  );
-  for (const groups of [ascending, [...ascending].reverse()]) {
+function sortAlongBoom({ symmetricGroups, axes: [{ axis }] }: ElementLayout): ConnectedElement[][] {
+  return sort(symmetricGroups, ([element]) => element.anchor[axis]);
+}
+
+function nameBeamGroups(layout: ElementLayout): NamedGroup[] | null {
+  const ascending = sortAlongBoom(layout);
+  if (ascending.length < 2) return null;
+  for (const groups of [ascending, reverse(ascending)]) {
     const names = nameBeamElements(groups.map(([element]) => element));
     if (names !== null) return groups.map((elements, index) => ({ name: names[index], elements }));
   }
+  return null;
+}
+
+/** Whether the elements form a single-band parasitic beam, such as a Yagi, a quad or a Moxon. */
+export function isBeam(layout: ElementLayout): boolean {
+  return nameBeamGroups(layout) !== null;
+}
+
+/** Names each symmetric group. The order runs along the boom, from the rear of a beam. */
+export function nameElementGroups(layout: ElementLayout): NamedGroup[] {
+  const beamGroups = nameBeamGroups(layout);
+  if (beamGroups !== null) return beamGroups;
+  const ascending = sortAlongBoom(layout);
+  if (ascending.length === 1) return [{ name: 'Radiator', elements: ascending[0] }];
   const isSingleFed = ascending.filter(([element]) => element.isFed).length === 1;
   return ascending.map((elements, index) => ({
     name: isSingleFed && elements[0].isFed ? 'Driven element' : `Element ${index + 1}`,

@@ -22,6 +22,15 @@ export interface DerivedVariable {
 
 export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
 
+export function createGeometryChange({ loads }: Geometry): GeometryChange {
+  return {
+    innerScales: new Map(),
+    tipScales: new Map(),
+    translations: new Map(),
+    loads: [...loads],
+  };
+}
+
 /**
  * Each new endpoint is the old one plus a displacement that depends only on the point. Ends that
  * were exactly equal therefore stay so, and a zero displacement introduces no rounding error.

@@ -58,7 +58,11 @@ export const BOOM_FIELDS: ParameterField<BoomParameters>[] = [
  */
 export function computeBoomCorrectionM(parameters: BoomParameters): number {
   const boomDiameterMm = parameters.boomDiameterMm ?? 0;
-  const relativeDiameter = boomDiameterMm / getWavelengthMm(parameters.frequencyMHz);
+  // The fit peaks at its limit, which a model that is rescaled to a higher band can exceed.
+  const relativeDiameter = Math.min(
+    boomDiameterMm / getWavelengthMm(parameters.frequencyMHz),
+    MAX_RELATIVE_BOOM_DIAMETER,
+  );
   const fraction = 25.195 * relativeDiameter - 229 * relativeDiameter ** 2;
   return (MOUNTING_FACTORS[parameters.boomMounting] * fraction * boomDiameterMm) / 1000;
 }

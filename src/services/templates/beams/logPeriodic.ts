@@ -32,7 +32,7 @@ export const logPeriodicTemplate = defineTemplate<LogPeriodicParameters, keyof L
     const refImpedanceOhm = Number(inputResistanceOhm);
     return {
       refImpedanceOhm,
-      advice: `Feed the short end through a ${refImpedanceOhm / 50}:1 balun.`,
+      advice: `Fix half of each element to each boom, and swap sides at every element. Feed the two booms at the short end through a ${refImpedanceOhm / 50}:1 balun.`,
     };
   },
 

@@ -33,7 +33,7 @@ export function createYagiElements(elements: YagiElement[]): Element[] {
 
 function listBoomCorrection(correctionM: number): Dimension[] {
   if (correctionM === 0) return [];
-  return [{ label: 'Boom correction, included', kind: 'thickness', value: 1000 * correctionM }];
+  return [{ label: 'Boom correction, included', kind: 'boomCorrection', value: correctionM }];
 }
 
 /** Two or three elements across the page, with a dimension line for every length and spacing. */

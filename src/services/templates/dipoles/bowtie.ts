@@ -79,7 +79,7 @@ export const bowtieTemplate = defineTemplate<Parameters, VariableId>({
   createElements(values) {
     const wings = createWings(values);
     const points = wings.map(wing => wing.points[0]);
-    return [{ name: 'Feed', shape: 'feed', points, source: FIRST_WIRE_CENTER }, ...wings];
+    return [{ name: 'Feed wire', points, source: FIRST_WIRE_CENTER }, ...wings];
   },
 
   createDrawing(values) {

@@ -76,14 +76,23 @@ export const endFedHalfWaveTemplate = defineTemplate<Parameters, VariableId>({
 
   getFeed: () => ({ refImpedanceOhm: 2450, advice: 'Use a 49:1 transformer.' }),
 
-  computeVariables: parameters => ({
-    radiatorM: defineLength('Radiator', 0.973 * computeDipoleLengthM(parameters)),
-    counterpoiseM: defineLength('Counterpoise', 0.05 * getWavelengthM(parameters.frequencyMHz)),
-  }),
-
-  // X = 0 has a second root near 0.444 λ, where R is only 760 Ω.
-  getTrimPlan: () => [{ goal: 'minimumSwr', variableIds: ['radiatorM'] }],
-
+  computeVariables(parameters) {
+    const wavelengthM = getWavelengthM(parameters.frequencyMHz);
+    return {
+      radiatorM: defineLength('Radiator', 0.973 * computeDipoleLengthM(parameters)),
+      counterpoiseM: {
+        ...defineLength('Counterpoise', 0.05 * wavelengthM),
+        minimum: 0.01 * wavelengthM,
+        maximum: 0.25 * wavelengthM,
+      },
+    };
+  },
+  getTrimPlan: () => [
+    // X = 0 has a second root near 0.444 λ, where R is only 760 Ω.
+    { goal: 'minimumSwr', variableIds: ['radiatorM'] },
+    // A low wire has too high an impedance, which a shorter counterpoise lowers.
+    { goal: 'match', variableIds: ['radiatorM', 'counterpoiseM'], isFallback: true },
+  ],
   getLengthCorrection: () => ({ variableId: 'radiatorM', partName: 'the radiator', partCount: 1 }),
 
   createElements: createWires,

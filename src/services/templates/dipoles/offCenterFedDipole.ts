@@ -37,6 +37,10 @@ export const offCenterFedDipoleTemplate = defineTemplate<Parameters, 'shortLegM'
   ],
 
   getFeed: () => ({ refImpedanceOhm: 200, advice: 'Use a 4:1 balun.' }),
+  alternativeFeeds: [2, 6].map(ratio => ({
+    refImpedanceOhm: 50 * ratio,
+    advice: `Use a ${ratio}:1 balun. The usual 4:1 leaves the SWR above 2 on this band, but may suit the harmonics better.`,
+  })),
 
   computeVariables(parameters) {
     const lengthM = computeDipoleLengthM(parameters);

@@ -3,6 +3,7 @@ import { drawLength, listLength } from '../../drawing/dimensions';
 import { createArc } from '../../drawing/outlines';
 import { CONDUCTOR_MATERIALS } from '../../model/conductorMaterials';
 import { getWavelengthM } from '../../model/wavelength';
+import { VACUUM_PERMEABILITY_H_PER_M } from '../../solver/physicalConstants';
 import { FIRST_WIRE_CENTER, type Point } from '../elements';
 import type { CommonParameters } from '../parameterField';
 import { clampToRoundValue, type Limits } from '../rounding';
@@ -12,7 +13,8 @@ import { defineLength, defineTemplate } from '../template';
 type Parameters = CommonParameters & { loopDiameterM: number; powerW: number };
 
 const SIDE_COUNT = 12;
-const VACUUM_PERMEABILITY_H_PER_M = 4e-7 * Math.PI;
+/** The capacitor can be divided or multiplied by this, which tunes the loop over several bands. */
+const CAPACITANCE_RANGE_FACTOR = 20;
 
 /** The loop diameters whose circumferences are these fractions of a wavelength. */
 function getDiameterRangeM(
@@ -113,7 +115,13 @@ export const magneticLoopTemplate = defineTemplate<Parameters, 'diameterM' | 'ca
     const reactanceOhm = computeLoopReactanceOhm(parameters.loopDiameterM, parameters);
     const capacitancePf = 1e6 / (2 * Math.PI * parameters.frequencyMHz * reactanceOhm);
     return {
-      capacitancePf: { label: 'Capacitor', kind: 'capacitance', value: capacitancePf },
+      capacitancePf: {
+        label: 'Capacitor',
+        kind: 'capacitance',
+        value: capacitancePf,
+        minimum: capacitancePf / CAPACITANCE_RANGE_FACTOR,
+        maximum: capacitancePf * CAPACITANCE_RANGE_FACTOR,
+      },
       diameterM: defineLength('Diameter', parameters.loopDiameterM),
     };
   },
@@ -147,8 +155,8 @@ export const magneticLoopTemplate = defineTemplate<Parameters, 'diameterM' | 'ca
     },
   ],
 
-  createDrawing({ diameterM, capacitancePf }, parameters) {
-    const voltageV = computeCapacitorVoltageV(diameterM, parameters);
+  createDrawing({ diameterM, capacitancePf }, parameters, frequencyMHz) {
+    const voltageV = computeCapacitorVoltageV(diameterM, { ...parameters, frequencyMHz });
     return {
       wires: [createArc([0, 0], [1, 1])],
       sources: [[0, -1]],

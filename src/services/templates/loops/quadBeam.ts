@@ -122,6 +122,11 @@ export function defineQuadBeam({ computeLoops, ...identity }: QuadBeamDesign): T
       return variables;
     },
 
+    getLengthCorrection: () => ({
+      variableId: 'drivenM',
+      partName: 'the driven loop',
+      partCount: 1,
+    }),
     createElements: values => listLoops(values).map(createSquare),
 
     createDrawing: values => createQuadDrawing(listLoops(values)),

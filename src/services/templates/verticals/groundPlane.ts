@@ -66,6 +66,14 @@ export const groundPlaneTemplate = defineTemplate<Parameters, VariableId>({
     advice: 'Connect the coax core to the radiator and its shield to the radials.',
   }),
 
+  // Flat radials give about 22 Ω, and a quarter wave of 37.5 Ω line matches 37.5² ÷ 50 = 28 Ω.
+  alternativeFeeds: [
+    {
+      refImpedanceOhm: 28,
+      advice:
+        'Feed it through a quarter wave of two 75 Ω coax cables in parallel. For a direct 50 Ω feed, droop the radials by 45°.',
+    },
+  ],
   computeVariables(parameters) {
     const { wireWavelengthM, relativeDiameter } = getWireScale(parameters);
     const radiatorLength = 0.25 - 0.86 * computeEndEffect(relativeDiameter);
