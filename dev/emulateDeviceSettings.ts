@@ -1,4 +1,3 @@
-// Applies the URL's `fontScale=2` and `insets=47,34`, which a browser has no setting for.
 import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
@@ -36,6 +35,9 @@ function emulateSafeAreaInsets([top, bottom]: number[]): void {
   document.head.append(style);
 }
 
-const { fontScale, insets } = Object.fromEntries(new URLSearchParams(location.search));
-if (fontScale) emulateFontScale(Number(fontScale));
-if (insets) emulateSafeAreaInsets(insets.split(',').map(Number));
+/** Applies the URL's `fontScale=2` and `insets=47,34`, which a browser has no setting for. */
+export function emulateDeviceSettings(): void {
+  const { fontScale, insets } = Object.fromEntries(new URLSearchParams(location.search));
+  if (fontScale) emulateFontScale(Number(fontScale));
+  if (insets) emulateSafeAreaInsets(insets.split(',').map(Number));
+}
