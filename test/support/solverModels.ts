@@ -11,7 +11,7 @@ import { computeInputPowerW, computeSourceImpedances } from '../../src/services/
 import { buildModel, buildSource } from './editorModels';
 
 /** The frequency at which λ is 1 m, so that coordinates are in wavelengths. */
-export const UNIT_WAVELENGTH_MHZ = SPEED_OF_LIGHT_M_PER_S / 1e6;
+const UNIT_WAVELENGTH_MHZ = SPEED_OF_LIGHT_M_PER_S / 1e6;
 
 export const NO_FAST_PATHS = { usesSymmetry: false, usesIteration: false };
 

@@ -4,6 +4,7 @@ import { CurrentSolver } from './currentSolver';
 import { analyzeCuts } from './farField/cuts';
 import { createFarFieldGeometry, estimateRayTimeUs, FarField } from './farField/farField';
 import { PatternSampler } from './farField/patterns';
+import { findPeak } from './farField/peakSearch';
 import { computeRadiatedPowerW } from './farField/radiatedPower';
 import type { JobControl } from './jobControl';
 import { usesSommerfeldGround } from './matrix/couplingTerms';
@@ -70,29 +71,27 @@ function createImpedanceAnalysis(
   };
 }
 
-function analyzeCutsOnly(
-  farField: FarField,
-  { inputW }: PowerBudget,
-  environment: Environment,
-  onProgress: ProgressCallback,
-): Omit<CutAnalysis, keyof ImpedanceAnalysis> {
-  return analyzeCuts(new PatternSampler(farField, inputW, false), environment, onProgress).figures;
-}
-
-function analyzeSphere(
+function analyzePattern(
   farField: FarField,
   budget: PowerBudget,
   environment: Environment,
+  hasSphere: boolean,
   onProgress: ProgressCallback,
-): Omit<Analysis, keyof ImpedanceAnalysis> {
+): Omit<CutAnalysis, keyof ImpedanceAnalysis> | Omit<Analysis, keyof ImpedanceAnalysis> {
   const hasSoil = environment.groundType === 'real';
-  const [onCutProgress, onSphereProgress, onPowerProgress] = splitProgress(onProgress, [
-    2,
-    2,
-    hasSoil ? 1 : 0,
-  ]);
-  const sampler = new PatternSampler(farField, budget.inputW, true);
+  const costs = hasSphere ? [1, 1, 4, hasSoil ? 1 : 0] : [1, 1];
+  const [onPeakProgress, onCutProgress, onSphereProgress, onPowerProgress] = splitProgress(
+    onProgress,
+    costs,
+  );
+  const sampler = new PatternSampler(
+    farField,
+    findPeak(farField, onPeakProgress),
+    budget.inputW,
+    hasSphere,
+  );
   const { figures, ...components } = analyzeCuts(sampler, environment, onCutProgress);
+  if (!hasSphere) return figures;
   const sphere = sampler.sampleSphere(onSphereProgress);
   const skyPowerW = hasSoil ? computeRadiatedPowerW(farField, onPowerProgress) : null;
   return { ...figures, ...components, sphere, ...computeEfficiency(budget, skyPowerW) };
@@ -121,8 +120,11 @@ function analyzeValidModel(
   const budget = computePowerBudget(mesh, model, currents, frequencyMHz, () =>
     computeRadiatedPowerW(farField, () => onPatternProgress(0)),
   );
-  const analyzePattern = patternDetail === 'cuts' ? analyzeCutsOnly : analyzeSphere;
-  return { ...analysis, ...analyzePattern(farField, budget, environment, onPatternProgress) };
+  const hasSphere = patternDetail === 'sphere';
+  return {
+    ...analysis,
+    ...analyzePattern(farField, budget, environment, hasSphere, onPatternProgress),
+  };
 }
 
 /**

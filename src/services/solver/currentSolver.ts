@@ -32,7 +32,7 @@ import { SolverError } from './solverError';
 import { computeHalfVoltages } from './sources';
 
 /** The methods that save time without changing the result. Tests turn them off to compare. */
-export interface FastPaths {
+interface FastPaths {
   usesSymmetry: boolean;
   usesIteration: boolean;
 }

@@ -5,7 +5,7 @@ export type PatternDetail = 'none' | 'cuts' | 'sphere';
 
 export type Polarization = 'total' | 'horizontal' | 'vertical' | 'rightHand' | 'leftHand';
 
-/** Gains in dBi, never below MIN_GAIN_DBI, so that a null is finite. */
+/** Gains in dBi. A null is finite: MIN_GAIN_DBI, or 80 dB below the peak when that is lower. */
 export type GainsByPolarization = Record<Polarization, number[]>;
 
 export const MIN_GAIN_DBI = -99;
@@ -74,7 +74,7 @@ export interface Analysis extends CutAnalysis {
   elevationComponents: Omit<GainsByPolarization, 'total'>;
   /**
    * Row-major grid in steps of SPHERE_STEP_DEG. A row has azimuths 0…355°. Rows run down from the
-   * zenith: 19 over ground, 37 in free space.
+   * zenith: 19 over ground, 37 in free space. An antenna over 2 λ high has 91 rows, 1° apart.
    */
   sphere: GainsByPolarization;
 }

@@ -1,6 +1,13 @@
 import type { MaaSettings } from '../../model/maaSettings';
 
 const BEAMWIDTH_DROP_DB = 3;
+const TIE_TOLERANCE_DB = 1e-4;
+
+/** The lowest angle at which a cut in steps of 1° reaches its maximum. */
+export function findFirstMaximumDeg(gainsDbi: number[]): number {
+  const maximumDbi = Math.max(...gainsDbi);
+  return gainsDbi.findIndex(gainDbi => gainDbi >= maximumDbi - TIE_TOLERANCE_DB);
+}
 
 /**
  * The width between the −3 dB points round the maximum of a cut in steps of 1°, or null when the cut

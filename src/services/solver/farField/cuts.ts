@@ -1,9 +1,8 @@
 import { DEFAULT_MAA_SETTINGS } from '../../model/maaSettings';
 import type { Environment } from '../../model/types';
-import { computeBeamwidthDeg, findRearGainDbi } from './cutMetrics';
+import { computeBeamwidthDeg, findFirstMaximumDeg, findRearGainDbi } from './cutMetrics';
 import { computePeakGains } from './gain';
 import type { PatternSampler } from './patterns';
-import { findPeak } from './peakSearch';
 import { type ProgressCallback, splitProgress } from '../progress';
 import type { CutAnalysis, GainsByPolarization, ImpedanceAnalysis } from '../resultTypes';
 
@@ -12,7 +11,7 @@ const HORIZON_CUT_MARGIN_DB = 0.5;
 const MAX_CUT_ELEVATION_DEG = 60;
 const HIGH_ANGLE_CUT_DEG = 45;
 
-export interface Cuts {
+interface Cuts {
   figures: Omit<CutAnalysis, keyof ImpedanceAnalysis>;
   azimuthComponents: Omit<GainsByPolarization, 'total'>;
   elevationComponents: Omit<GainsByPolarization, 'total'>;
@@ -49,21 +48,20 @@ export function analyzeCuts(
   { maaSettings }: Environment,
   onProgress: ProgressCallback,
 ): Cuts {
-  const { farField } = sampler;
-  const [onPeakProgress, onAzimuthProgress, onElevationProgress] = splitProgress(
-    onProgress,
-    [4, 1, 1],
-  );
-  const peak = findPeak(farField, onPeakProgress);
+  const { farField, peak } = sampler;
+  const [onAzimuthProgress, onElevationProgress] = splitProgress(onProgress, [1, 1]);
   const { gainDbi, fbDb } = computePeakGains(farField, peak, sampler.inputPowerW);
   const minHorizonDbi = farField.hasGround ? null : gainDbi - HORIZON_CUT_MARGIN_DB;
   const azimuthCut = selectAzimuthCut(sampler, peak.elevationDeg, minHorizonDbi, onAzimuthProgress);
   const { total: patternAz, ...azimuthComponents } = azimuthCut.gains;
+  // A pole has no azimuth of its own, so the elevation cut follows the broadest side of the lobe.
+  const isAtPole = Math.round(Math.abs(peak.elevationDeg)) === 90;
+  const azimuthDeg = isAtPole ? findFirstMaximumDeg(patternAz) : peak.azimuthDeg;
   const { total: patternEl, ...elevationComponents } = sampler.sampleElevationCut(
-    peak.azimuthDeg,
+    azimuthDeg,
     onElevationProgress,
   );
-  const azimuthMaxDeg = Math.round(peak.azimuthDeg) % 360;
+  const azimuthMaxDeg = Math.round(azimuthDeg) % 360;
   const rearGainDbi = findRearGainDbi(
     patternAz,
     patternEl,

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import type { Bounds } from '../../model/bounds';
 import type { Environment } from '../../model/types';
 import type { Vector3 } from '../../model/vector';
@@ -21,8 +22,6 @@ import {
 } from './fieldVector';
 import { computeRadiationVectors, type RadiatingCurrents } from './radiationVector';
 import { computeSeriesCoefficients, createRadiatorLayout, type RadiatorLayout } from './radiators';
-
-export const RAD_PER_DEG = Math.PI / 180;
 
 /** This many rays take at most about 20 ms on Hermes. */
 const RAYS_PER_POLL = 12;
@@ -82,6 +81,8 @@ export class FarField {
   readonly extentRad: Vector3;
   /** k × the height of the antenna's centre; 0 in free space. */
   readonly heightRad: number;
+  /** k × the height of the antenna's highest point; 0 in free space. */
+  readonly topHeightRad: number;
   /** EIRP in W of a radiation vector of 1 A·m. */
   readonly eirpScale: number;
 
@@ -112,6 +113,7 @@ export class FarField {
       environment.groundType === 'real' ? computeSoilPermittivity(environment, wavenumber) : null;
     this.isElevated = this.hasGround && wavenumber * bounds.minimum.z > ELEVATED_CLEARANCE_RAD;
     this.heightRad = this.hasGround ? wavenumber * bounds.center.z : 0;
+    this.topHeightRad = this.hasGround ? wavenumber * bounds.maximum.z : 0;
     this.extentRad = {
       x: (wavenumber * bounds.size.x) / 2,
       y: (wavenumber * bounds.size.y) / 2,
@@ -122,8 +124,8 @@ export class FarField {
   traceRays(elevationDeg: number, azimuthDeg: number): void {
     if (++this.rayCount % RAYS_PER_POLL === 0) throwIfCancelled(this.control);
     const { currents, forward, opposite, permittivity } = this;
-    const elevationRad = elevationDeg * RAD_PER_DEG;
-    const azimuthRad = azimuthDeg * RAD_PER_DEG;
+    const elevationRad = elevationDeg * RADIANS_PER_DEGREE;
+    const azimuthRad = azimuthDeg * RADIANS_PER_DEGREE;
     if (!this.hasGround) {
       computeRadiationVectors(currents, elevationRad, azimuthRad, forward.direct, opposite.direct);
       return;

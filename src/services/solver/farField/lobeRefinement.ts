@@ -1,5 +1,6 @@
+import { clampValue, RADIANS_PER_DEGREE } from '../../model/scalars';
 import { computeNorm } from '../../model/vector';
-import { type FarField, RAD_PER_DEG } from './farField';
+import type { FarField } from './farField';
 import type { Interference } from './fieldVector';
 import type { Lobe } from './lobe';
 
@@ -39,6 +40,7 @@ export function climbLobe(
   const maxElevation = 90 * scale;
   const minElevation = farField.hasGround ? 0 : -maxElevation;
   const neighborCount = isElevationFixed ? 2 : AZIMUTH_STEPS.length;
+  // Adding 0 turns −0 into 0.
   let elevation = Math.round(start.elevationDeg * scale) + 0;
   let azimuth = Math.round(start.azimuthDeg * scale) % fullTurn;
   let eirpW = farField.computeEirpW(elevation / scale, azimuth / scale, interference);
@@ -47,15 +49,12 @@ export function climbLobe(
     // Meridians converge toward a pole, and at the pole every neighbour is on a different one.
     const isAtPole = Math.abs(elevation) === maxElevation;
     const azimuthStep = Math.min(
-      Math.round(step / Math.cos((elevation / scale) * RAD_PER_DEG)),
+      Math.round(step / Math.cos((elevation / scale) * RADIANS_PER_DEGREE)),
       fullTurn / 8,
     );
     const elevationSteps = isAtPole ? -Math.sign(elevation) : ELEVATION_STEPS[neighbor];
     const azimuthSteps = isAtPole ? neighbor : AZIMUTH_STEPS[neighbor];
-    const nextElevation = Math.min(
-      Math.max(elevation + elevationSteps * step, minElevation),
-      maxElevation,
-    );
+    const nextElevation = clampValue(elevation + elevationSteps * step, minElevation, maxElevation);
     const nextAzimuth = (azimuth + azimuthSteps * azimuthStep + fullTurn) % fullTurn;
     const nextEirpW = farField.computeEirpW(
       nextElevation / scale,
@@ -94,17 +93,20 @@ function findAdjacentFringe(
   const sineStep = Math.PI / farField.heightRad / SAMPLES_PER_FRINGE;
   let best = { elevationDeg, azimuthDeg, eirpW: 0 };
   for (let index = 0; index < SAMPLES_PER_FRINGE; index++) {
-    const sine = Math.sin(elevationDeg * RAD_PER_DEG) + side * (index + 0.5) * sineStep;
-    const sampleDeg = Math.asin(Math.min(Math.max(sine, 0), 1)) / RAD_PER_DEG;
+    const sine = Math.sin(elevationDeg * RADIANS_PER_DEGREE) + side * (index + 0.5) * sineStep;
+    const sampleDeg = Math.asin(clampValue(sine, 0, 1)) / RADIANS_PER_DEGREE;
     const eirpW = farField.computeEirpW(sampleDeg, azimuthDeg);
     if (eirpW > best.eirpW) best = { elevationDeg: sampleDeg, azimuthDeg, eirpW };
   }
-  return climbLobe(farField, best, { initialStepDeg: sineStep / RAD_PER_DEG });
+  return climbLobe(farField, best, { initialStepDeg: sineStep / RADIANS_PER_DEGREE });
 }
 
 /** The peaks near a local maximum of `surveyLobes`. */
 export function refineLobe(farField: FarField, sample: Lobe): Lobe[] {
-  const initialStepDeg = Math.min(1 / computeNorm(farField.extentRad) / RAD_PER_DEG, MAX_STEP_DEG);
+  const initialStepDeg = Math.min(
+    1 / computeNorm(farField.extentRad) / RADIANS_PER_DEGREE,
+    MAX_STEP_DEG,
+  );
   if (!farField.isElevated) return [climbLobe(farField, sample, { initialStepDeg })];
   const envelopePeak = climbLobe(farField, sample, { initialStepDeg, interference: 'envelope' });
   // Any soil reflects fully at grazing incidence, in a range that can be too narrow for the survey.

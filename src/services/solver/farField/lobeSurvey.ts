@@ -1,6 +1,7 @@
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import type { Vector3 } from '../../model/vector';
 import type { ProgressCallback } from '../progress';
-import { type FarField, RAD_PER_DEG } from './farField';
+import type { FarField } from './farField';
 import { type Lobe, normalizeAzimuthDeg } from './lobe';
 
 /**
@@ -55,8 +56,8 @@ function getSampleDirection(
   const azimuthRad =
     axis === 'x' ? Math.atan2(across, axial) : Math.atan2(axis === 'y' ? axial : normal, across);
   return {
-    elevationDeg: Math.asin(hasGround ? Math.abs(z) : z) / RAD_PER_DEG,
-    azimuthDeg: normalizeAzimuthDeg(azimuthRad / RAD_PER_DEG),
+    elevationDeg: Math.asin(hasGround ? Math.abs(z) : z) / RADIANS_PER_DEGREE,
+    azimuthDeg: normalizeAzimuthDeg(azimuthRad / RADIANS_PER_DEGREE),
   };
 }
 

@@ -1,18 +1,26 @@
 import type { ProgressCallback } from '../progress';
 import { type GainsByPolarization, SPHERE_STEP_DEG } from '../resultTypes';
 import type { FarField, Ray } from './farField';
-import { convertGainToDbi } from './gain';
+import { GainScale } from './gain';
+import type { Lobe } from './lobe';
 
 const PROGRESS_STEP_DEG = 30;
+/** Above 2 λ, the ground's lobes are under 15° apart, and rows 5° apart can fall in the nulls. */
+const FINE_ROW_HEIGHT_RAD = 4 * Math.PI;
 
 /** Samples a far field into arrays of gain in dBi. */
 export class PatternSampler {
+  private readonly gainScale: GainScale;
+
   constructor(
     readonly farField: FarField,
+    readonly peak: Lobe,
     readonly inputPowerW: number,
     /** When false, only `total` is filled. */
     private readonly hasComponents: boolean,
-  ) {}
+  ) {
+    this.gainScale = new GainScale(peak.eirpW, inputPowerW);
+  }
 
   /** Azimuths 0…359°. */
   sampleAzimuthCut(elevationDeg: number, onProgress: ProgressCallback): GainsByPolarization {
@@ -51,13 +59,14 @@ export class PatternSampler {
   sampleSphere(onProgress: ProgressCallback): GainsByPolarization {
     const { farField } = this;
     const columnCount = 360 / SPHERE_STEP_DEG;
-    const rowCount = (farField.hasGround ? 90 : 180) / SPHERE_STEP_DEG + 1;
+    const rowStepDeg = farField.topHeightRad > FINE_ROW_HEIGHT_RAD ? 1 : SPHERE_STEP_DEG;
+    const rowCount = (farField.hasGround ? 90 : 180) / rowStepDeg + 1;
     const gains = this.createGains(rowCount * columnCount);
     for (let row = 0; row < rowCount; row++) {
       onProgress(row / rowCount);
       const oppositeRow = farField.hasGround ? row : rowCount - 1 - row;
       for (let column = 0; column < columnCount / 2; column++) {
-        farField.traceRays(90 - row * SPHERE_STEP_DEG, column * SPHERE_STEP_DEG);
+        farField.traceRays(90 - row * rowStepDeg, column * SPHERE_STEP_DEG);
         this.writeGains(gains, row * columnCount + column, farField.forward);
         this.writeGains(gains, (oppositeRow + 0.5) * columnCount + column, farField.opposite);
       }
@@ -78,19 +87,20 @@ export class PatternSampler {
 
   /** The right-hand component is (E_θ + jE_φ)/√2, in the IEEE sense with time convention exp(+jωt). */
   private writeGains(gains: GainsByPolarization, index: number, { direct, reflected }: Ray): void {
-    const scale = this.farField.eirpScale / this.inputPowerW;
+    const { gainScale } = this;
+    const scale = this.farField.eirpScale;
     const verticalRe = direct.verticalRe + reflected.verticalRe;
     const verticalIm = direct.verticalIm + reflected.verticalIm;
     const horizontalRe = direct.horizontalRe + reflected.horizontalRe;
     const horizontalIm = direct.horizontalIm + reflected.horizontalIm;
     const vertical = scale * (verticalRe * verticalRe + verticalIm * verticalIm);
     const horizontal = scale * (horizontalRe * horizontalRe + horizontalIm * horizontalIm);
-    gains.total[index] = convertGainToDbi(vertical + horizontal);
+    gains.total[index] = gainScale.convertToDbi(vertical + horizontal);
     if (!this.hasComponents) return;
     const handedness = scale * (verticalIm * horizontalRe - verticalRe * horizontalIm);
-    gains.vertical[index] = convertGainToDbi(vertical);
-    gains.horizontal[index] = convertGainToDbi(horizontal);
-    gains.rightHand[index] = convertGainToDbi((vertical + horizontal) / 2 + handedness);
-    gains.leftHand[index] = convertGainToDbi((vertical + horizontal) / 2 - handedness);
+    gains.vertical[index] = gainScale.convertToDbi(vertical);
+    gains.horizontal[index] = gainScale.convertToDbi(horizontal);
+    gains.rightHand[index] = gainScale.convertToDbi((vertical + horizontal) / 2 + handedness);
+    gains.leftHand[index] = gainScale.convertToDbi((vertical + horizontal) / 2 - handedness);
   }
 }

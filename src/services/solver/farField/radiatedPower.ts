@@ -1,7 +1,8 @@
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import { computeNorm } from '../../model/vector';
 import { GAUSS_4_POINT } from '../numerics/gaussLegendre';
 import type { ProgressCallback } from '../progress';
-import { type FarField, RAD_PER_DEG } from './farField';
+import type { FarField } from './farField';
 
 /** The first panel is narrow, because reflection changes quickly near the horizon. */
 const FIRST_PANEL_RAD = 0.05;
@@ -19,7 +20,7 @@ function computeMeanEirpW(farField: FarField, elevationRad: number): number {
   const interference = isElevated ? 'mean' : 'actual';
   let sumW = 0;
   for (let index = 0; index < sampleCount; index++) {
-    farField.traceRays(elevationRad / RAD_PER_DEG, (180 * index) / halfTurnCount);
+    farField.traceRays(elevationRad / RADIANS_PER_DEGREE, (180 * index) / halfTurnCount);
     sumW += farField.getRayEirpW(farField.forward, interference);
     sumW += farField.getRayEirpW(farField.opposite, interference);
   }

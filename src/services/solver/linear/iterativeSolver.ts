@@ -7,7 +7,7 @@ import {
   type ComplexVector,
   copyComplexVector,
   createComplexVector,
-  orthonormalize,
+  orthonormalizeVector,
 } from '../numerics/complexVector';
 import { solveUpperTriangular } from '../numerics/triangularSystem';
 import { type ProgressCallback, splitProgress } from '../progress';
@@ -70,7 +70,7 @@ export function solveIteratively(
   const [onSetupProgress, onIterationProgress] = splitProgress(onProgress, [2, 3]);
   const preconditioner = createBandPreconditioner(matrix, spatialOrder, onSetupProgress);
   const krylovBasis = [copyComplexVector(voltages)];
-  const voltageNorm = orthonormalize(krylovBasis[0], [])[0].re;
+  const voltageNorm = orthonormalizeVector(krylovBasis[0], [])[0].re;
   const problem = new HessenbergProblem(voltageNorm);
   const directions: ComplexVector[] = [];
   for (let iteration = 0; iteration < maxIterationCount; iteration++) {
@@ -79,7 +79,7 @@ export function solveIteratively(
     const reportIteration = (): void => onIterationProgress(Math.min(digits, 1));
     directions.push(applyPreconditioner(preconditioner, krylovBasis[iteration], reportIteration));
     const product = multiplyMatrix(matrix, directions[iteration], reportIteration);
-    problem.addColumn(orthonormalize(product, krylovBasis));
+    problem.addColumn(orthonormalizeVector(product, krylovBasis));
     krylovBasis.push(product);
     if (problem.residualNorm > RESIDUAL_TOLERANCE * voltageNorm) continue;
 

@@ -76,7 +76,10 @@ export function addScaledVector(
  * Modified Gram-Schmidt: makes `vector` a unit vector orthogonal to the orthonormal `basis`, in
  * place. Returns its former coordinates: one per basis vector, then the norm of the remainder.
  */
-export function orthonormalize(vector: ComplexVector, basis: ComplexVector[]): ComplexValue[] {
+export function orthonormalizeVector(
+  vector: ComplexVector,
+  basis: ComplexVector[],
+): ComplexValue[] {
   const coordinates = basis.map(basisVector => {
     const coordinate = computeInnerProduct(basisVector, vector);
     addScaledVector(vector, basisVector, { re: -coordinate.re, im: -coordinate.im });

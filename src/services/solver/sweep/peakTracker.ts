@@ -1,5 +1,6 @@
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import { computeNorm } from '../../model/vector';
-import { type FarField, RAD_PER_DEG } from '../farField/farField';
+import type { FarField } from '../farField/farField';
 import { compareDirections, isTied, type Lobe, mergeTiedLobes } from '../farField/lobe';
 import { climbLobe } from '../farField/lobeRefinement';
 import { findMajorLobes, resolvePeakTies } from '../farField/peakSearch';
@@ -35,7 +36,7 @@ function estimateDrift(surveyed: TrackedPoint, { solution, farField }: PatternPo
   return (
     shapeChange +
     sizeChangeRad / 2 +
-    heightChangeRad * Math.sin(surveyed.lobes[0].elevationDeg * RAD_PER_DEG)
+    heightChangeRad * Math.sin(surveyed.lobes[0].elevationDeg * RADIANS_PER_DEGREE)
   );
 }
 

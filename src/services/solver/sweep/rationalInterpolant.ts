@@ -4,7 +4,7 @@ import {
   type ComplexVector,
   copyComplexVector,
   createComplexVector,
-  orthonormalize,
+  orthonormalizeVector,
 } from '../numerics/complexVector';
 import { solveUpperTriangular } from '../numerics/triangularSystem';
 
@@ -38,7 +38,7 @@ export class RationalInterpolant {
 
   addSample(position: number, sample: ComplexVector): void {
     const unitSample = copyComplexVector(sample);
-    const coordinates = orthonormalize(unitSample, this.sampleBasis);
+    const coordinates = orthonormalizeVector(unitSample, this.sampleBasis);
     const moments = createComplexVector(MOMENT_COUNT * coordinates.length);
     coordinates.forEach(({ re, im }, index) => {
       for (let order = 0; order < MOMENT_COUNT; order++) {
@@ -47,7 +47,7 @@ export class RationalInterpolant {
         moments.im[index * MOMENT_COUNT + order] = factor * im;
       }
     });
-    const column = orthonormalize(moments, this.momentBasis);
+    const column = orthonormalizeVector(moments, this.momentBasis);
 
     // With the new sample's weight fixed at −1, the others are its least-squares coefficients.
     this.weights = solveUpperTriangular(this.momentColumns, column.slice(0, -1)).concat({
