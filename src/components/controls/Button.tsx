@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../theme/AppText';
 import type { ColorName } from '../theme/colors';
+import { useIsNarrow } from '../theme/fontScale';
 import { Icon } from '../theme/Icon';
 import { CONTROL_GAP, HEIGHTS, RADII } from '../theme/metrics';
 import { useControlBackground } from '../theme/surface';
@@ -10,9 +11,6 @@ import { useColors } from '../theme/theme';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'warning';
-
-/** Below this window width, two buttons in a row have no room for icons. */
-const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 interface ButtonProps {
   title: string;
@@ -33,7 +31,7 @@ export function Button({
   flexGrow = 0,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
+  const hasRoomForIcon = !useIsNarrow();
   const appearances: Record<ButtonVariant | 'disabled', [string, ColorName]> = {
     primary: [colors.action, 'actionForeground'],
     secondary: [useControlBackground(), 'text'],
@@ -70,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: CONTROL_GAP,
-    paddingHorizontal: 18,
+    paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: RADII.button,
   },

@@ -1,7 +1,9 @@
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { clampValue } from '../../services/model/scalars';
 import { AppText } from '../theme/AppText';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext, useIsNarrow } from '../theme/fontScale';
 import { DURATIONS_MS, MIN_TOUCH_TARGET, RADII } from '../theme/metrics';
 import { IsOnSurfaceContext } from '../theme/surface';
 import { createStylesHook, useColors } from '../theme/theme';
@@ -9,7 +11,8 @@ import type { Option } from './option';
 import { Touchable } from './Touchable';
 
 const HIGHLIGHT_INSET = 3;
-const MIN_WINDOW_WIDTH_FOR_BODY_TEXT = 360;
+/** The window width, at font scale 1, that holds the longest set of tabs on one line. */
+const SINGLE_LINE_WINDOW_WIDTH = 300;
 
 interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
@@ -28,16 +31,19 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   const colors = useColors();
   const backgroundColor = useContext(IsOnSurfaceContext) ? colors.controlBackground : colors.track;
+  const fittingFontScale = useWindowDimensions().width / SINGLE_LINE_WINDOW_WIDTH;
   return (
     <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor }]}>
-      {options.map(option => (
-        <Segment
-          key={option.label}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <MaxFontScaleContext value={clampValue(fittingFontScale, 1, LIMITED_FONT_SCALE)}>
+        {options.map(option => (
+          <Segment
+            key={option.label}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </MaxFontScaleContext>
     </View>
   );
 }
@@ -50,7 +56,7 @@ interface SegmentProps {
 
 function Segment({ label, isSelected, onPress }: SegmentProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_BODY_TEXT;
+  const isNarrow = useIsNarrow();
   const duration = DURATIONS_MS.segment;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSelected ? 1 : 0, { duration }),
@@ -80,7 +86,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 7,
   },
   highlight: {
     margin: HIGHLIGHT_INSET,

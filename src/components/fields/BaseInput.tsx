@@ -1,9 +1,10 @@
 import { useContext, useEffect, useState, type ReactElement, type Ref } from 'react';
 import { Keyboard, Platform, TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { useMaxFontScale } from '../theme/fontScale';
 import { MIN_TOUCH_TARGET } from '../theme/metrics';
 import { ColorSchemeContext, createStylesHook, useColors } from '../theme/theme';
-import { getMaxFontScale, TEXT_STYLES } from '../theme/typography';
+import { TEXT_STYLES } from '../theme/typography';
 import { ActivateFieldContext, type KeypadTarget } from './activeField';
 import type { InputElement } from './FieldGroup';
 
@@ -53,7 +54,7 @@ export function BaseInput({
       autoCorrect={false}
       autoComplete="off"
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={getMaxFontScale('fieldValue')}
+      maxFontSizeMultiplier={useMaxFontScale('fieldValue')}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
       showSoftInputOnFocus={keypadTarget === null}

@@ -6,6 +6,7 @@ import { MINUS_SIGN } from '../../services/units/decimal';
 import { Touchable } from '../controls/Touchable';
 import { useBackHandler } from '../layout/useBackHandler';
 import { AppText } from '../theme/AppText';
+import { LIMITED_FONT_SCALE } from '../theme/fontScale';
 import { Icon } from '../theme/Icon';
 import { HEIGHTS, MAX_CONTENT_WIDTH, RADII } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
@@ -87,7 +88,7 @@ function Key({ label, kind, onPress, children }: KeyProps): ReactElement {
           variant={kind === 'character' ? 'metricLarge' : 'headline'}
           color={kind === 'primary' ? 'actionForeground' : 'text'}
           numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={kind === 'character' ? LIMITED_FONT_SCALE : 1}
         >
           {label}
         </AppText>

@@ -1,7 +1,8 @@
-import { useWindowDimensions, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { clampValue } from '../../services/model/scalars';
 import { useLayoutSize } from '../layout/useLayoutSize';
-import { getMaxFontScale, TEXT_STYLES } from '../theme/typography';
+import { useFontScale } from '../theme/fontScale';
+import { TEXT_STYLES } from '../theme/typography';
 
 const MIN_FONT_SIZE = 11;
 /** IBM Plex Sans has tabular digits. A point, a space or a prime is about half as wide. */
@@ -12,7 +13,7 @@ const CARET_WIDTH = 2;
 /** Shrinks a number to the width of its input, because TextInput has no adjustsFontSizeToFit. */
 export function useFittedFontSize(text: string): Pick<TextInputProps, 'onLayout' | 'style'> {
   const { width, onLayout } = useLayoutSize();
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('fieldValue'));
+  const fontScale = useFontScale('fieldValue');
   if (width === 0 || text === '') return { onLayout };
   const narrowCount = text.match(NARROW_CHARACTERS)?.length ?? 0;
   const widthEm = (text.length - narrowCount / 2) * DIGIT_WIDTH_EM;

@@ -11,6 +11,7 @@ import type { ColorName } from '../theme/colors';
 import { Icon } from '../theme/Icon';
 import { MIN_TOUCH_TARGET, RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { useAnnouncement } from './useAnnouncement';
 
 type AlertTone = 'info' | 'success' | 'warning' | 'danger';
@@ -40,50 +41,50 @@ export function InlineAlert({
   const { color, tint } = TONES[tone];
   const backgroundColor = useColors()[tint];
   useAnnouncement(tone === 'danger' || tone === 'success' ? (title ?? message) : null);
+  const isStacked = useIsLargeText();
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, isStacked ? styles.actionBelow : styles.actionBeside]}
+    >
+      <AppText weight="semiBold" align="right">
+        {action.title}
+      </AppText>
+    </Touchable>
+  );
   return (
     <View style={[styles.alert, { backgroundColor }]}>
-      <Icon icon={icon ?? TONES[tone].icon} color={color} />
-      <View
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
-        accessible
-        style={styles.text}
-      >
-        {title !== undefined && (
-          <AppText weight="semiBold" color={color}>
-            {title}
-          </AppText>
-        )}
-        {message !== undefined && (
-          <AppText variant="caption" color={color}>
-            {message}
-          </AppText>
-        )}
+      <View style={styles.row}>
+        <Icon icon={icon ?? TONES[tone].icon} color={color} />
+        <View
+          role={tone === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          accessible
+          style={styles.text}
+        >
+          {title !== undefined && (
+            <AppText weight="semiBold" color={color}>
+              {title}
+            </AppText>
+          )}
+          {message !== undefined && (
+            <AppText variant="caption" color={color}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {!isStacked && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText weight="semiBold" align="right">
-            {action.title}
-          </AppText>
-        </Touchable>
-      )}
+      {isStacked && actionButton}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  alert: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 14,
-    borderRadius: RADII.button,
-  },
+  alert: { paddingHorizontal: 14, borderRadius: RADII.button },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1, paddingVertical: 12 },
-  action: {
-    minWidth: MIN_TOUCH_TARGET,
-    maxWidth: '40%',
-    minHeight: MIN_TOUCH_TARGET,
-    justifyContent: 'center',
-  },
+  action: { minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  actionBeside: { maxWidth: '40%' },
+  actionBelow: { alignSelf: 'flex-end', marginTop: -16 },
 });

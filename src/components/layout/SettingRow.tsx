@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../theme/AppText';
 import { Icon } from '../theme/Icon';
+import { LabeledValue } from './LabeledValue';
 import { useRowStyles } from './rowStyles';
 
 interface SettingRowProps {
@@ -16,10 +17,9 @@ export function SettingRow({ label, value, onPress }: SettingRowProps): ReactEle
   const styles = useRowStyles();
   return (
     <Touchable onPress={() => onPress()} style={[styles.row, styles.tallRow]}>
-      <AppText style={styles.label}>{label}</AppText>
-      <AppText color="textSecondary" align="right" style={styles.value}>
-        {value}
-      </AppText>
+      <LabeledValue label={label}>
+        {value !== undefined && <AppText color="textSecondary">{value}</AppText>}
+      </LabeledValue>
       <Icon icon={ChevronRight} color="textSecondary" size={18} />
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../theme/AppText';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../theme/fontScale';
 
 export interface TitleBlockProps {
   title: string;
@@ -11,14 +12,16 @@ export interface TitleBlockProps {
 export function TitleBlock({ title, subtitle }: TitleBlockProps): ReactElement {
   return (
     <View style={styles.block}>
-      <AppText role="heading" variant="headline" numberOfLines={1}>
-        {title}
-      </AppText>
-      {Boolean(subtitle) && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {subtitle}
+      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+        <AppText role="heading" variant="headline" numberOfLines={1}>
+          {title}
         </AppText>
-      )}
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FormattedValue } from '../../services/units/quantity';
-import { AppText } from '../theme/AppText';
 import type { ColorName } from '../theme/colors';
 import { ValueText } from '../theme/ValueText';
+import { LabeledValue } from './LabeledValue';
 import { useRowStyles } from './rowStyles';
 
 interface ValueRowProps {
@@ -17,13 +17,13 @@ export function ValueRow({ label, value, color, isLast = false }: ValueRowProps)
   const styles = useRowStyles();
   return (
     <View accessible style={[styles.row, isLast && styles.lastRow]}>
-      <AppText style={styles.label}>{label}</AppText>
-      <ValueText
-        align="right"
-        color={color}
-        style={styles.value}
-        value={typeof value === 'string' ? { number: value, unit: '' } : value}
-      />
+      <LabeledValue label={label}>
+        <ValueText
+          align="right"
+          color={color}
+          value={typeof value === 'string' ? { number: value, unit: '' } : value}
+        />
+      </LabeledValue>
     </View>
   );
 }

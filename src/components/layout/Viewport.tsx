@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsEditing } from '../fields/activeField';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../theme/fontScale';
 
 const DESIGN_WINDOW_HEIGHT = 844;
 /** Status bar, header and action bar: the part of the window that does not scale. */
@@ -24,6 +25,8 @@ export function Viewport({ height, editingHeight = 150, children }: ViewportProp
   const isHidden = isEditing && windowHeight < MIN_WINDOW_HEIGHT_WHILE_EDITING;
   const scaledHeight = Math.round((isEditing ? editingHeight : height) * scale);
   return (
-    <View style={{ height: isHidden ? 0 : scaledHeight, overflow: 'hidden' }}>{children}</View>
+    <View style={{ height: isHidden ? 0 : scaledHeight, overflow: 'hidden' }}>
+      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>{children}</MaxFontScaleContext>
+    </View>
   );
 }

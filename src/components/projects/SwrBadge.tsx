@@ -32,13 +32,13 @@ const APPEARANCES: Record<MatchQuality | 'stale', Appearance> = {
   },
 };
 
-function getAppearance(swr: number, isStale: boolean): Appearance {
+export function getSwrAppearance(swr: number, isStale: boolean): Appearance {
   return APPEARANCES[isStale ? 'stale' : getMatchQuality(swr)];
 }
 
 /** For screen readers: "SWR 1.12, Good match". */
 export function describeSwr(swr: number, isStale: boolean): string {
-  return `SWR ${formatSwr(swr)}, ${getAppearance(swr, isStale).label}`;
+  return `SWR ${formatSwr(swr)}, ${getSwrAppearance(swr, isStale).label}`;
 }
 
 interface SwrBadgeProps {
@@ -49,7 +49,7 @@ interface SwrBadgeProps {
 }
 
 export function SwrBadge({ swr, isStale = false, content = 'value' }: SwrBadgeProps): ReactElement {
-  const { label, icon, color, tint } = getAppearance(swr, isStale);
+  const { label, icon, color, tint } = getSwrAppearance(swr, isStale);
   const backgroundColor = useColors()[tint];
   return (
     <View

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Option } from '../controls/option';
 import { Touchable } from '../controls/Touchable';
 import { useRowStyles } from '../layout/rowStyles';
 import { AppText } from '../theme/AppText';
 import { Icon } from '../theme/Icon';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { BottomSheet } from './BottomSheet';
 import { SheetRowLabel } from './SheetRowLabel';
 
@@ -32,25 +33,30 @@ export function OptionSheet<Value>({
   onChange,
   onClose,
 }: OptionSheetProps<Value>): ReactElement {
-  const styles = useRowStyles();
+  const rowStyles = useRowStyles();
+  const isStacked = useIsLargeText();
   return (
     <BottomSheet title={title} onClose={onClose}>
-      <View role="radiogroup">
+      <View role="radiogroup" aria-label={title}>
         {options.map((option, index) => (
           <Touchable
             key={index}
             role="radio"
             aria-checked={option.value === value}
-            style={[styles.row, index === options.length - 1 && styles.lastRow]}
+            style={[rowStyles.row, index === options.length - 1 && rowStyles.lastRow]}
             onPress={() => {
               onClose();
               onChange(option.value);
             }}
           >
-            <SheetRowLabel label={option.label} description={option.description} />
-            <AppText variant="caption" color="textSecondary">
-              {option.detail}
-            </AppText>
+            <View style={isStacked ? styles.stack : styles.row}>
+              <SheetRowLabel label={option.label} description={option.description} />
+              {option.detail !== undefined && (
+                <AppText variant="caption" color="textSecondary">
+                  {option.detail}
+                </AppText>
+              )}
+            </View>
             <View style={{ opacity: option.value === value ? 1 : 0 }}>
               <Icon icon={Check} />
             </View>
@@ -60,3 +66,8 @@ export function OptionSheet<Value>({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stack: { flex: 1 },
+});

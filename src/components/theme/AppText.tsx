@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from './colors';
+import { useMaxFontScale } from './fontScale';
 import { useColors } from './theme';
-import {
-  FONT_FAMILIES,
-  getMaxFontScale,
-  TEXT_STYLES,
-  type FontWeight,
-  type TextVariant,
-} from './typography';
+import { FONT_FAMILIES, TEXT_STYLES, type FontWeight, type TextVariant } from './typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -29,7 +24,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={useMaxFontScale(variant)}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

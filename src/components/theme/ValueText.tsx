@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 import type { FormattedValue } from '../../services/units/quantity';
 import { AppText, type AppTextProps } from './AppText';
+import { useMaxFontScale } from './fontScale';
 import { createStylesHook } from './theme';
 import { TEXT_STYLES } from './typography';
 
@@ -10,14 +11,25 @@ interface ValueTextProps extends AppTextProps {
 }
 
 /** A number with its unit in the caption style. The degree sign stays with the number. */
-export function ValueText({ value, ...textProps }: ValueTextProps): ReactElement {
+export function ValueText({
+  value,
+  variant = 'fieldValue',
+  ...textProps
+}: ValueTextProps): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale(variant);
   const hasSeparateUnit = value.unit !== '' && value.unit !== '°';
-  const unitStyle = [styles.unit, textProps.variant === 'display' && styles.displayUnit];
+  const unitStyle = [styles.unit, variant === 'display' && styles.displayUnit];
   return (
-    <AppText variant="fieldValue" {...textProps}>
+    <AppText variant={variant} {...textProps}>
       {value.number}
-      {hasSeparateUnit ? <Text style={unitStyle}> {value.unit}</Text> : value.unit}
+      {hasSeparateUnit ? (
+        <Text maxFontSizeMultiplier={maxFontScale} style={unitStyle}>
+          &nbsp;{value.unit}
+        </Text>
+      ) : (
+        value.unit
+      )}
     </AppText>
   );
 }

@@ -24,8 +24,3 @@ export const TEXT_STYLES = {
 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;
-
-/** WCAG asks for 200%. Styles that start large need less, and would not fit. */
-export function getMaxFontScale(variant: TextVariant): number {
-  return TEXT_STYLES[variant].fontSize > 22 ? 1.3 : 2;
-}
