@@ -108,6 +108,38 @@ describe('restore', () => {
     expect(report).toEqual({ ...EMPTY_REPORT, added: 1, corrupt: 1 });
   });
 
+  test('adds a record that was edited in the file beside the stored project', async () => {
+    const text = (await createBackupText()).replace('"frequencyMHz":14.2', '"frequencyMHz":7');
+    await restoreText(stores, text);
+    const { summaries } = stores.projectListStore;
+    expect(summaries.map(summary => summary.frequencyMHz)).toEqual([14.2, 7]);
+  });
+
+  test('keeps both records when the file repeats an id', async () => {
+    const backup = JSON.parse(await createBackupText());
+    backup.projects.push({ ...backup.projects[0], name: 'Pasted' });
+    await restoreText(otherDevice, JSON.stringify(backup));
+    expect(getProjectNames(otherDevice)).toEqual(['Pasted', 'Диполь 📡']);
+  });
+
+  test('names a project whose name is blank', async () => {
+    await restoreText(otherDevice, (await createBackupText()).replace('Диполь 📡', ' '));
+    expect(getProjectNames(otherDevice)).toEqual(['Untitled antenna']);
+  });
+
+  test('of the latest possible time leaves a project that can be saved again', async () => {
+    const backup = JSON.parse(await createBackupText());
+    backup.projects[0].updatedAt = '9999-12-31T23:59:59.999Z';
+    await restoreText(otherDevice, JSON.stringify(backup));
+    await otherDevice.projectListStore.renameProject(id, 'Renamed');
+    expect(getProjectNames(await restartStores(otherDevice))).toEqual(['Renamed']);
+  });
+
+  test('accepts the exported raw data of one project', async () => {
+    await restoreText(otherDevice, await stores.projectListStore.loadRawProject(id));
+    expect(getProjectNames(otherDevice)).toEqual(['Диполь 📡']);
+  });
+
   test('reports the projects that storage refused', async () => {
     otherDevice.services.storage.capacityBytes = 100;
     const report = await restoreText(otherDevice, await createBackupText());

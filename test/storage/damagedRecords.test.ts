@@ -6,7 +6,7 @@ import {
   restartStores,
 } from '../support/testStores';
 
-let stores, storage, id, projectKey;
+let stores, storage, id, projectKey, validText;
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -16,6 +16,7 @@ beforeEach(async () => {
   id = await addDipole(stores, { name: 'Target' });
   projectKey = `project:${id}`;
   await stores.calculationStore.runAnalysis();
+  validText = storage.items.get(projectKey);
 });
 
 describe('the index', () => {
@@ -51,6 +52,13 @@ describe.each([
     await expect(openProjectStore.openProject(id)).rejects.toMatchObject({ failure });
     const { projectListStore } = await restartStores(stores);
     expect(projectListStore.entries).toContainEqual({ id, name: 'Target', failure });
+  });
+
+  test('is listed again at the first launch that can read it', async () => {
+    const { projectListStore } = await restartStores(stores);
+    await projectListStore.loadProject(id).catch(() => {});
+    storage.items.set(projectKey, validText);
+    expect(getProjectNames(await restartStores(stores))).toEqual(['Other', 'Target']);
   });
 
   test('does not stop a rebuild of the index', async () => {

@@ -30,7 +30,7 @@ export function getProjectActions(entry: IndexEntry): ProjectAction[] {
     ];
   }
   if (entry.failure === 'missing') return [DELETE_ACTION];
-  const description = 'The saved text as it is, to keep or repair';
+  const description = 'The saved text. Once repaired, restore it in Settings';
   return [
     { name: 'exportRawData', title: 'Export raw data', description, icon: Share },
     DELETE_ACTION,

@@ -43,7 +43,12 @@ async function startAction(
       return { type: actionName, project: await projectListStore.loadProject(entry.id) };
     case 'exportRawData': {
       const text = await projectListStore.loadRawProject(entry.id);
-      const file = createTextFile(`${getEntryName(entry)} raw data`, 'txt', text, 'text/plain');
+      const file = createTextFile(
+        `${getEntryName(entry)} raw data`,
+        'json',
+        text,
+        'application/json',
+      );
       return { type: actionName, file };
     }
     default:
@@ -58,11 +63,13 @@ export function useProjectActions(navigation: Navigation): ProjectActions {
 
   const reportFailure = useCallback<ProjectActionHandler>(
     (actionName, entry) => {
-      // The action can have found the record unreadable. Its row's sheet then explains that.
       const latestEntry = stores.projectListStore.entries.find(({ id }) => id === entry.id);
-      const isExplained = actionName === 'open' || isReadable(entry);
+      // A row can be tapped while its deletion is in progress.
+      if (latestEntry === undefined) return setSheet(null);
+      // The action can have found the record unreadable. Its row's sheet then explains that.
+      const isExplained = !isReadable(latestEntry) && (actionName === 'open' || isReadable(entry));
       setSheet(
-        isExplained && latestEntry && !isReadable(latestEntry)
+        isExplained
           ? { type: 'showActions', entry: latestEntry }
           : { type: 'failure', actionName, entry },
       );

@@ -127,16 +127,15 @@ export class ProjectRepository {
       return this.replaceIndex(entries);
     }
     this.index = createIndex(outcome.value.projects);
-    for (const entry of outcome.value.projects) {
-      if (!isReadable(entry) && entry.failure === 'readFailed') {
-        await this.correctEntry(await this.rebuildEntry(entry.id));
-      }
+    // The storage can have recovered, or the app been updated, since an entry was found unreadable.
+    for (const { id, name } of outcome.value.projects.filter(entry => !isReadable(entry))) {
+      await this.correctEntry(await this.rebuildEntry(id, name));
     }
   }
 
-  private async rebuildEntry(id: string): Promise<IndexEntry> {
+  private async rebuildEntry(id: string, knownName: string | null = null): Promise<IndexEntry> {
     const project = await this.readProjectRecord(id);
-    if (project.status !== 'valid') return { id, name: null, failure: project.status };
+    if (project.status !== 'valid') return { id, name: knownName, failure: project.status };
     const result = await readRecord(this.storage, getResultKey(id), resultRecordSchema);
     return summarizeProject(project.value, result.status === 'valid' ? result.value : null);
   }

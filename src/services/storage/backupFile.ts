@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { OutputFile, PickedFile } from '../appServices';
 import { createTextFile } from '../formats/outputFile';
 import type { Project } from '../model/types';
+import { normalizeName } from './projectLifecycle';
 import { createProjectRecord, projectRecordSchema } from './projectRecord';
 import { parseRecord, serializeRecord } from './records';
 
@@ -15,6 +16,11 @@ const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   projects: z.array(projectRecordSchema.nullable().catch(null)),
 });
+
+/** "Export raw data" writes a single project record, which can be restored once it is repaired. */
+const restorableSchema = backupSchema.or(
+  projectRecordSchema.transform(project => ({ projects: [project] })),
+);
 
 export type BackupFileFailure = 'notBackup' | 'corrupt' | 'newerVersion';
 
@@ -51,13 +57,13 @@ export async function readBackupFile(file: PickedFile): Promise<BackupContents> 
   }
   // trim removes the byte order mark that some text editors add.
   const text = utf8toStringLoose(await file.readBytes()).trim();
-  const outcome = parseRecord(text, backupSchema);
+  const outcome = parseRecord(text, restorableSchema);
   if (outcome.status !== 'valid') {
-    throw new BackupFileError(
-      fileName,
-      text.includes(BACKUP_FORMAT) ? outcome.status : 'notBackup',
-    );
+    const isOwnFile = text.includes(BACKUP_FORMAT) || text.includes('"templateParams"');
+    throw new BackupFileError(fileName, isOwnFile ? outcome.status : 'notBackup');
   }
-  const projects = outcome.value.projects.filter(project => project !== null);
+  const projects = outcome.value.projects.flatMap(project =>
+    project === null ? [] : { ...project, name: normalizeName(project.name) },
+  );
   return { projects, corruptCount: outcome.value.projects.length - projects.length };
 }

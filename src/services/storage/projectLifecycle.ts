@@ -1,12 +1,15 @@
 import { v4 as createUuid } from 'uuid';
 import { DEFAULT_ENVIRONMENT } from '../model/defaults';
 import { MAX_NAME_LENGTH } from '../model/limits';
+import { clampValue } from '../model/scalars';
 import type { ParametricModel, Project, ProjectDraft } from '../model/types';
 import type { Settings } from './settingsRecord';
 
 const UNTITLED_NAME = 'Untitled antenna';
 /** Keeps a first wire at z = 0 clear of the ground. */
 const BLANK_GROUND_HEIGHT_M = 10;
+/** The stored format has four-digit years. */
+const MAX_TIMESTAMP_MS = Date.parse('9999-12-31T23:59:59.999Z');
 
 function truncateName(name: string, maxLength: number): string {
   // The cut can split a surrogate pair.
@@ -17,7 +20,7 @@ function truncateName(name: string, maxLength: number): string {
 }
 
 /** One non-empty line of at most MAX_NAME_LENGTH characters. */
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   return truncateName(name.replace(/\s+/g, ' ').trim(), MAX_NAME_LENGTH) || UNTITLED_NAME;
 }
 
@@ -69,11 +72,15 @@ export function createProjectFromDraft(draft: ProjectDraft): Project {
 
 /** `updatedAt` increases even if the clock has gone back, because a restore compares it. */
 export function applyProjectChanges(project: Project, changes: Partial<Project>): Project {
-  const updatedAtMs = Math.max(Date.now(), Date.parse(project.updatedAt) + 1);
+  const updatedAtMs = clampValue(Date.now(), Date.parse(project.updatedAt) + 1, MAX_TIMESTAMP_MS);
   return {
     ...project,
     ...changes,
     name: normalizeName(changes.name ?? project.name),
     updatedAt: new Date(updatedAtMs).toISOString(),
   };
+}
+
+export function isNewerProject(project: Project, otherProject: Project): boolean {
+  return Date.parse(project.updatedAt) > Date.parse(otherProject.updatedAt);
 }

@@ -8,3 +8,8 @@ export class ProjectReadError extends Error {
     this.failure = failure;
   }
 }
+
+/** Any other error from a read is a fault of the storage. */
+export function getReadFailure(error: unknown): ReadFailure {
+  return error instanceof ProjectReadError ? error.failure : 'readFailed';
+}

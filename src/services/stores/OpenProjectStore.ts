@@ -83,9 +83,8 @@ export class OpenProjectStore {
   /** Rejects with ProjectReadError, and keeps the current project, when `id` cannot be read. */
   async openProject(id: string): Promise<void> {
     this.requestedProjectId = id;
-    const project = await this.workingCopies.loadProject(id);
-    const result = await this.workingCopies.loadResult(id);
-    if (this.requestedProjectId !== id) return;
+    const { project, result } = await this.workingCopies.loadProjectWithResult(id);
+    if (this.requestedProjectId !== id || this.project?.id === id) return;
     runInAction(() => this.replaceProject(project, result));
   }
 
@@ -157,11 +156,9 @@ export class OpenProjectStore {
   }
 
   private replaceProject(project: Project, result: AnalysisResult | null): void {
-    if (project.id !== this.project?.id) {
-      this.undoSteps = [];
-      this.redoSteps = [];
-      this.lastEdit = null;
-    }
+    this.undoSteps = [];
+    this.redoSteps = [];
+    this.lastEdit = null;
     this.workingCopies.setOpenProject(project, result);
   }
 

@@ -5,14 +5,10 @@ import type { Project } from '../model/types';
 import type { AnalysisResult } from '../solver/resultTypes';
 import { createBackupFile, readBackupFile } from '../storage/backupFile';
 import { isReadable, type IndexEntry, type ProjectSummary } from '../storage/projectIndex';
-import {
-  applyProjectChanges,
-  createProjectFromDraft,
-  createUniqueName,
-} from '../storage/projectLifecycle';
+import { createProjectFromDraft, createUniqueName } from '../storage/projectLifecycle';
 import { ProjectReadError } from '../storage/projectReadError';
 import type { ProjectRepository } from '../storage/ProjectRepository';
-import { restoreProjects, type RestoreReport } from '../storage/restoreProjects';
+import type { RestoreReport } from '../storage/restoreProjects';
 import type { WorkingCopyStore } from './WorkingCopyStore';
 
 type LoadStatus = 'loading' | 'loaded' | 'failed';
@@ -84,14 +80,13 @@ export class ProjectListStore {
   }
 
   async renameProject(id: string, name: string): Promise<void> {
-    this.workingCopies.stageProject(applyProjectChanges(await this.loadProject(id), { name }));
+    await this.workingCopies.changeProject(id, { name });
     await this.workingCopies.flushSave();
   }
 
   /** Copies the model and its result. The measurement and the ticked cuts stay with the original. */
   async duplicateProject(id: string): Promise<void> {
-    const project = await this.loadProject(id);
-    const result = await this.loadResult(id);
+    const { project, result } = await this.workingCopies.loadProjectWithResult(id);
     const name = this.getUniqueName(project.name, ' copy');
     const copy = createProjectFromDraft({ ...project, name });
     const resultCopy = result ? { ...result, id: createUuid(), projectId: copy.id } : undefined;
@@ -124,7 +119,7 @@ export class ProjectListStore {
   async restoreBackup(file: PickedFile): Promise<RestoreReport> {
     const contents = await readBackupFile(file);
     if (this.loadStatus === 'failed') await this.loadIndex();
-    return restoreProjects(contents, this.workingCopies);
+    return this.workingCopies.restoreBackup(contents);
   }
 
   private setLoadStatus(loadStatus: LoadStatus): void {

@@ -2,6 +2,7 @@ import { action, makeObservable, observable, observableRef, runInAction } from '
 import pLimit from 'p-limit';
 import type { Project } from '../model/types';
 import type { AnalysisResult } from '../solver/resultTypes';
+import type { BackupContents } from '../storage/backupFile';
 import {
   getLastResult,
   isReadable,
@@ -9,8 +10,10 @@ import {
   summarizeResult,
   type IndexEntry,
 } from '../storage/projectIndex';
+import { applyProjectChanges, isNewerProject } from '../storage/projectLifecycle';
 import { ProjectReadError } from '../storage/projectReadError';
 import type { ProjectRepository } from '../storage/ProjectRepository';
+import { restoreProjects, type RestoreReport } from '../storage/restoreProjects';
 
 export const AUTOSAVE_DELAY_MS = 500;
 
@@ -28,7 +31,7 @@ export class WorkingCopyStore {
   private readonly unsavedProjects = new Map<string, Project>();
   /** By project id. */
   private readonly unsavedResults = new Map<string, AnalysisResult>();
-  /** Keeps a save from writing a project again after its deletion. */
+  /** Orders the operations that take several storage calls, so that none acts on an outdated read. */
   private readonly runExclusively = pLimit(1);
   private autosaveTimer: ReturnType<typeof setTimeout> | null = null;
 
@@ -45,8 +48,7 @@ export class WorkingCopyStore {
   }
 
   async loadProject(id: string): Promise<Project> {
-    const workingCopy =
-      this.openProject?.id === id ? this.openProject : this.unsavedProjects.get(id);
+    const workingCopy = this.findWorkingCopy(id);
     if (workingCopy) return workingCopy;
     const previousIndex = this.repository.index;
     const outcome = await this.repository.readProject(id);
@@ -63,6 +65,21 @@ export class WorkingCopyStore {
     const result = await this.repository.readResult(projectId);
     if (this.repository.index !== previousIndex) this.refreshIndexEntries();
     return result;
+  }
+
+  /** Includes every change that was requested before the call. */
+  loadProjectWithResult(id: string): Promise<{ project: Project; result: AnalysisResult | null }> {
+    return this.runExclusively(async () => ({
+      project: await this.loadProject(id),
+      result: await this.loadResult(id),
+    }));
+  }
+
+  /** Stages changes to a project that need not be open. */
+  changeProject(id: string, changes: Partial<Project>): Promise<void> {
+    return this.runExclusively(async () => {
+      this.stageProject(applyProjectChanges(await this.loadProject(id), changes));
+    });
   }
 
   setOpenProject(project: Project | null, result: AnalysisResult | null): void {
@@ -109,12 +126,13 @@ export class WorkingCopyStore {
     });
   }
 
-  /** Writes the projects over any stored or unsaved ones with their ids, or rejects. */
-  replaceProjects(projects: Project[]): Promise<void> {
-    return this.runExclusively(async () => {
-      await this.repository.writeProjects(projects);
-      this.discardWorkingCopies(projects.map(project => project.id));
-    });
+  restoreBackup(contents: BackupContents): Promise<RestoreReport> {
+    return this.runExclusively(() =>
+      restoreProjects(contents, {
+        loadProject: id => this.loadProject(id),
+        replaceProjects: projects => this.replaceProjects(projects),
+      }),
+    );
   }
 
   refreshIndexEntries(): void {
@@ -127,6 +145,20 @@ export class WorkingCopyStore {
       if (isReadable(entry)) index.set(id, { ...entry, lastResult: summarizeResult(result) });
     }
     this.indexEntries = [...index.values()];
+  }
+
+  private findWorkingCopy(id: string): Project | undefined {
+    return this.openProject?.id === id ? this.openProject : this.unsavedProjects.get(id);
+  }
+
+  /** A working copy that was edited during the write stays, and the next save writes it. */
+  private async replaceProjects(projects: Project[]): Promise<void> {
+    await this.repository.writeProjects(projects);
+    const replacedProjects = projects.filter(project => {
+      const workingCopy = this.findWorkingCopy(project.id);
+      return workingCopy === undefined || !isNewerProject(workingCopy, project);
+    });
+    this.discardWorkingCopies(replacedProjects.map(project => project.id));
   }
 
   private discardWorkingCopies(ids: string[]): void {
