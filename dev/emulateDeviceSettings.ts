@@ -1,31 +1,34 @@
-import type { ReactNode } from 'react';
+import type { ElementType, ReactElement } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import jsxDevRuntime from 'react/jsx-dev-runtime';
+import jsxRuntime from 'react/jsx-runtime';
 
-/** react-native-web's Text and TextInput are forwardRef components. */
-interface TextComponent {
-  render(props: TextProps, ref: unknown): ReactNode;
-}
+type JsxFunction = (type: ElementType, props: TextProps, ...rest: never[]) => ReactElement;
 
 /** Scales as a phone does, up to the element's maxFontSizeMultiplier. */
-function scaleFontSize(component: TextComponent, fontScale: number): void {
-  const { render } = component;
-  component.render = (props, ref) => {
-    const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
-    const factor = Math.min(fontScale, props.maxFontSizeMultiplier ?? Infinity);
-    const scaledStyle = {
-      fontSize: fontSize && fontSize * factor,
-      lineHeight: lineHeight && lineHeight * factor,
-    };
-    return render({ ...props, style: [props.style, scaledStyle] }, ref);
+function scaleTextProps(props: TextProps, fontScale: number): TextProps {
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  const factor = Math.min(fontScale, props.maxFontSizeMultiplier ?? Infinity);
+  const scaledStyle = {
+    fontSize: fontSize && fontSize * factor,
+    lineHeight: lineHeight && lineHeight * factor,
   };
+  return { ...props, style: [props.style, scaledStyle] };
 }
 
 function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get;
   Dimensions.get = name => Object.assign(getDimensions(name), { fontScale });
-  for (const component of [Text, TextInput]) {
-    scaleFontSize(component as unknown as TextComponent, fontScale);
+
+  function wrapJsxFunction(createElement: JsxFunction): JsxFunction {
+    return (type, props, ...rest) => {
+      const isText = type === Text || type === TextInput;
+      return createElement(type, isText ? scaleTextProps(props, fontScale) : props, ...rest);
+    };
   }
+  const { jsx, jsxs } = jsxRuntime;
+  Object.assign(jsxRuntime, { jsx: wrapJsxFunction(jsx), jsxs: wrapJsxFunction(jsxs) });
+  Object.assign(jsxDevRuntime, { jsxDEV: wrapJsxFunction(jsxDevRuntime.jsxDEV) });
 }
 
 /** safe-area-context reads the insets from the padding of a hidden element. */
