@@ -13,6 +13,8 @@ import { createStylesHook } from '../theme/theme';
 import type { KeypadTarget } from './activeField';
 
 const KEYPAD_PADDING = 8;
+/** At this scale "Previous" fills its key on the narrowest phone. */
+const MAX_COMMAND_FONT_SCALE = 1.1;
 
 /** Drawn by the app, because the iOS decimal pad has no minus key. */
 export function NumericKeypad({ target }: { target: KeypadTarget }): ReactElement {
@@ -85,10 +87,11 @@ function Key({ label, kind, onPress, children }: KeyProps): ReactElement {
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.key, styles[kind]]}>
       {children ?? (
         <AppText
-          variant={kind === 'character' ? 'metricLarge' : 'headline'}
+          variant={kind === 'character' ? 'metricLarge' : 'body'}
+          weight={kind === 'character' ? 'regular' : 'semiBold'}
           color={kind === 'primary' ? 'actionForeground' : 'text'}
           numberOfLines={1}
-          maxFontSizeMultiplier={kind === 'character' ? LIMITED_FONT_SCALE : 1}
+          maxFontSizeMultiplier={kind === 'character' ? LIMITED_FONT_SCALE : MAX_COMMAND_FONT_SCALE}
         >
           {label}
         </AppText>

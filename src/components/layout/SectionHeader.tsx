@@ -6,12 +6,14 @@ import { CONTROL_GAP } from '../theme/metrics';
 export function SectionHeader({ title, detail }: { title: string; detail?: string }): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText role="heading" variant="headline">
+      <AppText role="heading" variant="headline" style={styles.text}>
         {title}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {detail}
-      </AppText>
+      {detail !== undefined && (
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -24,4 +26,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: CONTROL_GAP,
   },
+  text: { maxWidth: '100%' },
 });

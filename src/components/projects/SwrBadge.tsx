@@ -9,9 +9,11 @@ import { getMatchQuality, type MatchQuality } from '../../services/rf/swr';
 import { formatSwr } from '../../services/units/quantities';
 import { AppText } from '../theme/AppText';
 import type { ColorName } from '../theme/colors';
+import { useFontScale } from '../theme/fontScale';
 import { Icon } from '../theme/Icon';
 import { RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
+import { TEXT_STYLES } from '../theme/typography';
 
 interface Appearance {
   label: string;
@@ -51,13 +53,14 @@ interface SwrBadgeProps {
 export function SwrBadge({ swr, isStale = false, content = 'value' }: SwrBadgeProps): ReactElement {
   const { label, icon, color, tint } = getSwrAppearance(swr, isStale);
   const backgroundColor = useColors()[tint];
+  const iconSize = TEXT_STYLES.body.fontSize * useFontScale();
   return (
     <View
       accessible
       aria-label={content === 'value' ? describeSwr(swr, isStale) : label}
       style={[styles.badge, { backgroundColor }]}
     >
-      <Icon icon={icon} color={color} size={15} />
+      <Icon icon={icon} color={color} size={iconSize} />
       <AppText variant={content === 'value' ? 'body' : 'label'} weight="semiBold" color={color}>
         {content === 'value' ? formatSwr(swr) : label}
       </AppText>

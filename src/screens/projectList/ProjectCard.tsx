@@ -1,13 +1,13 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { GeometryThumbnail } from '../../components/geometry/GeometryThumbnail';
 import { describeSwr, SwrBadge } from '../../components/projects/SwrBadge';
 import { AppText } from '../../components/theme/AppText';
+import { useIsNarrow } from '../../components/theme/fontScale';
 import { Icon } from '../../components/theme/Icon';
 import { HEIGHTS, RADII } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/theme';
-import { useIsLargeText } from '../../components/theme/useIsLargeText';
 import {
   isReadable,
   isSummaryStale,
@@ -20,7 +20,6 @@ import { QUANTITIES } from '../../services/units/quantities';
 import { formatQuantity } from '../../services/units/quantity';
 import { formatModifiedTime } from './formatModifiedTime';
 
-const MIN_WINDOW_WIDTH_FOR_SWR_COLUMN = 360;
 const NO_RESULT_TEXT = 'Not calculated';
 
 const FAILURE_TEXTS: Record<ReadFailure, string> = {
@@ -55,8 +54,7 @@ export function describeEntry(entry: IndexEntry): string {
 /** A project's thumbnail, name, details and SWR, in its list row and above its actions. */
 export function ProjectCard({ entry }: { entry: IndexEntry }): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
-  const isCompact = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_SWR_COLUMN || isLargeText;
+  const isCompact = useIsNarrow();
   const [firstLine, secondLine] = getDetailLines(entry);
   const swrStatus = isReadable(entry) && <SwrStatus summary={entry} />;
   return (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/theme/AppText';
+import { LIMITED_FONT_SCALE, useIsNarrow } from '../../components/theme/fontScale';
 import { Icon } from '../../components/theme/Icon';
 import { HEIGHTS, MIN_TOUCH_TARGET, RADII, SCREEN_GUTTER } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/theme';
@@ -19,16 +20,19 @@ export function ProjectListHeader({
   onSettingsPress,
 }: ProjectListHeaderProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="largeTitle">
+      <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={1}>
         Antennas
       </AppText>
       <View style={styles.buttons}>
         <Touchable onPress={() => onToolsPress()} style={styles.toolsTarget}>
           <View style={styles.toolsChip}>
-            <Icon icon={Wrench} size={18} />
-            <AppText weight="medium">Tools</AppText>
+            {!isNarrow && <Icon icon={Wrench} size={18} />}
+            <AppText weight="medium" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+              Tools
+            </AppText>
           </View>
         </Touchable>
         <IconButton icon={Settings} label="Settings" onPress={onSettingsPress} />
