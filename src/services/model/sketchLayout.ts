@@ -1,6 +1,6 @@
-import { greatest, least } from 'd3-array';
+import { greatest, least, pairs, range } from 'd3-array';
 import { computeBounds, type Bounds } from './bounds';
-import { findElements, isGrounded, isInsulator } from './connectivity';
+import { findElements, isGrounded, isInsulator, isSamePoint } from './connectivity';
 import { tracePolylines } from './polylines';
 import { VIEW_ANGLES, type ViewAngles } from './projection';
 import { RADIANS_PER_DEGREE } from './scalars';
@@ -26,6 +26,8 @@ export interface SketchLayout {
 }
 
 const BEAM_VIEW_ANGLES = { azimuthDeg: -50, elevationDeg: 25 };
+/** Twice the number of points that a sketch holds. It bounds the time that every autosave takes. */
+const MAX_SKETCHED_WIRE_COUNT = 300;
 const MAX_MARKER_COUNT = 4;
 const MAX_POLYLINE_COUNT_FOR_GAPS = 12;
 const MAST_TO_ANTENNA_HEIGHT_RATIO = 1.7;
@@ -35,6 +37,17 @@ const FLATNESS_TOLERANCE = 0.02;
 const MIN_WIDTH_FRACTION = 0.16;
 const MIN_GAP_FRACTION = 0.11;
 const GROUND_LINE_OVERHANG = 0.3;
+
+/** Replaces each group of consecutive wires with its chord if it is a chain, or else its first wire. */
+function decimateWires(wires: Wire[]): Wire[] {
+  const groupSize = Math.ceil(wires.length / MAX_SKETCHED_WIRE_COUNT);
+  return range(0, wires.length, groupSize).map(startIndex => {
+    const group = wires.slice(startIndex, startIndex + groupSize);
+    const isChain = pairs(group).every(([wire, next]) => isSamePoint(getEnd2(wire), getEnd1(next)));
+    const { x2, y2, z2 } = group[isChain ? group.length - 1 : 0];
+    return { ...group[0], x2, y2, z2 };
+  });
+}
 
 /** Stretches a slender model, such as a folded dipole, so that its parallel wires stay apart. */
 function widenWires(wires: Wire[]): Wire[] {
@@ -139,7 +152,7 @@ function findMarkerPoints(wires: Wire[], positions: WirePosition[]): Vector3[] {
 
 export function createSketchLayout({ geometry, environment }: Model): SketchLayout {
   const widenedWires = widenWires(geometry.wires);
-  const wires = widenedWires.filter(isDrawable);
+  const wires = decimateWires(widenedWires).filter(isDrawable);
   const bounds = computeBounds(wires);
   const polylines = tracePolylines(wires);
   const sources = findMarkerPoints(widenedWires, geometry.sources);
