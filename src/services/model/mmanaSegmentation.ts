@@ -12,6 +12,12 @@ interface RunSize {
   segmentCount: number;
 }
 
+/** A run of a tapered end. Its segments are λ / divisor long, and it stops endM from that end. */
+interface TaperStep extends RunSize {
+  divisor: number;
+  endM: number;
+}
+
 /** MMANA's values of `segments`. */
 const SEGMENT_CODES = { uniform: 0, taperBothEnds: -1, taperEnd1: -2, taperEnd2: -3 };
 
@@ -41,6 +47,10 @@ export function getMmanaSegmentation({ maaSettings }: Environment): MmanaSegment
 /** The `segments` value of a wire that is tapered at both ends with its own DM1 and DM2. */
 export function packSegmentCode(finestDivisor: number, coarsestDivisor: number): number {
   return (1 << 31) | (coarsestDivisor << 16) | finestDivisor;
+}
+
+export function isTaperedAtOneEnd({ segments }: Wire): boolean {
+  return segments === SEGMENT_CODES.taperEnd1 || segments === SEGMENT_CODES.taperEnd2;
 }
 
 /** Applies the divisors that segmentCode carries, and MMANA-GAL's limits on SC and EC. */
@@ -74,23 +84,20 @@ function divideUniformly(lengthM: number, targetLengthM: number): RunSize {
   return { lengthM, segmentCount: isTooCoarse ? segmentCount + 2 : segmentCount };
 }
 
-/** The runs of one tapered end, from the end inward, all shorter than λ / limitDivisor. */
-function createTaper(
-  { finestDivisor, growthFactor, endSegmentCount }: MmanaSegmentation,
-  limitDivisor: number,
+/** The steps of one tapered end, from the end inward. They stop once they exceed maxLengthM. */
+function createTaperSteps(
+  { finestDivisor, coarsestDivisor, growthFactor, endSegmentCount }: MmanaSegmentation,
   wavelengthM: number,
-): RunSize[] {
-  const endLengthM = (endSegmentCount * wavelengthM) / finestDivisor;
-  const runs = [{ lengthM: endLengthM, segmentCount: endSegmentCount }];
+  maxLengthM: number,
+): TaperStep[] {
+  let endM = (endSegmentCount * wavelengthM) / finestDivisor;
+  const steps = [{ lengthM: endM, segmentCount: endSegmentCount, divisor: finestDivisor, endM }];
   let divisor = finestDivisor / growthFactor;
-  for (; divisor > limitDivisor; divisor /= growthFactor) {
-    runs.push({ lengthM: wavelengthM / divisor, segmentCount: 1 });
+  for (; divisor > coarsestDivisor && endM <= maxLengthM; divisor /= growthFactor) {
+    endM += wavelengthM / divisor;
+    steps.push({ lengthM: wavelengthM / divisor, segmentCount: 1, divisor, endM });
   }
-  return runs;
-}
-
-function sumLengthsM(runs: RunSize[]): number {
-  return runs.reduce((totalM, run) => totalM + run.lengthM, 0);
+  return steps;
 }
 
 function taperBothEnds(
@@ -99,12 +106,13 @@ function taperBothEnds(
   wavelengthM: number,
 ): RunSize[] {
   const { finestDivisor, coarsestDivisor } = segmentation;
+  const steps = createTaperSteps(segmentation, wavelengthM, lengthM / 2);
   for (let limitDivisor = coarsestDivisor; limitDivisor < finestDivisor; limitDivisor *= 2) {
-    const taper = createTaper(segmentation, limitDivisor, wavelengthM);
-    const remainderM = lengthM - 2 * sumLengthsM(taper);
+    while (steps[steps.length - 1].divisor <= limitDivisor) steps.pop();
+    const remainderM = lengthM - 2 * steps[steps.length - 1].endM;
     const segmentCount = roundDownToEven(remainderM / (wavelengthM / limitDivisor));
     if (segmentCount >= 2) {
-      return [...taper, { lengthM: remainderM, segmentCount }, ...[...taper].reverse()];
+      return [...steps, { lengthM: remainderM, segmentCount }, ...[...steps].reverse()];
     }
   }
   return [divideUniformly(lengthM, wavelengthM / finestDivisor)];
@@ -116,15 +124,16 @@ function taperEnd1(
   wavelengthM: number,
 ): RunSize[] {
   const { finestDivisor, coarsestDivisor } = segmentation;
+  const steps = createTaperSteps(segmentation, wavelengthM, lengthM);
   for (let limitDivisor = coarsestDivisor; limitDivisor < finestDivisor; limitDivisor *= 1.25) {
-    const taper = createTaper(segmentation, limitDivisor, wavelengthM);
-    const remainderM = lengthM - sumLengthsM(taper);
+    while (steps[steps.length - 1].divisor <= limitDivisor) steps.pop();
+    const remainderM = lengthM - steps[steps.length - 1].endM;
     const segmentCount = Math.floor(remainderM / (wavelengthM / limitDivisor));
     if (segmentCount >= 1) {
       const isTooCoarse =
         (SEGMENT_LENGTH_TOLERANCE * remainderM) / segmentCount > wavelengthM / coarsestDivisor;
       return [
-        ...taper,
+        ...steps,
         { lengthM: remainderM, segmentCount: segmentCount + (isTooCoarse ? 1 : 0) },
       ];
     }

@@ -87,11 +87,13 @@ export class MaaReader {
     }
   }
 
-  /** The lines after `###` as written, blank ones included. */
+  /** The text after the `###` header as written, blank lines included. */
   readCommentLines(): string[] {
     this.skipUnknownLines(this.findLineIndex(line => line.text.startsWith(COMMENT_PREFIX)));
     if (this.lineIndex === this.lines.length) return [];
-    return this.fileLines.slice(this.lines[this.lineIndex].lineNumber).map(line => line.text);
+    const { text, lineNumber } = this.lines[this.lineIndex];
+    const laterLines = this.fileLines.slice(lineNumber).map(line => line.text);
+    return [text.replace(/^#+[^#]*#*/, ''), ...laterLines];
   }
 
   private createRow(label: string, lineIndex: number): MaaRow {

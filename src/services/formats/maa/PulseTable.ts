@@ -1,4 +1,4 @@
-import { least, sum } from 'd3-array';
+import { least } from 'd3-array';
 import {
   computeConnectivity,
   isGrounded,
@@ -10,6 +10,7 @@ import type { WireEnd } from '../../model/modelIssue';
 import { clampValue, roundToDigits } from '../../model/scalars';
 import type { Environment, Wire, WirePosition } from '../../model/types';
 import { getWireLengthM } from '../../model/wireGeometry';
+import { isFreeEnd } from '../../solver/mesh/wirePositions';
 import { ANCHOR_POSITIONS_PCT, type PulseAnchor, type RelativePosition } from './maaPosition';
 
 /** MMANA-GAL substitutes this for a frequency of 0. */
@@ -34,6 +35,8 @@ interface Pulse {
  */
 export class PulseTable {
   readonly connectivity: Connectivity;
+  /** The frequency of the mesh, which is always positive. */
+  readonly frequencyMHz: number;
   private readonly runsByWire: (PulseRun[] | undefined)[] = [];
 
   constructor(
@@ -41,12 +44,19 @@ export class PulseTable {
     private readonly environment: Environment,
   ) {
     this.connectivity = computeConnectivity(wires);
+    this.frequencyMHz =
+      environment.frequencyMHz > 0 ? environment.frequencyMHz : SUBSTITUTE_FREQUENCY_MHZ;
   }
 
   ownsEnd({ wireIndex, end }: WireEnd): boolean {
     const group = this.connectivity.groupsByWire[wireIndex]?.[end - 1];
     if (!group) return false;
     return group.ends[0].wireIndex < wireIndex || isGrounded(group.point, this.environment);
+  }
+
+  isFreeEnd({ wireIndex, end }: WireEnd): boolean {
+    const group = this.connectivity.groupsByWire[wireIndex]?.[end - 1];
+    return group === undefined || isFreeEnd(group, this.environment);
   }
 
   /** False for an insulator, a zero-length wire and a missing wire. */
@@ -65,7 +75,18 @@ export class PulseTable {
   }
 
   countPulses(wireIndex: number): number {
-    return sum(this.getRuns(wireIndex), run => run.count);
+    const lastRun = this.getRuns(wireIndex).at(-1);
+    return lastRun ? lastRun.firstIndex + lastRun.count : 0;
+  }
+
+  /** Time and memory grow with the number of runs, so this stops as soon as it has the answer. */
+  exceedsRunCount(maxRunCount: number): boolean {
+    let runCount = 0;
+    for (const wireIndex of this.wires.keys()) {
+      runCount += this.getRuns(wireIndex).length;
+      if (runCount > maxRunCount) return true;
+    }
+    return false;
   }
 
   /** The result is outside 0 … count − 1 when the offset leaves the wire. */
@@ -124,11 +145,10 @@ export class PulseTable {
     const wire = this.wires[wireIndex];
     const lengthM = getWireLengthM(wire);
     if (lengthM === 0) return [];
-    const { frequencyMHz } = this.environment;
     const segmentRuns = computeMmanaSegmentRuns(
       wire,
       getMmanaSegmentation(this.environment),
-      frequencyMHz > 0 ? frequencyMHz : SUBSTITUTE_FREQUENCY_MHZ,
+      this.frequencyMHz,
     );
     const runs: PulseRun[] = [];
     let firstIndex = 0;

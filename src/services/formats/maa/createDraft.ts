@@ -1,17 +1,19 @@
 import { DEFAULT_ENVIRONMENT } from '../../model/defaults';
-import { MAX_NAME_LENGTH } from '../../model/limits';
+import { MAX_MMANA_RUN_COUNT, MAX_NAME_LENGTH } from '../../model/limits';
 import type { TextEncoding } from '../../model/maaSettings';
 import { AVERAGE_SOIL } from '../../model/soils';
 import type { Environment, Geometry, Load, ProjectDraft, WirePosition } from '../../model/types';
 import { computeTotalResistanceOhm } from '../loadResistance';
 import { removeControlCharacters } from '../textLines';
 import { locateAnchor, locatePosition } from './locatePosition';
+import { MaaError } from './maaError';
 import type { MaaExtension } from './maaExtension';
 import { findNearestMaaMaterial, getMaterialId } from './maaMaterials';
 import { expandStack } from './maaStack';
 import { createProjectName, formatTitleLine } from './maaTitle';
 import type { AttachmentRow } from './parseAttachments';
 import type { MaaDocument } from './parseMaa';
+import { DEFAULT_REF_IMPEDANCE_OHM } from './parseSettings';
 import { placeOnEndPulses } from './placeOnEndPulses';
 import { PulseTable } from './PulseTable';
 
@@ -61,7 +63,8 @@ function createEnvironment(file: MaaFile, frequencyMHz: number): Environment {
     groundType: settings.groundType,
     ...(extension.soil ?? settings.converterSoil ?? AVERAGE_SOIL),
     groundHeightM: settings.groundHeightM,
-    refImpedanceOhm: settings.refImpedanceOhm,
+    refImpedanceOhm:
+      settings.refImpedanceOhm > 0 ? settings.refImpedanceOhm : DEFAULT_REF_IMPEDANCE_OHM,
     solverMethod: extension.solverMethod ?? DEFAULT_ENVIRONMENT.solverMethod,
     conductorMaterial: getMaterial(file),
     insulation: extension.insulation ?? null,
@@ -97,6 +100,7 @@ function locateRows<Values>(
 
 function createGeometry(file: MaaFile, environment: Environment): Geometry {
   const table = new PulseTable(file.wires, environment);
+  if (table.exceedsRunCount(MAX_MMANA_RUN_COUNT)) throw new MaaError({ code: 'meshTooLarge' });
   const loads = locateRows(file.loads.rows, table, environment.loadsEnabled);
   const geometry = {
     wires: file.wires,
@@ -107,8 +111,8 @@ function createGeometry(file: MaaFile, environment: Environment): Geometry {
 }
 
 /**
- * Throws MaaError when a source or an enabled load names no pulse. frequencyMHz replaces a
- * missing frequency, and affects the positions because MMANA's mesh depends on it.
+ * Throws MaaError. frequencyMHz replaces a missing frequency, and affects the positions because
+ * MMANA's mesh depends on it.
  */
 export function createDraft(file: MaaFile, frequencyMHz: number): ProjectDraft {
   const environment = createEnvironment(file, frequencyMHz);

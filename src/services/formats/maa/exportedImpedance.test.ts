@@ -1,9 +1,16 @@
+import fc from 'fast-check';
 import {
   FULL_FEATURED_MAA_TEXT,
   importMaaText,
   importSections,
 } from '../../../../test/support/maaFiles';
 import { createFormModel } from '../../../../test/support/templateModels';
+import { replaceSource, replaceWire } from '../../model/edits/itemEdits';
+import { addLoad, addSource } from '../../model/edits/positionEdits';
+import { splitWire } from '../../model/edits/splitWire';
+import { rescaleModel, rotateModel, scaleModel } from '../../model/edits/transforms';
+import { addSection } from '../../model/edits/tubingEdits';
+import { addWire } from '../../model/edits/wireEdits';
 import { computeGammaError } from '../../rf/swr';
 import { analyzeModel } from '../../solver/analyzeModel';
 import { NO_OP_CONTROL } from '../../solver/jobControl';
@@ -53,4 +60,35 @@ test.each([
   ],
 ])('export keeps the impedance with %s', (_name, model) => {
   expect(computeExportError(model)).toBeLessThan(MAX_GAMMA_ERROR);
+});
+
+test('export keeps the impedance after any sequence of edits', () => {
+  const options = { scalesRadii: true, scalesHeight: false };
+  const editFunction = fc.constantFrom(
+    addWire,
+    splitWire,
+    (model, { wireIndex }) => addLoad(model, wireIndex),
+    (model, { wireIndex }) => addSource(model, wireIndex),
+    (model, position) => replaceSource(model, 0, { ...position, voltage: 1, phaseDeg: 30 }),
+    (model, { wireIndex }) =>
+      replaceWire(model, wireIndex, addSection(model.geometry.wires[wireIndex])),
+    model => rotateModel(model, 'x', 17),
+    model => scaleModel(model, 1.07, options),
+    model => rescaleModel(model, 21.2, options),
+  );
+  const position = fc.record({
+    wireIndex: fc.nat(1),
+    positionPct: fc.integer({ min: 1, max: 99 }),
+  });
+  const property = fc.property(
+    fc.array(fc.tuple(editFunction, position), { maxLength: 8 }),
+    edits => {
+      const model = edits.reduce(
+        (current, [applyEdit, target]) => applyEdit(current, target),
+        V_DIPOLE,
+      );
+      expect(computeExportError(model)).toBeLessThan(0.001);
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 60 });
 });

@@ -39,6 +39,13 @@ test.each([
   expect(describeFailure(createMaaText(sections))).toContain(expectedText);
 });
 
+test('a segmentation that would take seconds to build is refused', () => {
+  const wires = Array.from({ length: 2000 }, (_, x) => `${x}, 0, 0, ${x}, 9e5, 0, 0.001, -1`);
+  expect(describeFailure(createMaaText({ wires, segmentation: '1000000, 1, 1.01, 2' }))).toContain(
+    'Too many segments',
+  );
+});
+
 test.each([
   ['before a row', DIPOLE_WIRE_ROW, 'line 5, before wire 1'],
   ['inside a row', '0.001', 'line 6, before wire 1'],

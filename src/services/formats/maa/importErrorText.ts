@@ -1,4 +1,4 @@
-import { MAX_WIRE_COUNT } from '../../model/limits';
+import { MAX_MMANA_RUN_COUNT, MAX_WIRE_COUNT } from '../../model/limits';
 import { formatCount } from '../../units/formatCount';
 import { capitalize, getReadErrorText, quoteToken, type FileErrorText } from '../fileErrorText';
 import { MaaError, type ForeignFormat, type MaaFault } from './maaError';
@@ -73,6 +73,11 @@ function describeFault(fault: MaaFault, lineNumber?: number): FileErrorText {
       return {
         title: `Too many ${fault.itemType}`,
         message: `This antenna has ${fault.count} ${fault.itemType} in all. Wirelobe opens up to ${MAX_WIRE_COUNT}.`,
+      };
+    case 'meshTooLarge':
+      return {
+        title: 'Too many segments',
+        message: `The segmentation and taper rows of this file divide it into more than ${MAX_MMANA_RUN_COUNT} segments. Check them in MMANA.`,
       };
     case 'missingTaper':
       return {

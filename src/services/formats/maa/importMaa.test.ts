@@ -4,6 +4,7 @@ import {
   importMaaText,
   importSections,
 } from '../../../../test/support/maaFiles';
+import { getWireSections } from '../../model/taperSections';
 import { supplyFrequency } from './importMaa';
 
 function getNotes(sections) {
@@ -36,6 +37,14 @@ describe('wires', () => {
         sections: [{ lengthM: 1.8, radiusMm: 15 }, { radiusMm: 10 }],
       },
     });
+  });
+
+  test.each(['0', '-1', '1e10'])('the last taper length is unbounded when it is %s', lengthText => {
+    const { wires } = importSections({
+      wires: ['0, -5, 0, 0, 5, 0, -0.002, -1'],
+      tail: ['$$$', '1', `-0.002, 3, 4, 0.015, ${lengthText}, 0.01`],
+    }).geometry;
+    expect(getWireSections(wires[0]).at(-1)).toEqual({ startM: 4, endM: 10, radiusMm: 10 });
   });
 });
 
@@ -152,6 +161,12 @@ describe('text', () => {
     expect(importSections({ title: 'x'.repeat(70) }).name).toBe('x'.repeat(60));
   });
 
+  test('the comment can start on the line of its header', () => {
+    expect(importSections({ tail: ['###Comment### First', 'Second'] }).comment).toBe(
+      'First\nSecond',
+    );
+  });
+
   test('the comment runs to the end of the file', () => {
     const lines = ['First', '', '* starred', '$$$ 1, 2', '### last'];
     expect(importSections({ tail: ['###Comment###', ...lines] }).comment).toBe(lines.join('\n'));
@@ -172,6 +187,7 @@ describe('notes', () => {
     ],
     ['average soil', { ground: '2, 10' }],
     ['copper is assumed', { ground: '0, 0, 7' }],
+    ['50 Ω is assumed', { ground: '0, 0, 0, 0.0' }],
     ['switched off', { loads: ['w1c, 1, 50, 0'], loadsEnabled: 0 }],
     ['insulator', { wires: [DIPOLE_WIRE_ROW, '0, 5, 0, 0, 6, 0, 0, -1'] }],
     ['shortened', { title: 'x'.repeat(70) }],

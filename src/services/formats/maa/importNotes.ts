@@ -39,6 +39,7 @@ export function getImportNotes(file: MaaDocument, geometry: Geometry): string[] 
       'The loads are switched off in this file, and stay off.',
     insulatorCount > 0 &&
       `A radius of 0 means an insulator, so ${formatCount(insulatorCount, 'wire')} will carry no current.`,
+    settings.refImpedanceOhm <= 0 && 'This file has no reference impedance, so 50 Ω is assumed.',
     settings.refReactanceOhm !== 0 &&
       'The reference impedance has a reactance. SWR is shown against its resistance alone.',
     file.title.length > MAX_NAME_LENGTH &&

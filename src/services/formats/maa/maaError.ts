@@ -11,6 +11,7 @@ export type MaaFault =
   | { code: 'fieldCount'; rowLabel: string; fieldCount: number; expectedCount: number }
   | { code: 'truncated'; rowLabel: string }
   | { code: 'tooManyItems'; itemType: 'wires' | 'sources' | 'loads'; count: number }
+  | { code: 'meshTooLarge' }
   | { code: 'missingTaper'; rowLabel: string; token: string }
   | { code: 'missingPulse'; rowLabel: string; token: string };
 

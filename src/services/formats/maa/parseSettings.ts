@@ -23,7 +23,7 @@ export interface SettingsSections extends EnvironmentRow {
 }
 
 const ENVIRONMENT_FIELD_COUNT = 7;
-const DEFAULT_REF_IMPEDANCE_OHM = 50;
+export const DEFAULT_REF_IMPEDANCE_OHM = 50;
 
 const DIVISOR_RULE: ValueRule = {
   isValid: value => value >= 0 && value <= 1e6 && Number.isInteger(value),
@@ -49,15 +49,12 @@ function parseEnvironment(row: MaaRow | null): EnvironmentRow {
     isValid: value => value in MAA_GROUND_TYPES,
     requirement: '0 (free space), 1 (perfect ground) or 2 (real ground)',
   });
-  const refImpedanceOhm = row?.readOptionalNumber(3, 'the reference impedance', {
-    isValid: value => value > 0,
-    requirement: 'more than 0 Ω',
-  });
   return {
     groundType: MAA_GROUND_TYPES[groundCode ?? 0],
     groundHeightM: row?.readOptionalNumber(1, 'the height') ?? 0,
     materialIndex: row?.readOptionalNumber(2, 'the material') ?? defaults.materialIndex,
-    refImpedanceOhm: refImpedanceOhm ?? DEFAULT_REF_IMPEDANCE_OHM,
+    refImpedanceOhm:
+      row?.readOptionalNumber(3, 'the reference impedance') ?? DEFAULT_REF_IMPEDANCE_OHM,
     rearAzimuthDeg: row?.readOptionalNumber(4, 'the rear azimuth') ?? defaults.rearAzimuthDeg,
     rearElevationDeg: row?.readOptionalNumber(5, 'the rear elevation') ?? defaults.rearElevationDeg,
     refReactanceOhm:

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { MAX_WIRE_COUNT } from '../../model/limits';
 import { MAX_SEGMENT_DIVISOR, packSegmentCode } from '../../model/mmanaSegmentation';
 import { roundToDigits } from '../../model/scalars';
@@ -91,19 +92,25 @@ export function parseWireSection(reader: MaaReader): { wireRows: WireRow[]; stac
   return { wireRows, stack };
 }
 
+/** The last length is unbounded, so any number will do for it. */
+function parseTaperSection(row: MaaRow, pairIndex: number, isLast: boolean): TaperSection {
+  const suffix = `${pairIndex} of ${row.label}`;
+  return {
+    lengthM: row.readNumber(2 + 2 * pairIndex, `L${suffix}`, isLast ? undefined : SIZE_RULE),
+    radiusMm: convertToMm(row.readNumber(3 + 2 * pairIndex, `R${suffix}`, SIZE_RULE)),
+  };
+}
+
+/** Omits the `0, 0` pairs that pad a row. */
 function parseTaper(row: MaaRow): TaperSections {
   const pairCount = row.countPairs(2, MAX_TAPER_SECTION_COUNT);
   const taperType = row.readNumber(1, `the type of ${row.label}`, {
     isValid: value => [0, 1, 2, 3].includes(value),
     requirement: '0, 1, 2 or 3',
   });
-  const sections: TaperSection[] = [];
-  for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
-    const lengthM = row.readNumber(2 + 2 * pairIndex, `L${pairIndex} of ${row.label}`, SIZE_RULE);
-    const radiusM = row.readNumber(3 + 2 * pairIndex, `R${pairIndex} of ${row.label}`, SIZE_RULE);
-    const isUnusedPair = pairIndex > 0 && lengthM === 0 && radiusM === 0;
-    if (!isUnusedPair) sections.push({ lengthM, radiusMm: convertToMm(radiusM) });
-  }
+  const sections = range(pairCount)
+    .map(pairIndex => parseTaperSection(row, pairIndex, pairIndex === pairCount - 1))
+    .filter(({ lengthM, radiusMm }, pairIndex) => pairIndex === 0 || lengthM !== 0 || radiusMm > 0);
   sections[sections.length - 1].lengthM = UNBOUNDED_SECTION_LENGTH_M;
   const origin = taperType % 2 === 0 ? 'center' : 'end1';
   return { origin, refinesEachSection: taperType < 2, sections };

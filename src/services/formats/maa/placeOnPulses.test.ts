@@ -53,6 +53,22 @@ test('two positions a rounding error apart share one split', () => {
   ).toBe(1);
 });
 
+describe('a source one segment inside a wire, after a 3% change of frequency,', () => {
+  function countSplits(wires) {
+    const { geometry, environment } = importSections({ wires, sources: ['w1b, 0, 1'] });
+    return placeOnPulses({ geometry, environment: { ...environment, frequencyMHz: 14.626 } })
+      .splitCount;
+  }
+
+  test('keeps its pulse beside a junction', () => {
+    expect(countSplits([RADIATOR, FIRST_RADIAL])).toBe(0);
+  });
+
+  test('splits the wire beside a free end, where its distance sets the impedance', () => {
+    expect(countSplits(['0, 0, 0, 0, 20, 0, 0.001, -1'])).toBe(1);
+  });
+});
+
 describe('a source on the earliest wire of a junction', () => {
   test('moves to the other wire of two', () => {
     const { geometry } = placeOnWires(

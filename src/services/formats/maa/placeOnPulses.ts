@@ -1,18 +1,35 @@
 import { mapPositions } from '../../model/edits/itemEdits';
 import { splitWire } from '../../model/edits/splitWire';
 import type { Model, WirePosition } from '../../model/types';
+import { getWavelengthM } from '../../model/wavelength';
+import { getWireLengthM } from '../../model/wireGeometry';
+import { POSITION_TOLERANCE } from '../../solver/mesh/wirePositions';
 import { placeOnEndPulses, type EndPlacement } from './placeOnEndPulses';
 import { PulseTable } from './PulseTable';
 
-/** A pulse or a wire end this close, 1 mm on a 10 m wire, is used in place of a split. */
-const POSITION_TOLERANCE_PCT = 0.01;
+/** 2.6 mm on a quarter-wave wire at 14 MHz. It changes an impedance by about 0.1%. */
+const RELATIVE_TOLERANCE = 5e-4;
 
 export interface Placement extends EndPlacement {
   splitCount: number;
 }
 
-function isNear(firstPct: number, secondPct: number): boolean {
-  return Math.abs(firstPct - secondPct) <= POSITION_TOLERANCE_PCT;
+/**
+ * How far a source or load may move to a pulse or a wire end, in place of a split. The current
+ * varies over a quarter wavelength, or over the distance to a free end where that is less.
+ */
+function getTolerancePct(table: PulseTable, { wireIndex, positionPct }: WirePosition): number {
+  const quarterWaveM = getWavelengthM(table.frequencyMHz) / 4;
+  const distancePct = Math.min(
+    (100 * quarterWaveM) / getWireLengthM(table.wires[wireIndex]),
+    table.isFreeEnd({ wireIndex, end: 1 }) ? positionPct : 100,
+    table.isFreeEnd({ wireIndex, end: 2 }) ? 100 - positionPct : 100,
+  );
+  return RELATIVE_TOLERANCE * distancePct + 100 * POSITION_TOLERANCE;
+}
+
+function isNear(table: PulseTable, position: WirePosition, otherPct: number): boolean {
+  return Math.abs(position.positionPct - otherPct) <= getTolerancePct(table, position);
 }
 
 function isBetweenPulses(table: PulseTable, position: WirePosition): boolean {
@@ -20,18 +37,19 @@ function isBetweenPulses(table: PulseTable, position: WirePosition): boolean {
   if (positionPct <= 0 || positionPct >= 100 || !table.isConductor(wireIndex)) return false;
   if (positionPct === 50 && table.hasCenterSegment(wireIndex)) return false;
   const pulse = table.findNearestPulse(position);
-  return !pulse || !isNear(pulse.positionPct, positionPct);
+  return !pulse || !isNear(table, position, pulse.positionPct);
 }
 
-/** Loads come first: splitting at a symmetric pair of them leaves a centre source on a pulse. */
-function findPositionBetweenPulses({ geometry, environment }: Model): WirePosition | undefined {
-  const table = new PulseTable(geometry.wires, environment);
-  return [...geometry.loads, ...geometry.sources].find(item => isBetweenPulses(table, item));
-}
-
-function placeAtWireEnd(model: Model, { wireIndex, positionPct }: WirePosition): Model {
-  const endPct = [0, 100].find(candidatePct => isNear(candidatePct, positionPct));
-  if (endPct === undefined) return splitWire(model, { wireIndex, positionPct });
+/** Moves the first source or load that is between pulses to a wire end; null when none is. */
+function placeNextPosition(model: Model): Model | null {
+  const { wires, sources, loads } = model.geometry;
+  const table = new PulseTable(wires, model.environment);
+  // Loads come first: splitting at a symmetric pair of them leaves a centre source on a pulse.
+  const position = [...loads, ...sources].find(item => isBetweenPulses(table, item));
+  if (!position) return null;
+  const { wireIndex, positionPct } = position;
+  const endPct = [0, 100].find(candidatePct => isNear(table, position, candidatePct));
+  if (endPct === undefined) return splitWire(model, position);
   return mapPositions(model, other =>
     other.wireIndex === wireIndex && other.positionPct === positionPct
       ? { wireIndex, positionPct: endPct }
@@ -45,12 +63,8 @@ function placeAtWireEnd(model: Model, { wireIndex, positionPct }: WirePosition):
  */
 export function placeOnPulses(original: Model): Placement {
   let model = original;
-  let position = findPositionBetweenPulses(model);
   // A split moves the other pulses of its wire, so every position is checked again after it.
-  while (position) {
-    model = placeAtWireEnd(model, position);
-    position = findPositionBetweenPulses(model);
-  }
+  for (let next = placeNextPosition(model); next; next = placeNextPosition(model)) model = next;
   const splitCount = model.geometry.wires.length - original.geometry.wires.length;
   return { ...placeOnEndPulses(model.geometry, model.environment), splitCount };
 }

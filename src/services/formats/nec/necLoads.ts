@@ -1,9 +1,10 @@
 import { CONDUCTOR_MATERIALS } from '../../model/conductorMaterials';
 import type { Environment, Insulation, Load, Model, RlcLoad } from '../../model/types';
 import { computeLoadImpedance } from '../../rf/loadImpedance';
+import { getEnabledLoads } from '../../solver/mesh/wirePositions';
 import { computeTotalResistanceOhm } from '../loadResistance';
 import { formatCard } from './necCard';
-import { findNecSegment, getEnabledLoads, type NecWire } from './necMesh';
+import { findNecSegment, type NecWire } from './necMesh';
 
 const LD_TYPES = { series: 0, parallel: 1, seriesPerMeter: 2, impedance: 4, conductivity: 5 };
 

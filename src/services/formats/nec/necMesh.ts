@@ -1,9 +1,10 @@
 import { least, max, range } from 'd3-array';
 import { isGrounded } from '../../model/connectivity';
 import { getWireSections, type WireSection } from '../../model/taperSections';
-import type { Load, Model, WirePosition } from '../../model/types';
+import type { Model, WirePosition } from '../../model/types';
 import type { Vector3 } from '../../model/vector';
 import { getHeightOffsetM, getPointOnWire, getWireLengthM } from '../../model/wireGeometry';
+import { getEnabledLoads } from '../../solver/mesh/wirePositions';
 
 /** One GW card: a conducting section of a wire. Its tag is its index in the mesh plus 1. */
 export interface NecWire extends WireSection {
@@ -20,10 +21,6 @@ const MIN_SEGMENT_RADIUS_COUNT = 4;
 const MAX_OFFSET_RATIO = 0.05;
 /** The most by which the segment count is multiplied to meet MAX_OFFSET_RATIO. */
 const MAX_REFINEMENT_FACTOR = 3;
-
-export function getEnabledLoads({ geometry, environment }: Model): Load[] {
-  return environment.loadsEnabled ? geometry.loads : [];
-}
 
 function getSegmentIndex(fraction: number, segmentCount: number): number {
   return Math.min(Math.floor(fraction * segmentCount), segmentCount - 1);

@@ -1,8 +1,9 @@
 import { findJunctions, isGrounded } from '../../model/connectivity';
 import type { Model, WirePosition } from '../../model/types';
 import { createEndpoints, getPointOnWire } from '../../model/wireGeometry';
+import { getEnabledLoads } from '../../solver/mesh/wirePositions';
 import type { NecGround } from './necGround';
-import { findNecSegment, getEnabledLoads, type NecWire } from './necMesh';
+import { findNecSegment, type NecWire } from './necMesh';
 
 function hasRadiusStep(mesh: NecWire[]): boolean {
   const wires = mesh.map(({ ends, radiusMm, segmentCount }) => ({

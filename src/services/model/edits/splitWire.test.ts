@@ -59,10 +59,15 @@ test('both parts run in the direction of the wire, which keeps the polarity of a
   ]);
 });
 
-test('the parts share a fixed segment count', () => {
-  const model = buildModel([[...DIPOLE_ROW, { segments: 21 }]]);
-  const { wires } = splitWire(model, { wireIndex: 0, positionPct: 50 }).geometry;
-  expect(wires.map(({ segments }) => segments)).toEqual([11, 10]);
+test.each([
+  ['share a count that has a pulse at the split', DIPOLE_ROW, 20, [6, 14]],
+  ['get no longer segments than a fixed count gave', DIPOLE_ROW, 21, [7, 15]],
+  ['keep the count per section of stepped tubing', STEPPED_DIPOLE_ROW, 4, [4, 4]],
+  ['are tapered at both ends when the wire was tapered at one', DIPOLE_ROW, -2, [-1, -1]],
+])('the parts %s', (_name, row, segments, expectedSegments) => {
+  const model = buildModel([[...row.slice(0, 6), { ...row[6], segments }]]);
+  const { wires } = splitWire(model, { wireIndex: 0, positionPct: 30 }).geometry;
+  expect(wires.map(wire => wire.segments)).toEqual(expectedSegments);
 });
 
 test('tubing steps stay at their points', () => {

@@ -1,19 +1,37 @@
+import { AUTOMATIC_SEGMENTATION } from '../defaults';
+import { isTaperedAtOneEnd } from '../mmanaSegmentation';
 import type { WireEnd } from '../modelIssue';
+import { getWireSections } from '../taperSections';
 import type { Model, Wire, WirePosition } from '../types';
 import { createEndpoints, getPointOnWire, getWireLengthM } from '../wireGeometry';
 import { joinEnds } from './endpointEdits';
 import { mapPositions, updateGeometry } from './itemEdits';
 import { sliceTubing } from './tubingEdits';
 
+/** Keeps a rounding error in the split position from adding a segment. */
+const COUNT_TOLERANCE = 1e-6;
+
+/**
+ * A fixed count gives segments no longer than the wire's, and on stepped tubing applies to each
+ * section. A wire that MMANA tapers at one end would get very unequal segments at the split.
+ */
+function getSliceSegments(wire: Wire, startM: number, endM: number): number {
+  if (wire.segments <= 0) return isTaperedAtOneEnd(wire) ? AUTOMATIC_SEGMENTATION : wire.segments;
+  const sectionFractions = getWireSections(wire).map(
+    section =>
+      (Math.min(section.endM, endM) - Math.max(section.startM, startM)) /
+      (section.endM - section.startM),
+  );
+  return Math.ceil(wire.segments * Math.max(...sectionFractions) - COUNT_TOLERANCE) || 1;
+}
+
 function sliceWire(wire: Wire, startPct: number, endPct: number): Wire {
-  const lengthM = getWireLengthM(wire);
-  const [start, end] = [startPct, endPct].map(positionPct => getPointOnWire(wire, positionPct));
-  const segmentCount =
-    Math.round((wire.segments * endPct) / 100) - Math.round((wire.segments * startPct) / 100);
+  const [start, end] = [startPct, endPct].map(pct => getPointOnWire(wire, pct));
+  const [startM, endM] = [startPct, endPct].map(pct => (getWireLengthM(wire) * pct) / 100);
   return {
-    ...sliceTubing(wire, (lengthM * startPct) / 100, (lengthM * endPct) / 100),
+    ...sliceTubing(wire, startM, endM),
     ...createEndpoints(start, end),
-    segments: wire.segments > 0 ? Math.max(segmentCount, 1) : wire.segments,
+    segments: getSliceSegments(wire, startM, endM),
   };
 }
 
