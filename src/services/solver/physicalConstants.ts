@@ -1,6 +1,6 @@
 import { getWavelengthM, SPEED_OF_LIGHT_M_PER_S } from '../model/wavelength';
 
-const VACUUM_PERMEABILITY_H_PER_M = 4e-7 * Math.PI;
+export const VACUUM_PERMEABILITY_H_PER_M = 4e-7 * Math.PI;
 
 /** η = μ₀c. */
 export const FREE_SPACE_IMPEDANCE_OHM = VACUUM_PERMEABILITY_H_PER_M * SPEED_OF_LIGHT_M_PER_S;
