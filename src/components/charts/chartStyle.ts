@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { ColorName } from '../theme/colors';
+import { COLORS_BY_SCHEME, GAIN_RAMP, type ColorName } from '../theme/colors';
 
 const LINE = { fill: 'none', strokeLinejoin: 'round' } as const;
 
@@ -40,4 +40,12 @@ const STALE_COLOR_NAMES: ResultColorNames = {
 
 export function useResultColorNames(): ResultColorNames {
   return useContext(IsStaleContext) ? STALE_COLOR_NAMES : CURRENT_COLOR_NAMES;
+}
+
+const { light, dark } = COLORS_BY_SCHEME;
+const STALE_GAIN_RAMP = [dark.grid, dark.outline, light.grid];
+
+/** The colours of a 3D pattern, from low gain to high. */
+export function useGainRamp(): string[] {
+  return useContext(IsStaleContext) ? STALE_GAIN_RAMP : GAIN_RAMP;
 }

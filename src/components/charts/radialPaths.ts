@@ -1,10 +1,16 @@
 import type { ScreenPoint } from '../../services/model/projection';
+import { RADIANS_PER_DEGREE } from '../../services/model/scalars';
 import { createPolylinePath } from '../geometry/pathData';
 
 /** angleDeg is counterclockwise from the right. */
 export function getPolarPoint(center: ScreenPoint, radius: number, angleDeg: number): ScreenPoint {
-  const angleRad = (angleDeg * Math.PI) / 180;
+  const angleRad = angleDeg * RADIANS_PER_DEGREE;
   return { x: center.x + radius * Math.cos(angleRad), y: center.y - radius * Math.sin(angleRad) };
+}
+
+/** The inverse of getPolarPoint, from −180° to 180°. */
+export function getPolarAngleDeg(center: ScreenPoint, { x, y }: ScreenPoint): number {
+  return Math.atan2(center.y - y, x - center.x) / RADIANS_PER_DEGREE;
 }
 
 export function createRadialLinesPath(

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createFakeSolver } from '../../../test/fakes/fakeSolver';
 import { editEnvironment, pressControl, renderResults } from '../../../test/support/renderResults';
 
@@ -99,6 +99,14 @@ describe('a refused run', () => {
     await pressControl('Edit');
     expect(navigation.getCurrentRoute().name).toBe('GeometryEditor');
   });
+});
+
+test('the selected pattern view remains after Recalculate', async () => {
+  const app = await renderResults({ initialTab: 'pattern' });
+  await fireEvent.press(within(screen.getByLabelText('View')).getByText('Azimuth'));
+  await act(() => editEnvironment(app, { frequencyMHz: 14.3 }));
+  await pressControl('Recalculate');
+  expect(screen.getByText(/^Outer ring/)).toBeOnTheScreen();
 });
 
 test.each(['summary', 'pattern', 'sweep', 'currents'])(

@@ -19,10 +19,9 @@ export const AnalysisResultsScreen = observer(function AnalysisResultsScreen({
 }: ScreenProps<'AnalysisResults'>) {
   const { openProjectStore, calculationStore } = useStores();
   const { project, result, isStale } = openProjectStore;
-  const { state } = calculationStore;
+  const { isAnalyzing } = calculationStore;
   const initialTab = route.params?.initialTab;
   const units = useUnits();
-  const isAnalyzing = state.status === 'running' && state.runType === 'analysis';
   const isProgressVisible = useDelayedFlag(isAnalyzing, DURATIONS_MS.progressDelay);
   if (project === null) return null;
 
@@ -45,14 +44,7 @@ export const AnalysisResultsScreen = observer(function AnalysisResultsScreen({
         )}
       </ScreenHeader>
       {isAnalyzing && isProgressVisible && (
-        <CalculatingView
-          model={project}
-          segmentCount={openProjectStore.validation?.segmentCount ?? 0}
-          progress={state.progress}
-          elapsedMs={Date.now() - state.startTimeMs}
-          hasPreviousResult={result !== null}
-          onCancel={cancelAnalysis}
-        />
+        <CalculatingView model={project} onCancel={cancelAnalysis} />
       )}
       {result && (
         // Hidden rather than unmounted, so that the selected tab outlasts the run.

@@ -18,7 +18,7 @@ export const ResultsActionBar = observer(function ResultsActionBar({
   children,
 }: ResultsActionBarProps) {
   const { openProjectStore, calculationStore } = useStores();
-  const { state } = calculationStore;
+  const { runningSweep } = calculationStore;
   const alerts = (
     <>
       <SaveFailureAlert />
@@ -26,8 +26,8 @@ export const ResultsActionBar = observer(function ResultsActionBar({
     </>
   );
 
-  if (state.status === 'running' && state.runType === 'sweep') {
-    const count = `${state.progress.sweepPoints?.length ?? 0} of ${state.frequenciesMHz.length} steps`;
+  if (runningSweep) {
+    const count = `${runningSweep.points.length} of ${runningSweep.range.pointCount} steps`;
     return (
       <ActionBar alerts={alerts} hasDivider>
         <View

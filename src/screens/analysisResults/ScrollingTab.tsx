@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ContentPanel } from '../../components/layout/ContentPanel';
 import { ScrollArea } from '../../components/layout/ScrollArea';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../components/theme/fontScale';
 import { SCREEN_GUTTER } from '../../components/theme/metrics';
 
 interface ScrollingTabProps {
@@ -14,7 +15,7 @@ interface ScrollingTabProps {
 export function ScrollingTab({ viewport, children }: ScrollingTabProps): ReactElement {
   return (
     <ScrollArea contentStyle={styles.content}>
-      {viewport}
+      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>{viewport}</MaxFontScaleContext>
       <ContentPanel fitsContent style={styles.panel}>
         {children}
       </ContentPanel>

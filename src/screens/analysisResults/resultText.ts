@@ -2,7 +2,13 @@ import type { Environment } from '../../services/model/types';
 import type { CutPlane } from '../../services/rf/patternScale';
 import type { Polarization } from '../../services/solver/resultTypes';
 import { QUANTITIES, type Units } from '../../services/units/quantities';
-import { formatQuantity } from '../../services/units/quantity';
+import {
+  formatQuantity,
+  joinFormattedValue,
+  type FormattedValue,
+} from '../../services/units/quantity';
+
+const MAX_ANGLE_FOR_TENTHS_DEG = 5;
 
 export const POLARIZATION_LABELS: Record<Polarization, string> = {
   total: 'Total',
@@ -21,8 +27,14 @@ export function formatFrequency(frequencyMHz: number): string {
   return formatQuantity(QUANTITIES.frequency, frequencyMHz);
 }
 
+/** Whole degrees, or tenths for a small angle. */
+export function formatAngleValue(angleDeg: number): FormattedValue {
+  const stepsPerDegree = Math.abs(angleDeg) < MAX_ANGLE_FOR_TENTHS_DEG ? 10 : 1;
+  return QUANTITIES.angle.formatValue(Math.round(angleDeg * stepsPerDegree) / stepsPerDegree);
+}
+
 export function formatAngle(angleDeg: number): string {
-  return formatQuantity(QUANTITIES.angle, Math.round(angleDeg));
+  return joinFormattedValue(formatAngleValue(angleDeg));
 }
 
 /** "21.200 MHz · 12 m over real ground". */

@@ -1,18 +1,21 @@
 import { maxIndex, range } from 'd3-array';
-import { interpolateNumber } from 'd3-interpolate';
-import { SPHERE_STEP_DEG, type Analysis, type Polarization } from '../solver/resultTypes';
-import { convertGainToRadius, convertRadiusToGain, type CutPlane } from './patternScale';
-
-export const SPHERE_COLUMN_COUNT = 360 / SPHERE_STEP_DEG;
+import { RADIANS_PER_DEGREE } from '../model/scalars';
+import {
+  SPHERE_STEP_DEG,
+  type Analysis,
+  type CutAnalysis,
+  type Polarization,
+} from '../solver/resultTypes';
+import type { CutPlane } from './patternScale';
+import { createSphereGrid, interpolateGridGain, type Direction } from './sphereGrid';
 
 const HALF_POWER_DB = 3;
 /** Gains that differ by less display as equal. */
 const GAIN_TOLERANCE_DB = 0.05;
-
-export interface Direction {
-  azimuthDeg: number;
-  elevationDeg: number;
-}
+/** A component with this share of the power names the polarization. */
+const DOMINANT_POWER_SHARE = 0.9;
+/** A gain this far below the peak is a null. */
+const NULL_DEPTH_DB = 70;
 
 export function getCutGains(
   analysis: Analysis,
@@ -34,6 +37,20 @@ export function getCutIndex(angleDeg: number): number {
 /** The direction of the peak, to the 1° resolution of the cuts. */
 export function getPeakDirection({ azimuthMaxDeg, elevMaxDeg }: Analysis): Direction {
   return { azimuthDeg: getCutIndex(azimuthMaxDeg), elevationDeg: Math.round(elevMaxDeg) };
+}
+
+/** `elevMaxDeg` is in whole degrees. An azimuth cut through the peak has the unrounded angle. */
+export function getPeakElevationDeg({ elevMaxDeg, azimuthCutElevationDeg }: CutAnalysis): number {
+  return Math.round(azimuthCutElevationDeg) === elevMaxDeg ? azimuthCutElevationDeg : elevMaxDeg;
+}
+
+export function isNullGain(gainDbi: number, peakGainDbi: number): boolean {
+  return gainDbi < peakGainDbi - NULL_DEPTH_DB;
+}
+
+/** A first ground lobe under 1.5° repeats within 3°, which samples 1° apart cannot follow. */
+export function hasUndersampledLobes({ elevMaxDeg, patternEl, gainDbi }: CutAnalysis): boolean {
+  return elevMaxDeg >= 0 && elevMaxDeg <= 1 && isNullGain(patternEl[0], gainDbi);
 }
 
 /** An azimuth cut that passes below the peak has its own maximum, which can be elsewhere. */
@@ -58,21 +75,6 @@ export function findHalfPowerAnglesDeg(gainsDbi: number[], peakAngleDeg: number)
   );
 }
 
-/** Bilinear in the plotted radius, because in decibels a null would dominate its neighbours. */
-function interpolateSphereGain(gainsDbi: number[], direction: Direction): number {
-  const row = (90 - direction.elevationDeg) / SPHERE_STEP_DEG;
-  const column = direction.azimuthDeg / SPHERE_STEP_DEG;
-  const [upperRadius, lowerRadius] = [Math.floor(row), Math.ceil(row)].map(rowIndex => {
-    const [firstRadius, secondRadius] = [Math.floor(column), Math.ceil(column)].map(columnIndex =>
-      convertGainToRadius(
-        gainsDbi[rowIndex * SPHERE_COLUMN_COUNT + (columnIndex % SPHERE_COLUMN_COUNT)],
-      ),
-    );
-    return interpolateNumber(firstRadius, secondRadius)(column % 1);
-  });
-  return convertRadiusToGain(interpolateNumber(upperRadius, lowerRadius)(row % 1));
-}
-
 function findGainOnCuts(
   analysis: Analysis,
   polarization: Polarization,
@@ -83,7 +85,11 @@ function findGainOnCuts(
   if (azimuthOffsetDeg === 0) return elevationGains[getCutIndex(elevationDeg)];
   if (azimuthOffsetDeg === 180) return elevationGains[180 - elevationDeg];
   if (elevationDeg !== Math.round(analysis.azimuthCutElevationDeg)) return null;
-  return getCutGains(analysis, 'azimuth', polarization)[getCutIndex(azimuthDeg)];
+  // The cut can be 0.5° from elevationDeg, which matters on a narrow ground lobe.
+  const offsetDb =
+    analysis.patternEl[getCutIndex(elevationDeg)] -
+    analysis.patternAz[getCutIndex(analysis.azimuthMaxDeg)];
+  return getCutGains(analysis, 'azimuth', polarization)[getCutIndex(azimuthDeg)] + offsetDb;
 }
 
 /** `direction` is in whole degrees. The gain is exact on the two cuts and on the sphere's grid. */
@@ -93,20 +99,25 @@ export function sampleGain(
   direction: Direction,
 ): { gainDbi: number; isInterpolated: boolean } {
   const cutGainDbi = findGainOnCuts(analysis, polarization, direction);
+  const grid = createSphereGrid(analysis.sphere[polarization]);
   const isOnGrid =
-    direction.azimuthDeg % SPHERE_STEP_DEG === 0 && direction.elevationDeg % SPHERE_STEP_DEG === 0;
+    direction.azimuthDeg % SPHERE_STEP_DEG === 0 && direction.elevationDeg % grid.rowStepDeg === 0;
   return {
-    gainDbi: cutGainDbi ?? interpolateSphereGain(analysis.sphere[polarization], direction),
+    gainDbi: cutGainDbi ?? interpolateGridGain(grid, direction),
     isInterpolated: cutGainDbi === null && !isOnGrid,
   };
 }
 
-/** The component with at least 90% of the power at the peak; null when there is none. */
+/** The component with most of the power at the peak; null when there is none. */
 export function findPeakPolarization(analysis: Analysis): Polarization | null {
-  const peakIndex = getCutIndex(analysis.elevMaxDeg);
-  const minGainDbi = analysis.patternEl[peakIndex] + 10 * Math.log10(0.9);
-  const components = ['horizontal', 'vertical', 'rightHand', 'leftHand'] as const;
-  return (
-    components.find(name => analysis.elevationComponents[name][peakIndex] >= minGainDbi) ?? null
-  );
+  const { elevMaxDeg, patternEl, elevationComponents } = analysis;
+  const peakIndex = hasUndersampledLobes(analysis) ? maxIndex(patternEl) : getCutIndex(elevMaxDeg);
+  const getPowerShare = (component: keyof typeof elevationComponents): number =>
+    10 ** ((elevationComponents[component][peakIndex] - patternEl[peakIndex]) / 10);
+  if (getPowerShare('rightHand') >= DOMINANT_POWER_SHARE) return 'rightHand';
+  if (getPowerShare('leftHand') >= DOMINANT_POWER_SHARE) return 'leftHand';
+  // The `vertical` component is E_θ, which tilts with the elevation and is level at the zenith.
+  const zAxisShare = getPowerShare('vertical') * Math.cos(elevMaxDeg * RADIANS_PER_DEGREE) ** 2;
+  if (1 - zAxisShare >= DOMINANT_POWER_SHARE) return 'horizontal';
+  return getPowerShare('vertical') >= DOMINANT_POWER_SHARE ? 'vertical' : null;
 }

@@ -1,3 +1,4 @@
+import { reaction } from 'mobx';
 import {
   addDipole,
   editFrequency,
@@ -117,6 +118,16 @@ describe('sweep', () => {
     await store.runAnalysis();
     await store.runSweep(FREQUENCIES_MHZ);
     expect(solver.jobs.map(job => job.input.patternDetail)).toEqual(['sphere', 'cuts']);
+  });
+
+  test('progress without a new point does not notify observers of the sweep', async () => {
+    await store.runAnalysis();
+    solver.behavior = 'slow';
+    store.runSweep(FREQUENCIES_MHZ);
+    const onChange = jest.fn();
+    reaction(() => store.runningSweep, onChange);
+    solver.reportProgress({ fraction: 0.6, sweepPoints: [] });
+    expect(onChange).not.toHaveBeenCalled();
   });
 
   test('a sweep replaces a stale analysis', async () => {

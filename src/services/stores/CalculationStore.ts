@@ -1,12 +1,21 @@
-import { action, actionBound, makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import {
+  action,
+  actionBound,
+  computed,
+  computedStruct,
+  makeObservable,
+  observableRef,
+  reaction,
+  runInAction,
+} from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import type { Solver } from '../jobs/solver';
 import { requestAnalysis, requestSweep } from '../jobs/solverRequests';
 import { getModelHash } from '../model/modelHash';
 import type { Project } from '../model/types';
 import { containsFrequency } from '../rf/sweepAnalysis';
-import { getSavedSweepRange, type SweepRange } from '../rf/sweepRange';
-import type { AnalysisResult, SolveProgress } from '../solver/resultTypes';
+import { getSavedSweepRange, getSweepRange, type SweepRange } from '../rf/sweepRange';
+import type { AnalysisResult, SolveProgress, SweepPoint } from '../solver/resultTypes';
 import type { OpenProjectStore } from './OpenProjectStore';
 
 type RunRequest = { runType: 'analysis' } | { runType: 'sweep'; frequenciesMHz: number[] };
@@ -39,6 +48,8 @@ export class CalculationStore {
   ) {
     makeObservable<this, 'setState'>(this, {
       state: observableRef,
+      isAnalyzing: computed,
+      runningSweep: computedStruct,
       setState: action,
       runAnalysis: actionBound,
       retryRun: actionBound,
@@ -48,6 +59,18 @@ export class CalculationStore {
       () => openProjectStore.project,
       (project, previousProject) => this.handleProjectChange(project, previousProject),
     );
+  }
+
+  /** Unlike `state`, this does not change with each progress report. */
+  get isAnalyzing(): boolean {
+    return this.state.status === 'running' && this.state.runType === 'analysis';
+  }
+
+  /** Unlike `state`, this changes only when the sweep has new points. */
+  get runningSweep(): { range: SweepRange; points: SweepPoint[] } | null {
+    const { state } = this;
+    if (state.status !== 'running' || state.runType !== 'sweep') return null;
+    return { range: getSweepRange(state.frequenciesMHz), points: state.progress.sweepPoints ?? [] };
   }
 
   /**

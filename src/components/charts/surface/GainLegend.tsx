@@ -5,10 +5,10 @@ import { convertGainToRadius } from '../../../services/rf/patternScale';
 import { formatDecimal } from '../../../services/units/decimal';
 import { joinFormattedValue } from '../../../services/units/quantity';
 import { SizedView } from '../../layout/SizedView';
-import { GAIN_RAMP } from '../../theme/colors';
 import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { useUnits } from '../../theme/units';
+import { useGainRamp } from '../chartStyle';
 import { estimateTextWidth, removeOverlappingLabels, type PlacedLabel } from '../labelLayout';
 
 const HEIGHT = 28;
@@ -25,6 +25,7 @@ export const GainLegend = memo(function GainLegend({
   referenceGainDbi: number;
 }): ReactElement {
   const colors = useColors();
+  const ramp = useGainRamp();
   const units = useUnits();
   const gradientId = useId();
   const peakGain = units.convertGain(referenceGainDbi);
@@ -51,8 +52,8 @@ export const GainLegend = memo(function GainLegend({
           <Svg width={width} height={HEIGHT}>
             <Defs>
               <LinearGradient id={gradientId}>
-                {GAIN_RAMP.map((color, index) => (
-                  <Stop key={color} offset={index / (GAIN_RAMP.length - 1)} stopColor={color} />
+                {ramp.map((color, index) => (
+                  <Stop key={color} offset={index / (ramp.length - 1)} stopColor={color} />
                 ))}
               </LinearGradient>
             </Defs>

@@ -1,5 +1,4 @@
 import { memo, useContext, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   useAnimatedProps,
   useDerivedValue,
@@ -9,7 +8,7 @@ import {
 import Svg, { G } from 'react-native-svg';
 import type { ViewAngles } from '../../../services/model/projection';
 import type { Model } from '../../../services/model/types';
-import type { Direction } from '../../../services/rf/patternSampling';
+import type { Direction } from '../../../services/rf/sphereGrid';
 import type { Analysis, Polarization } from '../../../services/solver/resultTypes';
 import { AxisIndicator } from '../../geometry/AxisIndicator';
 import { CameraArea } from '../../geometry/CameraArea';
@@ -17,17 +16,16 @@ import { AnimatedPath, type ProjectedProps } from '../../geometry/projectedShape
 import { useCamera, useProjection } from '../../geometry/useCamera';
 import { GroundGrid } from '../../geometry/wireView/groundShapes';
 import type { Size } from '../../layout/useLayoutSize';
-import { IsStaleContext } from '../chartStyle';
+import { IsStaleContext, useGainRamp } from '../chartStyle';
 import { PointCallout } from '../PointCallout';
 import { isHalfCircleCut } from '../polar/polarLayout';
 import { AntennaInset, INSET_HEIGHT } from './AntennaInset';
 import { createSurfaceMesh } from './surfaceMesh';
-import { createSurfacePaths, SURFACE_PATH_COLORS, UNITS_PER_POINT } from './surfacePaths';
+import { createSurfacePathColors, createSurfacePaths, UNITS_PER_POINT } from './surfacePaths';
 import { createSurfaceSubject } from './surfaceSubject';
 import { COARSE_RESOLUTION, FINE_RESOLUTION, getSurfacePoint } from './surfaceVertices';
 
 const GROUND = { center: { x: 0, y: 0, z: 0 }, radiusM: 1.3, heightLine: null };
-const STALE_OPACITY = 0.4;
 
 interface PatternSurfaceProps extends Size {
   analysis: Analysis;
@@ -73,16 +71,14 @@ export function PatternSurface({
 
   return (
     <CameraArea {...size} camera={camera} label={label}>
-      <View style={{ opacity: isStale ? STALE_OPACITY : 1 }}>
-        <SurfaceShapes
-          {...size}
-          projection={projection}
-          isMoving={camera.isMoving}
-          gainsDbi={sphere[polarization]}
-          referenceGainDbi={gainDbi}
-          hasGround={isHalfCircleCut(patternEl)}
-        />
-      </View>
+      <SurfaceShapes
+        {...size}
+        projection={projection}
+        isMoving={camera.isMoving}
+        gainsDbi={sphere[polarization]}
+        referenceGainDbi={gainDbi}
+        hasGround={isHalfCircleCut(patternEl)}
+      />
       {!isStale && size.height > 3 * INSET_HEIGHT && <AntennaInset camera={camera} model={model} />}
       <AxisIndicator camera={camera} />
       <PointCallout
@@ -118,6 +114,8 @@ const SurfaceShapes = memo(function SurfaceShapes({
       ),
     [gainsDbi, referenceGainDbi],
   );
+  const ramp = useGainRamp();
+  const pathColors = useMemo(() => createSurfacePathColors(ramp), [ramp]);
   const paths = useDerivedValue(() =>
     createSurfacePaths(isMoving.get() ? coarseMesh : fineMesh, projection.get()),
   );
@@ -130,21 +128,22 @@ const SurfaceShapes = memo(function SurfaceShapes({
         strokeWidth={0.6 * UNITS_PER_POINT}
         strokeLinejoin="bevel"
       >
-        {SURFACE_PATH_COLORS.map((_, pathIndex) => (
-          <SurfacePath key={pathIndex} paths={paths} pathIndex={pathIndex} />
+        {pathColors.map((colors, pathIndex) => (
+          <SurfacePath key={pathIndex} {...colors} paths={paths} pathIndex={pathIndex} />
         ))}
       </G>
     </Svg>
   );
 });
 
-function SurfacePath({
-  paths,
-  pathIndex,
-}: {
+interface SurfacePathProps {
   paths: DerivedValue<string[]>;
   pathIndex: number;
-}): ReactElement {
+  fill: string;
+  stroke: string;
+}
+
+function SurfacePath({ paths, pathIndex, ...colors }: SurfacePathProps): ReactElement {
   const animatedProps = useAnimatedProps(() => ({ d: paths.get()[pathIndex] }));
-  return <AnimatedPath {...SURFACE_PATH_COLORS[pathIndex]} animatedProps={animatedProps} />;
+  return <AnimatedPath {...colors} animatedProps={animatedProps} />;
 }

@@ -3,7 +3,6 @@ import { interpolateRgb, piecewise } from 'd3-interpolate';
 import type { Projection } from '../../../services/model/projection';
 import type { Vector3 } from '../../../services/model/vector';
 import { EMPTY_PATH } from '../../geometry/pathData';
-import { GAIN_RAMP } from '../../theme/colors';
 import type { SurfaceMesh } from './surfaceMesh';
 
 /*
@@ -12,32 +11,33 @@ import type { SurfaceMesh } from './surfaceMesh';
  * so the spherical shells of one colour are the depth layers: the far halves from the outermost
  * in, then the near halves from the innermost out. Each layer has one path per shade.
  */
-const SHELL_COUNT = 18;
-const SHADE_COUNT = 4;
+const SHELL_COUNT = 12;
+const SHADE_COUNT = 6;
 const PATH_COUNT = 2 * SHELL_COUNT * SHADE_COUNT;
 
 /** Path coordinates are whole numbers of this many per point: Hermes formats fractions slowly. */
 export const UNITS_PER_POINT = 4;
 
-const SHADOW_COLOR = '#063A4A';
-const SHADOW_PER_SHADE = 0.11;
-const MESH_LINE_SHADOW = 0.2;
-
-const getRampColor = piecewise(interpolateRgb, GAIN_RAMP);
+/*
+ * Shadow moves a quad down the same ramp as its gain. With one scale for both, neighbouring quads
+ * differ by at most one step, where two rounded scales would mottle the surface.
+ */
+const STEPS_PER_SHELL = 3;
+const MAX_SHADOW_STEPS = SHADE_COUNT - STEPS_PER_SHELL;
+/** How far a mesh line is from its quad's colour toward the darkest of the ramp. */
+const MESH_LINE_CONTRAST = 0.25;
 
 /** The colours of the paths of `createSurfacePaths`, in the same order. */
-export const SURFACE_PATH_COLORS = [...range(SHELL_COUNT).reverse(), ...range(SHELL_COUNT)].flatMap(
-  shellIndex => {
-    const darkenColor = interpolateRgb(
-      getRampColor((shellIndex + 0.5) / SHELL_COUNT),
-      SHADOW_COLOR,
-    );
-    return range(SHADE_COUNT).map(shadeIndex => ({
-      fill: darkenColor(shadeIndex * SHADOW_PER_SHADE),
-      stroke: darkenColor(shadeIndex * SHADOW_PER_SHADE + MESH_LINE_SHADOW),
-    }));
-  },
-);
+export function createSurfacePathColors(ramp: string[]): Record<'fill' | 'stroke', string>[] {
+  const getRampColor = piecewise(interpolateRgb, ramp);
+  return [...range(SHELL_COUNT).reverse(), ...range(SHELL_COUNT)].flatMap(shellIndex =>
+    range(SHADE_COUNT).map(shadeIndex => {
+      const position = shellIndex + 1 - (shadeIndex + 0.5) / STEPS_PER_SHELL;
+      const fill = getRampColor(Math.max(position / SHELL_COUNT, 0));
+      return { fill, stroke: interpolateRgb(fill, ramp[0])(MESH_LINE_CONTRAST) };
+    }),
+  );
+}
 
 function computePackedDotProduct(vectors: Float32Array, index: number, other: Vector3): number {
   'worklet';
@@ -81,7 +81,12 @@ export function createSurfacePaths(mesh: SurfaceMesh, projection: Projection): s
     const isNear = computePackedDotProduct(directions, quadIndex, projection.toward) > 0;
     const layerIndex = isNear ? SHELL_COUNT + shellIndex : SHELL_COUNT - 1 - shellIndex;
     const darkness = 1 - computePackedDotProduct(normals, quadIndex, light);
-    const shadeIndex = Math.min(Math.round(darkness * (SHADE_COUNT - 1)), SHADE_COUNT - 1);
+    const gainSteps =
+      Math.max(shellIndex + 1 - radii[quadIndex] * SHELL_COUNT, 0) * STEPS_PER_SHELL;
+    const shadeIndex = Math.min(
+      Math.trunc(gainSteps + darkness * MAX_SHADOW_STEPS),
+      SHADE_COUNT - 1,
+    );
     const offset = 4 * quadIndex;
     paths[layerIndex * SHADE_COUNT + shadeIndex] +=
       `M${texts[corners[offset]]}${texts[corners[offset + 1]]}` +

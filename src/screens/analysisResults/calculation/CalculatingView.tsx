@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from '../../../components/charts/CircularProgress';
@@ -9,7 +10,7 @@ import { SizedView } from '../../../components/layout/SizedView';
 import { AppText } from '../../../components/theme/AppText';
 import { ValueText } from '../../../components/theme/ValueText';
 import type { Model } from '../../../services/model/types';
-import type { SolveProgress } from '../../../services/solver/resultTypes';
+import { useStores } from '../../../services/stores/storesContext';
 import { formatImpedance } from '../../../services/units/quantities';
 import { joinFormattedValue } from '../../../services/units/quantity';
 import { ModelSketch } from './ModelSketch';
@@ -21,22 +22,20 @@ const MIN_DIAL_DIAMETER_FOR_DISPLAY_TEXT = 260;
 
 interface CalculatingViewProps {
   model: Model;
-  segmentCount: number;
-  progress: SolveProgress;
-  elapsedMs: number;
-  hasPreviousResult: boolean;
   onCancel: () => void;
 }
 
-export function CalculatingView({
+export const CalculatingView = observer(function CalculatingView({
   model,
-  segmentCount,
-  progress: { fraction, impedance },
-  elapsedMs,
-  hasPreviousResult,
   onCancel,
-}: CalculatingViewProps): ReactElement {
-  const cancelNote = hasPreviousResult && (
+}: CalculatingViewProps) {
+  const { openProjectStore, calculationStore } = useStores();
+  const { state } = calculationStore;
+  if (state.status !== 'running') return null;
+
+  const { fraction, impedance } = state.progress;
+  const segmentCount = openProjectStore.validation?.segmentCount ?? 0;
+  const cancelNote = openProjectStore.result !== null && (
     <AppText variant="caption" color="textSecondary" align="center">
       Cancelling keeps your previous results.
     </AppText>
@@ -51,7 +50,7 @@ export function CalculatingView({
               Calculating
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {describeRemainingTime(fraction, elapsedMs)}
+              {describeRemainingTime(fraction, Date.now() - state.startTimeMs)}
             </AppText>
           </View>
           <StepRow status="completed" label="Segments" detail={String(segmentCount)} />
@@ -68,7 +67,7 @@ export function CalculatingView({
       </ActionBar>
     </>
   );
-}
+});
 
 function ProgressDial({ model, progressPct }: { model: Model; progressPct: number }): ReactElement {
   return (

@@ -8,6 +8,7 @@ import { findPositionPoint } from '../../../components/geometry/wireView/wireSce
 import { ContentPanel } from '../../../components/layout/ContentPanel';
 import { SizedView } from '../../../components/layout/SizedView';
 import { Viewport } from '../../../components/layout/Viewport';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../../components/theme/fontScale';
 import { SCREEN_GUTTER } from '../../../components/theme/metrics';
 import type { Geometry, Source } from '../../../services/model/types';
 import { QUANTITIES } from '../../../services/units/quantities';
@@ -57,7 +58,7 @@ export function CurrentsTab({ project, result }: ResultProps): ReactElement {
   }
 
   return (
-    <>
+    <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
       <Viewport height={230}>
         <SizedView style={styles.drawing}>
           {size => (
@@ -96,7 +97,7 @@ export function CurrentsTab({ project, result }: ResultProps): ReactElement {
         />
       </ContentPanel>
       <DesignActionBar />
-    </>
+    </MaxFontScaleContext>
   );
 }
 

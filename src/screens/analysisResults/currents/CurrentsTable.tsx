@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { memo, type ReactElement, type Ref } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useResultColorNames } from '../../../components/charts/chartStyle';
 import { MagnitudeBar } from '../../../components/charts/MagnitudeBar';
 import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/theme/AppText';
+import { useFontScale, useIsNarrow } from '../../../components/theme/fontScale';
 import { Icon } from '../../../components/theme/Icon';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { createStylesHook } from '../../../components/theme/theme';
@@ -19,8 +20,6 @@ import type { CurrentRow } from './currentRows';
 const PHASE = createDecimalQuantity('°', { decimalCount: 1 });
 /** The list opens with this many rows above the selected one. */
 const LEADING_ROW_COUNT = 2;
-/** In a narrower window, the headings need the phase column's spare width to stay on one line. */
-const MIN_WINDOW_WIDTH_FOR_ALIGNED_HEADINGS = 340;
 
 interface RowOptions {
   currentQuantity: Quantity;
@@ -34,6 +33,16 @@ interface CurrentsTableProps extends RowOptions {
   selectedIndex: number;
 }
 
+/** Equal widths in every row give the bars one scale. */
+function useColumnStyles(): Record<'name' | 'magnitude' | 'phase', { minWidth: number }> {
+  const fontScale = useFontScale();
+  return {
+    name: { minWidth: 76 * fontScale },
+    magnitude: { minWidth: 48 * fontScale },
+    phase: { minWidth: 58 * fontScale },
+  };
+}
+
 export function CurrentsTable({
   ref,
   rows,
@@ -42,26 +51,17 @@ export function CurrentsTable({
   ...rowOptions
 }: CurrentsTableProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_ALIGNED_HEADINGS;
+  const isNarrow = useIsNarrow();
+  const columnStyles = useColumnStyles();
   const headingProps = { variant: 'label', color: 'textSecondary' } as const;
   return (
     <>
       <View aria-hidden style={[styles.row, styles.heading]}>
-        <AppText {...headingProps} style={styles.headingText}>
-          Wire · segment
-        </AppText>
-        <AppText
-          {...headingProps}
-          align="right"
-          style={[styles.headingText, styles.magnitudeHeading]}
-        >
+        <AppText {...headingProps}>{isNarrow ? 'Segment' : 'Wire · segment'}</AppText>
+        <AppText {...headingProps} align="right" style={styles.magnitudeHeading}>
           {magnitudeHeading}
         </AppText>
-        <AppText
-          {...headingProps}
-          align="right"
-          style={isNarrow ? styles.narrowPhase : styles.phase}
-        >
+        <AppText {...headingProps} align="right" style={columnStyles.phase}>
           Phase
         </AppText>
       </View>
@@ -92,6 +92,7 @@ const TableRow = memo(function TableRow({
   onSelect,
 }: TableRowProps): ReactElement {
   const styles = useStyles();
+  const columnStyles = useColumnStyles();
   const { trace, figure } = useResultColorNames();
   const textProps = { color: figure, weight: isSelected ? 'semiBold' : 'regular' } as const;
   const phase = formatQuantity(PHASE, segment.phase);
@@ -103,7 +104,7 @@ const TableRow = memo(function TableRow({
       onPress={() => onSelect(index)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <View style={styles.name}>
+      <View style={[styles.name, columnStyles.name]}>
         <AppText {...textProps}>
           <AppText color="textSecondary">{segment.wireIndex + 1} · </AppText>
           {segmentNumber}
@@ -111,10 +112,10 @@ const TableRow = memo(function TableRow({
         {isAtSource && <Icon icon={CircleDot} size={15} />}
       </View>
       <MagnitudeBar fraction={relativeMagnitude} color={trace} />
-      <AppText {...textProps} align="right" style={styles.magnitude}>
+      <AppText {...textProps} align="right" style={columnStyles.magnitude}>
         {currentQuantity.formatValue(segment.mag).number}
       </AppText>
-      <AppText {...textProps} align="right" style={styles.phase}>
+      <AppText {...textProps} align="right" style={columnStyles.phase}>
         {phase}
       </AppText>
     </Touchable>
@@ -132,11 +133,7 @@ const useStyles = createStylesHook(colors => ({
     borderBottomColor: colors.divider,
   },
   heading: { minHeight: 34 },
-  headingText: { flexShrink: 1 },
-  magnitudeHeading: { flexGrow: 1 },
+  magnitudeHeading: { flex: 1 },
   selectedRow: { backgroundColor: colors.resultTint },
-  name: { minWidth: 72, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  magnitude: { minWidth: 48 },
-  phase: { minWidth: 62 },
-  narrowPhase: { minWidth: 46 },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

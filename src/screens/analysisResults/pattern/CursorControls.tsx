@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useResultColorNames } from '../../../components/charts/chartStyle';
 import { TickSlider } from '../../../components/controls/TickSlider';
 import { Touchable } from '../../../components/controls/Touchable';
-import { Columns } from '../../../components/layout/Columns';
 import { MetricDisplay } from '../../../components/layout/MetricDisplay';
 import { AppText } from '../../../components/theme/AppText';
 import { CONTROL_GAP, RADII } from '../../../components/theme/metrics';
@@ -21,7 +20,7 @@ export function CursorControls({ cursor }: { cursor: PatternCursor }): ReactElem
   const { figure, trace } = useResultColorNames();
   return (
     <>
-      <Columns>
+      <View style={styles.readouts}>
         <View style={styles.gain}>
           <MetricDisplay
             label="Gain at cursor"
@@ -29,9 +28,11 @@ export function CursorControls({ cursor }: { cursor: PatternCursor }): ReactElem
             color={figure}
           />
         </View>
-        <AngleTile plane="azimuth" cursor={cursor} />
-        <AngleTile plane="elevation" cursor={cursor} />
-      </Columns>
+        <View style={styles.tiles}>
+          <AngleTile plane="azimuth" cursor={cursor} />
+          <AngleTile plane="elevation" cursor={cursor} />
+        </View>
+      </View>
       <TickSlider
         key={cursor.plane}
         {...cursor.angleRange}
@@ -72,10 +73,12 @@ function AngleTile({ plane, cursor }: { plane: CutPlane; cursor: PatternCursor }
 }
 
 const useStyles = createStylesHook(colors => ({
-  // The gain can be wider than its column, and may use the gap.
-  gain: { paddingTop: 6, marginRight: -2 * CONTROL_GAP },
+  readouts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: CONTROL_GAP },
+  gain: { flexGrow: 1 },
+  tiles: { flexDirection: 'row', gap: CONTROL_GAP },
   tile: {
-    paddingLeft: 10,
+    minWidth: 86,
+    paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: RADII.field,
     borderWidth: 2,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CursorArea } from '../../../components/charts/CursorArea';
 import { getPolarLayout, isHalfCircleCut } from '../../../components/charts/polar/polarLayout';
 import { PolarPlot } from '../../../components/charts/polar/PolarPlot';
+import { getPolarAngleDeg } from '../../../components/charts/radialPaths';
 import { TraceLegend } from '../../../components/charts/TraceLegend';
 import { SizedView } from '../../../components/layout/SizedView';
 import type { Size } from '../../../components/layout/useLayoutSize';
@@ -10,17 +11,16 @@ import { AppText } from '../../../components/theme/AppText';
 import { SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { useUnits } from '../../../components/theme/units';
 import type { ScreenPoint } from '../../../services/model/projection';
+import { clampValue } from '../../../services/model/scalars';
 import { getCutGains, getCutIndex } from '../../../services/rf/patternSampling';
-import {
-  MIN_GAIN_DBI,
-  type Analysis,
-  type Polarization,
-} from '../../../services/solver/resultTypes';
+import { type Analysis, type Polarization } from '../../../services/solver/resultTypes';
 import { joinFormattedValue } from '../../../services/units/quantity';
 import { describeCut } from '../cutDescription';
 import { describeCursor, formatCursorGain } from './cursorGain';
 import type { PatternOverlay } from './OverlayField';
 import type { PatternCursor } from './usePatternCursor';
+
+const SCREEN_READER_STEP_DEG = 5;
 
 interface CutViewProps {
   analysis: Analysis;
@@ -38,20 +38,16 @@ export function CutView({ analysis, polarization, overlay, cursor }: CutViewProp
   const overlayGainsDbi = overlay ? getCutGains(overlay.analysis, plane, polarization) : undefined;
   const referenceGainDbi = Math.max(analysis.gainDbi, overlay?.analysis.gainDbi ?? -Infinity);
 
-  /** Wraps the angle to within half a turn of the middle of its range, then clamps it. */
+  /** An azimuth becomes 0° to 359°. An elevation is taken nearest to the middle of its range. */
   function moveToAngle(targetDeg: number): void {
     const { minimum, maximum } = angleRange;
-    const lowestDeg = Math.ceil((minimum + maximum) / 2) - 180;
-    const wrappedDeg = lowestDeg + getCutIndex(targetDeg - lowestDeg);
-    cursor.setAngle(Math.min(Math.max(wrappedDeg, minimum), maximum));
+    const lowestDeg = plane === 'azimuth' ? 0 : (minimum + maximum) / 2 - 180;
+    cursor.setAngle(clampValue(lowestDeg + getCutIndex(targetDeg - lowestDeg), minimum, maximum));
   }
 
-  function moveToPoint({ x, y }: ScreenPoint, size: Size): void {
-    const { center } = getPolarLayout(
-      size,
-      [gainsDbi, overlayGainsDbi ?? []].every(isHalfCircleCut),
-    );
-    moveToAngle((Math.atan2(center.y - y, x - center.x) * 180) / Math.PI);
+  function moveToPoint(point: ScreenPoint, size: Size): void {
+    const isHalfCircle = [gainsDbi, overlayGainsDbi ?? []].every(isHalfCircleCut);
+    moveToAngle(getPolarAngleDeg(getPolarLayout(size, isHalfCircle).center, point));
   }
 
   return (
@@ -62,7 +58,7 @@ export function CutView({ analysis, polarization, overlay, cursor }: CutViewProp
             label={spokenSummary}
             valueText={describeCursor(cursor, units)}
             onMove={point => moveToPoint(point, size)}
-            onStep={direction => moveToAngle(angleDeg + 5 * direction)}
+            onStep={direction => moveToAngle(angleDeg + SCREEN_READER_STEP_DEG * direction)}
           >
             <PolarPlot
               {...size}
@@ -98,8 +94,11 @@ function OverlayLegend({
   // A pattern over ground has no value below the horizon.
   const gainDbi =
     getCutGains(overlay.analysis, cursor.plane, polarization)[getCutIndex(cursor.angleDeg)] ??
-    MIN_GAIN_DBI;
-  const gain = joinFormattedValue(formatCursorGain({ gainDbi, isInterpolated: false }, units));
+    -Infinity;
+  const peakGainDbi = overlay.analysis.gainDbi;
+  const gain = joinFormattedValue(
+    formatCursorGain({ gainDbi, peakGainDbi, isInterpolated: false }, units),
+  );
   return <TraceLegend stroke="comparison" label={`Overlay ${position}: ${gain}`} />;
 }
 

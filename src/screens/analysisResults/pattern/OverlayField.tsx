@@ -1,12 +1,6 @@
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Touchable } from '../../../components/controls/Touchable';
-import { FieldFrame } from '../../../components/fields/FieldFrame';
-import { AppText } from '../../../components/theme/AppText';
-import { Icon } from '../../../components/theme/Icon';
-import { CONTROL_GAP, MIN_TOUCH_TARGET } from '../../../components/theme/metrics';
+import { PickerField } from '../../../components/fields/PickerField';
 import type { Analysis } from '../../../services/solver/resultTypes';
 import type { ProjectSummary } from '../../../services/storage/projectIndex';
 import { useStores } from '../../../services/stores/storesContext';
@@ -39,17 +33,23 @@ export function OverlayField({
   }
 
   return (
-    <FieldFrame label="Overlay">
-      <Touchable
-        aria-label={overlay ? `Remove overlay ${overlay.projectName}` : 'Overlay another antenna'}
-        onPress={() => (overlay ? onChange(null) : setIsPickerOpen(true))}
-        style={styles.row}
-      >
-        <AppText variant="fieldValue" numberOfLines={1} style={styles.name}>
-          {overlay?.projectName ?? 'None'}
-        </AppText>
-        <Icon icon={overlay ? X : ChevronsUpDown} color="textSecondary" size={16} />
-      </Touchable>
+    <>
+      {overlay ? (
+        <PickerField
+          label="Overlay"
+          valueText={overlay.projectName}
+          icon={X}
+          accessibleName={`Remove overlay ${overlay.projectName}`}
+          onPress={() => onChange(null)}
+        />
+      ) : (
+        <PickerField
+          label="Overlay"
+          valueText="None"
+          accessibleName="Overlay another antenna"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
       {isPickerOpen && (
         <ProjectPickerSheet
           title="Overlay another antenna"
@@ -59,17 +59,6 @@ export function OverlayField({
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </FieldFrame>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: CONTROL_GAP,
-  },
-  name: { flex: 1 },
-});

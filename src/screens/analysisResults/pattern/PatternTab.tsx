@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GainLegend } from '../../../components/charts/surface/GainLegend';
 import { PatternSurface } from '../../../components/charts/surface/PatternSurface';
@@ -8,19 +8,21 @@ import { Columns } from '../../../components/layout/Columns';
 import { ContentPanel } from '../../../components/layout/ContentPanel';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { SizedView } from '../../../components/layout/SizedView';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../../components/theme/fontScale';
 import { SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { useUnits } from '../../../components/theme/units';
 import type { Analysis, Polarization } from '../../../services/solver/resultTypes';
 import type { Units } from '../../../services/units/quantities';
 import { joinFormattedValue } from '../../../services/units/quantity';
 import { DesignActionBar } from '../DesignActionBar';
+import { LobeResolutionAlert } from '../LobeResolutionAlert';
 import type { ResultTabProps } from '../resultTabProps';
 import { formatAngle, PLANE_LABELS, POLARIZATION_LABELS } from '../resultText';
 import { CursorControls } from './CursorControls';
 import { describeCursor } from './cursorGain';
 import { CutView } from './CutView';
 import { OverlayField, type PatternOverlay } from './OverlayField';
-import { usePatternCursor, type PatternView } from './usePatternCursor';
+import { usePatternCursor } from './usePatternCursor';
 
 /** The controls scroll when they would leave the plot less of the window than this. */
 const MIN_VIEWPORT_WINDOW_FRACTION = 0.4;
@@ -41,22 +43,25 @@ function describeSurface({ gainDbi, azimuthMaxDeg, elevMaxDeg }: Analysis, units
   return `3D pattern, peak ${joinFormattedValue(units.formatGain(gainDbi))} at ${direction}`;
 }
 
-export function PatternTab({ project, result }: ResultTabProps): ReactElement {
+export function PatternTab({
+  project,
+  result,
+  options,
+  onChangeOptions,
+}: ResultTabProps): ReactElement {
   const units = useUnits();
   const minHeight = MIN_VIEWPORT_WINDOW_FRACTION * useWindowDimensions().height;
-  const [view, setView] = useState<PatternView>('surface');
-  const [polarization, setPolarization] = useState<Polarization>('total');
-  const [overlay, setOverlay] = useState<PatternOverlay | null>(null);
+  const { patternView: view, polarization, patternOverlay: overlay } = options;
   const cursor = usePatternCursor(result, view, polarization);
 
   /** Only the cuts can show an overlay. */
-  function changeOverlay(nextOverlay: PatternOverlay | null): void {
-    setOverlay(nextOverlay);
-    if (nextOverlay !== null && view === 'surface') setView('azimuth');
+  function changeOverlay(patternOverlay: PatternOverlay | null): void {
+    const needsCut = patternOverlay !== null && view === 'surface';
+    onChangeOptions({ patternOverlay, patternView: needsCut ? 'azimuth' : view });
   }
 
   return (
-    <>
+    <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
       <View style={[styles.viewport, { minHeight }]}>
         {view === 'surface' ? (
           <SizedView style={styles.surface}>
@@ -81,7 +86,12 @@ export function PatternTab({ project, result }: ResultTabProps): ReactElement {
         )}
         <View style={styles.footer}>
           {view === 'surface' && <GainLegend referenceGainDbi={result.gainDbi} />}
-          <ChipGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+          <ChipGroup
+            label="View"
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={patternView => onChangeOptions({ patternView })}
+          />
         </View>
       </View>
       <ContentPanel fitsContent>
@@ -92,14 +102,15 @@ export function PatternTab({ project, result }: ResultTabProps): ReactElement {
               label="Polarisation"
               options={POLARIZATION_OPTIONS}
               value={polarization}
-              onChange={setPolarization}
+              onChange={value => onChangeOptions({ polarization: value })}
             />
             <OverlayField openProjectId={project.id} overlay={overlay} onChange={changeOverlay} />
           </Columns>
+          <LobeResolutionAlert analysis={result} />
         </ScrollArea>
       </ContentPanel>
       <DesignActionBar />
-    </>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,15 +1,16 @@
-import { MIN_GAIN_DBI } from '../../../services/solver/resultTypes';
+import { isNullGain } from '../../../services/rf/patternSampling';
 import type { Units } from '../../../services/units/quantities';
 import { joinFormattedValue, type FormattedValue } from '../../../services/units/quantity';
 import { formatAngle } from '../resultText';
 import type { PatternCursor } from './usePatternCursor';
 
-/** "≈" marks a gain between calculated directions. MIN_GAIN_DBI stands for no radiation. */
+type CursorGain = Pick<PatternCursor, 'gainDbi' | 'peakGainDbi' | 'isInterpolated'>;
+
 export function formatCursorGain(
-  { gainDbi, isInterpolated }: { gainDbi: number; isInterpolated: boolean },
+  { gainDbi, peakGainDbi, isInterpolated }: CursorGain,
   units: Units,
 ): FormattedValue {
-  if (gainDbi < MIN_GAIN_DBI + 0.05) return { number: 'None', unit: '' };
+  if (isNullGain(gainDbi, peakGainDbi)) return { number: 'None', unit: '' };
   const { number, unit } = units.formatGain(gainDbi);
   return { number: isInterpolated ? `≈${number}` : number, unit };
 }

@@ -6,9 +6,9 @@ import {
   getCutIndex,
   getPeakDirection,
   sampleGain,
-  type Direction,
 } from '../../../services/rf/patternSampling';
 import type { CutPlane } from '../../../services/rf/patternScale';
+import type { Direction } from '../../../services/rf/sphereGrid';
 import type { Analysis, Polarization } from '../../../services/solver/resultTypes';
 
 export type PatternView = 'surface' | CutPlane;
@@ -16,6 +16,7 @@ export type PatternView = 'surface' | CutPlane;
 /** In the elevation view, `elevationDeg` continues past the zenith to 180°. */
 export interface PatternCursor extends Direction {
   gainDbi: number;
+  peakGainDbi: number;
   isInterpolated: boolean;
   /** The plane in which the cursor moves, with its angle in that plane and the angle's limits. */
   plane: CutPlane;
@@ -25,6 +26,9 @@ export interface PatternCursor extends Direction {
   /** null in a cut, which has only one plane. */
   setPlane: ((plane: CutPlane) => void) | null;
 }
+
+/** It extends below 0°, so that the slider reaches both sides of a beam along +X. */
+const AZIMUTH_RANGE = { minimum: -180, maximum: 360 };
 
 function getPeakDirections(analysis: Analysis): Record<PatternView, Direction> {
   const peak = getPeakDirection(analysis);
@@ -59,12 +63,11 @@ export function usePatternCursor(
   return {
     ...direction,
     ...sample,
+    peakGainDbi: analysis.gainDbi,
     plane,
     angleDeg,
     angleRange:
-      plane === 'azimuth'
-        ? { minimum: 0, maximum: 359 }
-        : { minimum: minElevationDeg, maximum: maxElevationDeg },
+      plane === 'azimuth' ? AZIMUTH_RANGE : { minimum: minElevationDeg, maximum: maxElevationDeg },
     setAngle: nextAngleDeg =>
       setDirections({ ...directions, [view]: { ...direction, [`${plane}Deg`]: nextAngleDeg } }),
     setPlane: isSurface ? setSurfacePlane : null,

@@ -1,40 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { useResultColorNames } from '../../../components/charts/chartStyle';
 import { MetricDisplay } from '../../../components/layout/MetricDisplay';
-import { BottomSheet } from '../../../components/sheets/BottomSheet';
-import { AppText } from '../../../components/theme/AppText';
-import { ValueText } from '../../../components/theme/ValueText';
+import { ExplanationSheet } from './ExplanationSheet';
 import type { Figure } from './figures';
 
-interface FigureDisplayProps {
-  figure: Figure;
-  variant?: 'display';
-  align?: 'right';
-}
-
-/** A figure that explains itself when it is tapped. */
+/** A figure that opens its explanation when it is tapped. */
 export function FigureDisplay({
-  figure: { label, value, explanation },
-  ...displayProps
-}: FigureDisplayProps): ReactElement {
+  figure,
+  align,
+}: {
+  figure: Figure;
+  align?: 'right';
+}): ReactElement {
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
-  const color = useResultColorNames().figure;
   return (
     <>
       <MetricDisplay
-        {...displayProps}
-        label={label}
-        value={value}
-        color={color}
+        label={figure.label}
+        value={figure.value}
+        color={useResultColorNames().figure}
+        align={align}
         onPress={() => setIsExplanationOpen(true)}
       />
       {isExplanationOpen && (
-        <BottomSheet title={label} onClose={() => setIsExplanationOpen(false)}>
-          <ValueText variant="metricLarge" value={value} color={color} />
-          <AppText variant="bodyLarge" color="textSecondary">
-            {explanation}
-          </AppText>
-        </BottomSheet>
+        <ExplanationSheet figure={figure} onClose={() => setIsExplanationOpen(false)} />
       )}
     </>
   );

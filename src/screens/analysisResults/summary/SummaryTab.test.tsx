@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { createInProcessSolver } from '../../../../test/fakes/inProcessSolver';
+import { importSections } from '../../../../test/support/maaFiles';
 import {
   editEnvironment,
   pressControl,
@@ -49,6 +50,30 @@ test('Open in Matching passes the impedance and frequency', async () => {
 test('a second source has its own row', async () => {
   await renderResults({ draft: importReferenceModel('phased-dipoles.maa') });
   expect(screen.getByText('Source 2 · SWR 1.44')).toBeOnTheScreen();
+});
+
+describe('a first source of negative resistance', () => {
+  const draft = importSections({
+    wires: ['0, -5.1, 0, 0, 5.1, 0, 0.001, 10', '1.5, -5.1, 0, 1.5, 5.1, 0, 0.001, 10'],
+    sources: ['w1c, 0, 1', 'w2c, -90, 1'],
+  });
+
+  test('is explained', async () => {
+    await renderSolvedResults(draft);
+    expect(screen.getByText('Source 1 absorbs power')).toBeOnTheScreen();
+  });
+
+  test('is not offered Resonate', async () => {
+    await renderSolvedResults(draft);
+    expect(screen.queryByText('Resonate')).toBeNull();
+  });
+});
+
+test('an efficiency far below 1% keeps two digits', async () => {
+  const { geometry } = createFormModel('half-wave-dipole', { frequencyMHz: 14.2 });
+  const environment = { ...DEFAULT_ENVIRONMENT, frequencyMHz: 0.01 };
+  await renderSolvedResults(createDipoleDraft({ geometry, environment }));
+  expect(readFigure('Efficiency')).toMatch(/^0\.1\d%$/);
 });
 
 test('a template project shows its feed advice', async () => {

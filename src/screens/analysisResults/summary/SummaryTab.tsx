@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Columns } from '../../../components/layout/Columns';
 import { Divider } from '../../../components/layout/Divider';
-import { InlineAlert } from '../../../components/layout/InlineAlert';
 import { AppText } from '../../../components/theme/AppText';
 import { useUnits } from '../../../components/theme/units';
-import { hasApproximateResults } from '../../../services/templates/templateModel';
 import { formatCount } from '../../../services/units/formatCount';
-import { ResonateAlert } from '../../common/ResonateAlert';
 import { DesignActionBar } from '../DesignActionBar';
+import { LobeResolutionAlert } from '../LobeResolutionAlert';
 import type { ResultProps } from '../resultTabProps';
 import { ScrollingTab } from '../ScrollingTab';
 import { CutSection } from './CutSection';
@@ -17,6 +15,7 @@ import { FigureDisplay } from './FigureDisplay';
 import { createFigures } from './figures';
 import { MatchOverview } from './MatchOverview';
 import { PowerSplitSection } from './PowerSplitSection';
+import { SummaryAlerts } from './SummaryAlerts';
 
 export function SummaryTab({ project, result }: ResultProps): ReactElement {
   const figures = createFigures(result, useUnits());
@@ -24,17 +23,7 @@ export function SummaryTab({ project, result }: ResultProps): ReactElement {
     <>
       <ScrollingTab viewport={<MatchOverview swr={result.swr} figures={figures} />}>
         <View style={styles.firstSection}>
-          <ResonateAlert />
-          {hasApproximateResults(project) && (
-            <InlineAlert
-              tone="warning"
-              title="Approximate results"
-              message="Sheet metal is modelled as a grid of wires, so expect to adjust the real antenna."
-            />
-          )}
-          {result.usesPerfectGroundCurrents && (
-            <InlineAlert message="The impedance and currents assume perfect ground, as in MMANA. The pattern uses your soil." />
-          )}
+          <SummaryAlerts project={project} result={result} />
           <CutSection
             result={result}
             plane="azimuth"
@@ -47,6 +36,7 @@ export function SummaryTab({ project, result }: ResultProps): ReactElement {
           plane="elevation"
           figures={[figures.peakAngle, figures.efficiency]}
         />
+        <LobeResolutionAlert analysis={result} />
         <Divider />
         <Columns>
           <FigureDisplay figure={figures.frontRear} />
@@ -69,4 +59,4 @@ export function SummaryTab({ project, result }: ResultProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ firstSection: { gap: 14, paddingTop: 16 } });
+const styles = StyleSheet.create({ firstSection: { gap: 14, paddingTop: 14 } });

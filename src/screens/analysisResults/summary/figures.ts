@@ -1,7 +1,11 @@
-import { findPeakPolarization } from '../../../services/rf/patternSampling';
+import {
+  findPeakPolarization,
+  getPeakElevationDeg,
+  hasUndersampledLobes,
+} from '../../../services/rf/patternSampling';
 import { convertSwrToReflectionMagnitude } from '../../../services/rf/swr';
 import type { Analysis } from '../../../services/solver/resultTypes';
-import { formatDecimal } from '../../../services/units/decimal';
+import { formatDecimal, formatSignificant } from '../../../services/units/decimal';
 import {
   formatImpedance,
   formatSwr,
@@ -9,7 +13,9 @@ import {
   type Units,
 } from '../../../services/units/quantities';
 import { formatQuantity, type FormattedValue } from '../../../services/units/quantity';
-import { POLARIZATION_LABELS } from '../resultText';
+import { formatAngleValue, POLARIZATION_LABELS } from '../resultText';
+
+const MAX_ELEVATION_FOR_FRONT_BACK_DEG = 60;
 
 export interface Figure {
   label: string;
@@ -17,7 +23,7 @@ export interface Figure {
   explanation: string;
 }
 
-export type FigureId =
+type FigureId =
   | 'swr'
   | 'impedance'
   | 'gain'
@@ -34,6 +40,15 @@ export function formatPowerShare(sharePct: number): FormattedValue {
   return { number: formatDecimal(sharePct, 1), unit: '%' };
 }
 
+/** An antenna for 2200 m radiates well under 1%, so a small share keeps two digits. */
+export function formatEfficiency(efficiencyPct: number): FormattedValue {
+  if (efficiencyPct >= 1) return formatPowerShare(efficiencyPct);
+  return {
+    number: efficiencyPct < 0.001 ? '<0.001' : formatSignificant(efficiencyPct, 2),
+    unit: '%',
+  };
+}
+
 function formatBeamwidth(beamwidthDeg: number | null): FormattedValue {
   return beamwidthDeg === null
     ? { number: 'Omni', unit: '' }
@@ -48,6 +63,10 @@ export function createFigures(analysis: Analysis, units: Units): Record<FigureId
     units.gainUnit === 'dBi'
       ? 'an antenna that radiates equally in all directions'
       : 'a dipole in free space';
+  const frontBackExample =
+    Math.abs(analysis.elevMaxDeg) > MAX_ELEVATION_FOR_FRONT_BACK_DEG
+      ? 'This antenna fires so steeply that both directions lie in its main lobe, so the figure says little.'
+      : 'A dipole has 0 dB, and a good beam 20 dB or more.';
   return {
     swr: {
       label: `SWR at ${reference}`,
@@ -55,7 +74,7 @@ export function createFigures(analysis: Analysis, units: Units): Record<FigureId
       explanation: `The standing wave ratio says how well the antenna matches a ${reference} feed. 1 is a perfect match, and most radios deliver full power up to about 2.`,
     },
     impedance: {
-      label: 'Impedance',
+      label: analysis.sourceImpedances.length > 1 ? 'Source 1 impedance' : 'Impedance',
       value: formatImpedance(analysis),
       explanation:
         'The resistance at the feed point, which takes power, then the reactance, which only stores it. The reactance is 0 at resonance; on a dipole, + j means too long and − j too short.',
@@ -68,8 +87,7 @@ export function createFigures(analysis: Analysis, units: Units): Record<FigureId
     frontBack: {
       label: 'Front/back',
       value: QUANTITIES.decibels.formatValue(analysis.fbDb),
-      explanation:
-        'How much weaker the signal is straight behind the antenna than in front, at the same elevation. A dipole has 0 dB, and a good beam 20 dB or more.',
+      explanation: `How much weaker the signal is straight behind the antenna than in front, at the same elevation. ${frontBackExample}`,
     },
     beamwidth: {
       label: 'Beamwidth',
@@ -79,13 +97,13 @@ export function createFigures(analysis: Analysis, units: Units): Record<FigureId
     },
     peakAngle: {
       label: 'Peak angle',
-      value: QUANTITIES.angle.formatValue(Math.round(analysis.elevMaxDeg)),
+      value: formatAngleValue(getPeakElevationDeg(analysis)),
       explanation:
         'How far above the horizon the strongest signal leaves. On HF, under about 20° suits distant contacts, and over 60° suits nearby ones.',
     },
     efficiency: {
       label: 'Efficiency',
-      value: formatPowerShare(analysis.efficiencyPct),
+      value: formatEfficiency(analysis.efficiencyPct),
       explanation:
         'The share of the power entering the antenna that is radiated into the sky. The rest heats the wire, the loads and the ground.',
     },
@@ -93,11 +111,13 @@ export function createFigures(analysis: Analysis, units: Units): Record<FigureId
       label: 'Front/rear',
       value: QUANTITIES.decibels.formatValue(analysis.frontRearDb),
       explanation:
-        'Like front/back, but against the strongest lobe anywhere to the rear, so one deep notch cannot flatter it. MMANA shows this figure as F/B.',
+        'Like front/back, but against the strongest signal in a wide sector to the rear, high angles included, so one deep notch cannot flatter it. MMANA shows this figure as F/B.',
     },
     elevationBeamwidth: {
       label: 'Vertical beamwidth',
-      value: formatBeamwidth(analysis.elevationBeamwidthDeg),
+      value: hasUndersampledLobes(analysis)
+        ? { number: '<2', unit: '°' }
+        : formatBeamwidth(analysis.elevationBeamwidthDeg),
       explanation:
         'The height of the main lobe seen from the side, between the two angles where the power has halved. “Omni” means that it never falls that far.',
     },

@@ -6,7 +6,6 @@ import { MetricDisplay } from '../../../components/layout/MetricDisplay';
 import { AppText } from '../../../components/theme/AppText';
 import { SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { useUnits } from '../../../components/theme/units';
-import { useIsLargeText } from '../../../components/theme/useIsLargeText';
 import type { SwrImpedancePoint } from '../../../services/rf/sweepCurve';
 import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatImpedance, formatSwr } from '../../../services/units/quantities';
@@ -32,7 +31,6 @@ export function CursorReadouts({
   measuredCursor,
 }: CursorReadoutsProps): ReactElement {
   const units = useUnits();
-  const isLargeText = useIsLargeText();
   const { figure } = useResultColorNames();
   if (cursor === null) {
     return (
@@ -54,11 +52,9 @@ export function CursorReadouts({
           value={{ number: formatSwr(cursor.swr), unit: '' }}
           color={figure}
         />
-        <MetricDisplay
-          {...getViewReadout(view, cursor, units)}
-          color={figure}
-          align={isLargeText ? 'left' : 'right'}
-        />
+        <View style={styles.viewReadout}>
+          <MetricDisplay {...getViewReadout(view, cursor, units)} color={figure} align="right" />
+        </View>
       </View>
       {measuredCursor && (
         <View accessible style={styles.row}>
@@ -82,5 +78,6 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 8,
   },
+  viewReadout: { flexGrow: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, justifyContent: 'space-between' },
 });

@@ -15,8 +15,14 @@ import type { MeasurementOverlay } from './measurementOverlay';
 import { NO_VALUE } from './sweepViews';
 import type { SweepCursor } from './useSweepCursor';
 
-/** The width that the readouts and margins need beside the chart. */
-export const SMITH_READOUTS_WIDTH = 156;
+/** With the chart's own margin, this aligns the circle with the screen gutter. */
+const LEFT_PADDING = 13;
+const READOUTS_GAP = 10;
+const READOUTS_WIDTH = 128;
+
+export function getMaxSmithDiameter(viewWidth: number, fontScale: number): number {
+  return viewWidth - LEFT_PADDING - READOUTS_GAP - READOUTS_WIDTH * fontScale;
+}
 
 interface SmithViewProps {
   diameter: number;
@@ -26,7 +32,6 @@ interface SmithViewProps {
   overlay: MeasurementOverlay;
   cursor: SweepCursor;
   measuredCursor: SwrImpedancePoint | null;
-  hasReadouts: boolean;
 }
 
 export function SmithView({
@@ -35,7 +40,6 @@ export function SmithView({
   overlay,
   cursor,
   measuredCursor,
-  hasReadouts,
   ...layout
 }: SmithViewProps): ReactElement {
   function selectNearestPoint({ x, y }: ScreenPoint): void {
@@ -61,14 +65,12 @@ export function SmithView({
           measuredCursor={measuredCursor}
         />
       </CursorArea>
-      {hasReadouts && (
-        <View style={styles.readouts}>
-          <SmithReadout stroke="calculated" label="Model SWR" point={cursor.point} />
-          {overlay.points.length > 0 && (
-            <SmithReadout stroke="measured" label="Measured SWR" point={measuredCursor} />
-          )}
-        </View>
-      )}
+      <View style={styles.readouts}>
+        <SmithReadout stroke="calculated" label="Model SWR" point={cursor.point} />
+        {overlay.points.length > 0 && (
+          <SmithReadout stroke="measured" label="Measured SWR" point={measuredCursor} />
+        )}
+      </View>{' '}
     </View>
   );
 }
@@ -98,9 +100,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: 10,
-    paddingHorizontal: 8,
+
+    gap: READOUTS_GAP,
+    paddingLeft: LEFT_PADDING,
   },
-  readouts: { flexBasis: 150, flexShrink: 1, gap: 14 },
+  readouts: { flex: 1, gap: 14 },
 });

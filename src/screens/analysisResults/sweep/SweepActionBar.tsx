@@ -1,14 +1,11 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { Measurement } from '../../../services/model/types';
 import { ResultsActionBar } from '../ResultsActionBar';
 import { MeasurementSheet } from './MeasurementSheet';
-
-const MIN_WINDOW_WIDTH_FOR_LONG_TITLE = 375;
 
 interface SweepActionBarProps {
   hasMeasurement: boolean;
@@ -27,8 +24,6 @@ export function SweepActionBar({
   onChangeMeasurement,
 }: SweepActionBarProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'measurement' | 'removal' | null>(null);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < MIN_WINDOW_WIDTH_FOR_LONG_TITLE * fontScale;
   const closeSheet = (): void => setOpenSheet(null);
 
   function submitMeasurement(measurement: Measurement): void {
@@ -57,7 +52,7 @@ export function SweepActionBar({
         )}
         {hasMeasurement && isRangeSwept ? (
           <Button
-            title={isNarrow ? 'Measure again' : 'New measurement'}
+            title="Measure again"
             icon={FileInput}
             flexGrow={4}
             onPress={() => setOpenSheet('measurement')}

@@ -6,9 +6,9 @@ import { createFrequencyScale } from '../../../components/charts/sweep/sweepScal
 import { SwrChart } from '../../../components/charts/sweep/SwrChart';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { useLayoutSize } from '../../../components/layout/useLayoutSize';
+import { useFontScale } from '../../../components/theme/fontScale';
 import { SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { useUnits } from '../../../components/theme/units';
-import { useIsLargeText } from '../../../components/theme/useIsLargeText';
 import type { IaruRegion } from '../../../services/rf/bands';
 import {
   findLowestSwrIndex,
@@ -21,7 +21,7 @@ import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatCount } from '../../../services/units/formatCount';
 import { CursorReadouts } from './CursorReadouts';
 import { clipOverlay, sampleOverlay, type MeasurementOverlay } from './measurementOverlay';
-import { SMITH_READOUTS_WIDTH, SmithView } from './SmithView';
+import { getMaxSmithDiameter, SmithView } from './SmithView';
 import {
   createSeriesList,
   getFrequencyQuantity,
@@ -74,7 +74,7 @@ export function SweepCharts({
   const units = useUnits();
   const windowHeight = useWindowDimensions().height;
   const { width, height, onLayout } = useLayoutSize();
-  const isLargeText = useIsLargeText();
+  const fontScale = useFontScale();
   const cursor = useSweepCursor(points, range, designFrequencyMHz);
   const frequencyScale = useMemo(() => createFrequencyScale(range, width), [range, width]);
   const bands = useMemo(
@@ -87,10 +87,9 @@ export function SweepCharts({
   const frequencyQuantity = getFrequencyQuantity(range);
   const measuredCursor = cursor.point && sampleOverlay(overlay, cursor.point.frequencyMHz);
   const isSmith = view === 'smith';
-  const hasSideReadouts = isSmith && !isLargeText;
   const lowerHeight = Math.round(
     isSmith
-      ? Math.min(SMITH_HEIGHT_FRACTION * height, width - SMITH_READOUTS_WIDTH)
+      ? Math.min(SMITH_HEIGHT_FRACTION * height, getMaxSmithDiameter(width, fontScale))
       : SERIES_HEIGHT_FRACTION * height,
   );
   const minHeight = Math.max(MIN_HEIGHT, windowHeight * WINDOW_FRACTION);
@@ -98,7 +97,7 @@ export function SweepCharts({
 
   return (
     <View style={[styles.viewport, { minHeight }]}>
-      {!hasSideReadouts && (
+      {!isSmith && (
         <CursorReadouts
           view={view}
           frequencyQuantity={frequencyQuantity}
@@ -149,7 +148,7 @@ export function SweepCharts({
               refImpedanceOhm={refImpedanceOhm}
               points={points}
               curvePoints={curvePoints}
-              hasReadouts={hasSideReadouts}
+
               overlay={visibleOverlay}
               cursor={cursor}
               measuredCursor={measuredCursor}

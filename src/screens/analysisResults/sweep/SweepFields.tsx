@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NumberField } from '../../../components/fields/NumberField';
 import { InlineAlert } from '../../../components/layout/InlineAlert';
+import { useFontScale } from '../../../components/theme/fontScale';
 import { CONTROL_GAP } from '../../../components/theme/metrics';
 import { QUANTITIES } from '../../../services/units/quantities';
 import { createDecimalQuantity } from '../../../services/units/quantity';
@@ -27,7 +28,7 @@ interface SweepFieldsProps {
 
 export function SweepFields({ form, onChange }: SweepFieldsProps): ReactElement {
   const { values, errorTexts, coarseWireIndex } = form;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <>
       <View style={styles.row}>

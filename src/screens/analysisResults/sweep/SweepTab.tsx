@@ -4,11 +4,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Measurement } from '../../../services/model/types';
 import { createSweepCurve } from '../../../services/rf/sweepCurve';
-import {
-  getSavedSweepRange,
-  getSweepFrequencies,
-  getSweepRange,
-} from '../../../services/rf/sweepRange';
+import { getSavedSweepRange, getSweepFrequencies } from '../../../services/rf/sweepRange';
 import { useStores } from '../../../services/stores/storesContext';
 import type { ResultTabProps } from '../resultTabProps';
 import { ScrollingTab } from '../ScrollingTab';
@@ -25,7 +21,7 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
   const { openProjectStore, calculationStore, settingsStore } = useStores();
   const { project, result, options, onChangeOptions } = tabProps;
   const { measurement, environment } = project;
-  const { state } = calculationStore;
+  const { runningSweep } = calculationStore;
   const overlay = useMemo(
     () => createMeasurementOverlay(measurement, environment),
     [measurement, environment],
@@ -37,12 +33,9 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
     () => createSweepCurve(result.sweep, result.refImpedanceOhm),
     [result],
   );
-  const isSweeping = state.status === 'running' && state.runType === 'sweep';
-  const points = isSweeping ? (state.progress.sweepPoints ?? []) : result.sweep;
-  const curve = savedRange && !isSweeping ? savedCurve : null;
-  const chartRange = isSweeping
-    ? getSweepRange(state.frequenciesMHz)
-    : (savedRange ?? form.range ?? form.prefilledRange);
+  const points = runningSweep?.points ?? result.sweep;
+  const curve = savedRange && !runningSweep ? savedCurve : null;
+  const chartRange = runningSweep?.range ?? savedRange ?? form.range ?? form.prefilledRange;
 
   function runSweep(): void {
     if (form.range) void calculationStore.runSweep(getSweepFrequencies(form.range));
@@ -51,7 +44,7 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
   // Repeats a sweep that Recalculate replaced, and gives a measurement a curve to compare with.
   const runMissingSweep = useEffectEvent(() => {
     const isExpected = calculationStore.getLatestSweepRange() !== null || measurement !== null;
-    const canRun = state.status === 'idle' && !openProjectStore.isStale;
+    const canRun = calculationStore.state.status === 'idle' && !openProjectStore.isStale;
     if (savedRange === null && isExpected && canRun) runSweep();
   });
   useEffect(() => runMissingSweep(), []);

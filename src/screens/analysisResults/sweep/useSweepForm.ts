@@ -21,9 +21,11 @@ export function useSweepForm(
   const { openProjectStore, calculationStore, settingsStore } = useStores();
   const { isStale } = openProjectStore;
   const region = settingsStore.settings.iaruRegion;
-  const prefilledRange =
-    calculationStore.getLatestSweepRange() ??
-    getDefaultSweepRange({ project, result }, { isStale, region, measuredMinimumMHz });
+  const defaultRange = useMemo(
+    () => getDefaultSweepRange({ project, result }, { isStale, region, measuredMinimumMHz }),
+    [project, result, isStale, region, measuredMinimumMHz],
+  );
+  const prefilledRange = calculationStore.getLatestSweepRange() ?? defaultRange;
   const values = options.sweepFormValues ?? prefilledRange;
 
   const { geometry, environment } = project;
