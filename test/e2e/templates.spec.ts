@@ -54,6 +54,13 @@ test('the drawing follows each key of the keypad', async ({ page }) => {
   await expect(drawing).toHaveAccessibleName(/Total length 2\.06\d m/);
 });
 
+test('the form of a magnetic loop shows the capacitor at which it resonates', async ({ page }) => {
+  await openTemplateForm(page, 'Magnetic loop');
+  await expect(getVisibleText(page, 'Trimmed sizes')).toBeVisible();
+  // NEC-2 resonates at 46.8 pF, and the closed form gives 51.3 pF.
+  await expect(page.getByRole('listitem', { name: /^Capacitor: 4[56]\./ })).toBeVisible();
+});
+
 test('a can that is too narrow shows the usable diameters', async ({ page }) => {
   await openTemplateForm(page, 'Cantenna');
   await fillNumberFields(page, { 'Can diameter': '60' });

@@ -86,6 +86,13 @@ test('Resonate trims an imported dipole in one tap', async ({ page }) => {
   await expect.poll(async () => Number(await readMetric(page, 'SWR at 50 Ω'))).toBeLessThan(1.5);
 });
 
+test('the build sheet warns before a mismatched antenna is cut', async ({ page }) => {
+  await openInEditor(page, { wires: ['0, -5.6, 0, 0, 5.6, 0, 0.001, -1'] });
+  await calculateProject(page);
+  await tapButton(page, 'Build sheet');
+  await expect(getVisibleText(page, 'Check the results before you cut')).toBeVisible();
+});
+
 test.describe('the build sheet', () => {
   test.beforeEach(async ({ page }) => {
     await openInEditor(page, { title: '<b>Dipole</b>' });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { LABEL_FONT_SIZE, type Label } from '../../services/drawing/boxes';
+import { LABEL_FONT_SIZE, LABEL_WORD_SPACING, type Label } from '../../services/drawing/boxes';
 import { formatDimension, listDimensionLetters } from '../../services/drawing/dimensionText';
 import type { Drawing } from '../../services/drawing/drawing';
 import { layoutDrawing, type DrawingLayout } from '../../services/drawing/layoutDrawing';
@@ -68,7 +68,13 @@ function DrawingSvg({ layout, width, height }: Size & { layout: DrawingLayout })
         </SvgLabel>
       ))}
       {layout.labels.map((label, index) => (
-        <SvgLabel key={index} color="text" weight="semiBold" {...getTextProps(label)}>
+        <SvgLabel
+          key={index}
+          color="text"
+          weight="semiBold"
+          wordSpacing={LABEL_WORD_SPACING}
+          {...getTextProps(label)}
+        >
           {label.text}
         </SvgLabel>
       ))}

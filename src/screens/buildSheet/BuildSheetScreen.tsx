@@ -27,6 +27,7 @@ import { ShareFileSheet } from '../export/ShareFileSheet';
 import type { ScreenProps } from '../routes';
 import { BuildDetails } from './BuildDetails';
 import { CutList } from './CutList';
+import { MismatchStatus } from './MismatchStatus';
 
 export const BuildSheetScreen = observer(function BuildSheetScreen({
   navigation,
@@ -61,11 +62,15 @@ function getViewportHeight({ wires }: Drawing): number {
 
 function BuildSheetContent({ project }: { project: Project }): ReactElement {
   const { openProjectStore } = useStores();
-  const { gainUnit, lengthUnit: preferredLengthUnit } = useUnits();
+  const { gainUnit, wireDiameter, lengthUnit: preferredLengthUnit } = useUnits();
   const [lengthUnit, setLengthUnit] = useState(preferredLengthUnit);
   const [isSharing, setIsSharing] = useState(false);
   const model = useParametricModel(project);
-  const units = useMemo(() => createUnits({ lengthUnit, gainUnit }), [lengthUnit, gainUnit]);
+  // The wire keeps the size by which the user knows it: 2 mm does not become 0.0787 in.
+  const units = useMemo(
+    () => ({ ...createUnits({ lengthUnit, gainUnit }), wireDiameter }),
+    [lengthUnit, gainUnit, wireDiameter],
+  );
   const sheet = useMemo(() => createBuildSheet(model), [model]);
   const text = useMemo(() => describeBuildSheet(sheet, units), [sheet, units]);
   return (
@@ -93,7 +98,15 @@ function BuildSheetContent({ project }: { project: Project }): ReactElement {
           footer={<BuildDetails text={text} feedAdvice={sheet.feedAdvice} />}
         />
       </ContentPanel>
-      <ActionBar hasDivider alerts={<SaveFailureAlert />}>
+      <ActionBar
+        hasDivider
+        alerts={
+          <>
+            <MismatchStatus />
+            <SaveFailureAlert />
+          </>
+        }
+      >
         <Button
           title="Share build sheet"
           icon={Share}

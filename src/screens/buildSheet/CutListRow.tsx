@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '../../components/controls/Checkbox';
 import { Divider } from '../../components/layout/Divider';
 import { AppText } from '../../components/theme/AppText';
+import { useFontScale } from '../../components/theme/fontScale';
 import { ValueText } from '../../components/theme/ValueText';
 import type { CutItemText } from '../../services/fabrication/cutItemText';
 import { joinFormattedValue } from '../../services/units/quantity';
@@ -10,6 +11,8 @@ import { MarkDiagram } from './MarkDiagram';
 
 /** The width of a Checkbox's box and gap. */
 const DETAIL_INDENT = 34;
+/** With less room than this, the length moves to a line of its own. */
+const MIN_NAME_WIDTH = 108;
 
 interface CutListRowProps {
   item: CutItemText;
@@ -18,6 +21,7 @@ interface CutListRowProps {
 }
 
 export function CutListRow({ item, isCompleted, onChange }: CutListRowProps): ReactElement {
+  const fontScale = useFontScale();
   const { id, name, count, length, note, spans, startsAtFeed } = item;
   // At this size one space is so narrow that 5 1/2″ reads as 51/2″.
   const spacedLength = { ...length, number: length.number.replaceAll(' ', '  ') };
@@ -30,7 +34,10 @@ export function CutListRow({ item, isCompleted, onChange }: CutListRowProps): Re
           onChange={isChecked => onChange(id, isChecked)}
         >
           <View style={styles.heading}>
-            <AppText variant="headline" style={styles.name}>
+            <AppText
+              variant="headline"
+              style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+            >
               {name}
             </AppText>
             <View style={styles.amount}>
@@ -62,7 +69,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     paddingVertical: 7,
   },
-  name: { flexGrow: 1, flexBasis: 88 },
+  name: { flexGrow: 1 },
   amount: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   details: { marginTop: -8, marginLeft: DETAIL_INDENT, paddingBottom: 6, pointerEvents: 'none' },
 });

@@ -7,7 +7,10 @@ import type { CutItemText } from '../../services/fabrication/cutItemText';
 const WIRE_WIDTH = 3;
 const MARK_HEIGHT = 13;
 
-/** A piece laid out straight, with the distances between its marks. Each span fits its label. */
+/**
+ * A piece laid out straight, with the distances between its marks. Its labels cannot grow with the
+ * font scale, but the note above it states the same marks.
+ */
 export function MarkDiagram({
   spans,
   startsAtFeed,
@@ -19,7 +22,13 @@ export function MarkDiagram({
         <View key={index} style={[styles.span, { flexGrow: 100 * fraction }]}>
           <View style={styles.wire} />
           {index > 0 && <View style={styles.mark} />}
-          <AppText variant="caption" color="textSecondary" align="center" style={styles.label}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </View>

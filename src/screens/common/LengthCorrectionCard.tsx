@@ -94,7 +94,7 @@ function AdviceText({
         <AppText variant="title" style={styles.title}>
           {title}
           <AppText variant="title" color="geometryAccent">
-            {amount?.replaceAll(' ', '\u00a0')}
+            {amount}
           </AppText>
         </AppText>
       </View>

@@ -1,18 +1,22 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IsStaleContext } from '../../components/charts/chartStyle';
 import { TraceLegend } from '../../components/charts/TraceLegend';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../components/theme/fontScale';
 import { SCREEN_GUTTER } from '../../components/theme/metrics';
-import { useIsLargeText } from '../../components/theme/useIsLargeText';
 import { ValueText } from '../../components/theme/ValueText';
+import { clampValue } from '../../services/model/scalars';
 import { formatImpedance } from '../../services/units/quantities';
 import { joinFormattedValue } from '../../services/units/quantity';
 import { ComparisonFigures, NO_VALUE, type AnalysisComparison } from './ComparisonFigures';
 import { ComparisonPlot } from './ComparisonPlot';
 
-/** Fractions of the window's height. Above the second, which large text needs, the content scrolls. */
+/** Of the window's height. */
 const MIN_PLOT_HEIGHT_FRACTION = 0.31;
-const MAX_HEIGHT_FRACTION = 0.44;
+/** The figures must stay beside the sliders, so large text enlarges them only in a taller window. */
+const WINDOW_HEIGHT_PER_FONT_SCALE = 600;
+/** Fixed, so that the plot keeps its size while the figures change. */
+const FIGURE_COLUMN_WIDTH = 100;
 
 interface ComparisonViewportProps extends AnalysisComparison {
   traceName: string;
@@ -30,17 +34,15 @@ export const ComparisonViewport = memo(function ComparisonViewport({
   isBusy,
   ...comparison
 }: ComparisonViewportProps): ReactElement {
-  const { height } = useWindowDimensions();
-  const isStacked = useIsLargeText();
+  const { height, fontScale } = useWindowDimensions();
+  const maxFontScale = clampValue(height / WINDOW_HEIGHT_PER_FONT_SCALE, 1, LIMITED_FONT_SCALE);
+  const figureColumnWidth = FIGURE_COLUMN_WIDTH * Math.min(fontScale, maxFontScale);
   const impedance = comparison.analysis ? formatImpedance(comparison.analysis) : NO_VALUE;
   return (
     <IsStaleContext value={isStale}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={[styles.viewport, { maxHeight: MAX_HEIGHT_FRACTION * height }]}
-      >
-        <View style={[!isStacked && styles.row, { minHeight: MIN_PLOT_HEIGHT_FRACTION * height }]}>
-          <View style={isStacked ? styles.figureRow : styles.figureColumn}>
+      <MaxFontScaleContext value={maxFontScale}>
+        <View style={[styles.row, { minHeight: MIN_PLOT_HEIGHT_FRACTION * height }]}>
+          <View style={[styles.figureColumn, { width: figureColumnWidth }]}>
             <ComparisonFigures
               analysis={comparison.analysis}
               startAnalysis={isStale ? null : comparison.startAnalysis}
@@ -60,30 +62,23 @@ export const ComparisonViewport = memo(function ComparisonViewport({
           <TraceLegend stroke="calculated" label={traceName} />
           {comparison.startAnalysis && <TraceLegend stroke="comparison" label={startTraceName} />}
         </View>
-      </ScrollView>
+      </MaxFontScaleContext>
     </IsStaleContext>
   );
 });
 
 const styles = StyleSheet.create({
-  viewport: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', paddingRight: 4 },
   figureColumn: {
-    width: 100,
     justifyContent: 'space-around',
     marginLeft: SCREEN_GUTTER,
     marginRight: -12,
   },
-  figureRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 20,
-    marginHorizontal: SCREEN_GUTTER,
-  },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 12,
     paddingHorizontal: SCREEN_GUTTER,
     paddingTop: 2,
     paddingBottom: 10,

@@ -39,8 +39,10 @@ export const OptimizationRow = observer(function OptimizationRow({
       >
         <View style={styles.row}>
           <AppText style={styles.label}>{variable.label}</AppText>
-          <AppText color="textSecondary">{startText}</AppText>
-          <ValueText value={bestValue} />
+          <View style={styles.values}>
+            <AppText color="textSecondary">{startText}</AppText>
+            <ValueText value={bestValue} />
+          </View>
         </View>
       </Checkbox>
       <Divider />
@@ -58,4 +60,11 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   label: { flexGrow: 1 },
+  values: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+  },
 });

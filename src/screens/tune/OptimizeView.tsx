@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ChipGroup } from '../../components/controls/ChipGroup';
+import { IconButton } from '../../components/controls/IconButton';
 import type { Option } from '../../components/controls/option';
 import { Touchable } from '../../components/controls/Touchable';
 import { ActionBar } from '../../components/layout/ActionBar';
@@ -13,6 +14,7 @@ import { ContentPanel } from '../../components/layout/ContentPanel';
 import { Divider } from '../../components/layout/Divider';
 import { useBackHandler } from '../../components/layout/useBackHandler';
 import { AppText } from '../../components/theme/AppText';
+import { useIsNarrow } from '../../components/theme/fontScale';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER } from '../../components/theme/metrics';
 import type { VariableValues } from '../../services/optimization/designSpace';
 import type { Objective } from '../../services/optimization/objectives';
@@ -67,7 +69,7 @@ export const OptimizeView = observer(function OptimizeView({
           contentContainerStyle={styles.list}
         />
       </ContentPanel>
-      <ActionBar alerts={<OptimizationStatus store={store} />}>
+      <ActionBar hasDivider alerts={<OptimizationStatus store={store} />}>
         <OptimizeButtons store={store} onApply={onApply} />
       </ActionBar>
     </>
@@ -117,6 +119,7 @@ const OptimizeButtons = observer(function OptimizeButtons({
   store,
   onApply,
 }: Pick<OptimizeViewProps, 'store' | 'onApply'>) {
+  const isNarrow = useIsNarrow();
   const { status } = store.job.state;
   const { best } = store.optimization;
   const runOptimization = (): Promise<void> => store.runOptimization();
@@ -135,13 +138,17 @@ const OptimizeButtons = observer(function OptimizeButtons({
   }
   return (
     <>
-      <Button
-        title="Run again"
-        icon={RefreshCw}
-        variant="secondary"
-        flexGrow={1}
-        onPress={runOptimization}
-      />
+      {isNarrow ? (
+        <IconButton icon={RefreshCw} label="Run again" isFilled onPress={runOptimization} />
+      ) : (
+        <Button
+          title="Run again"
+          icon={RefreshCw}
+          variant="secondary"
+          flexGrow={1}
+          onPress={runOptimization}
+        />
+      )}
       <Button
         title="Apply best"
         icon={Check}

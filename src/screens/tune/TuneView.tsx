@@ -73,7 +73,7 @@ export const TuneView = observer(function TuneView({ store, onApply, onOptimize 
           contentContainerStyle={styles.list}
         />
       </ContentPanel>
-      <ActionBar alerts={<TuneAlert store={store} />}>
+      <ActionBar hasDivider alerts={<TuneAlert store={store} />}>
         <Button
           title="Optimise"
           icon={Crosshair}

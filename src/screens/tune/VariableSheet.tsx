@@ -41,6 +41,7 @@ export function VariableSheet({
       }
     >
       <NumberField
+        autoFocus
         label={variable.label}
         quantity={quantity}
         value={value}

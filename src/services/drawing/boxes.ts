@@ -17,9 +17,13 @@ export interface Label {
 
 export const LABEL_FONT_SIZE = 12;
 export const LABEL_HEIGHT = 14;
+/** Added to each space of a value, so that 2 1/8″ is not read as 21/8″. */
+export const LABEL_WORD_SPACING = 1.5;
 /** Glyph advances of IBM Plex Sans in em, rounded up. The default is that of a digit. */
 const CHARACTER_WIDTHS_EM: Record<string, number> = {
   ' ': 0.25,
+  // Values are set with no-break spaces, and with LABEL_WORD_SPACING.
+  '\u00a0': 0.25 + LABEL_WORD_SPACING / LABEL_FONT_SIZE,
   '.': 0.3,
   '′': 0.3,
   '″': 0.5,

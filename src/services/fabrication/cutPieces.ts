@@ -35,7 +35,7 @@ export function cutConductor({
   features,
   sections,
 }: StraightenedConductor): CutPiece[] {
-  const advanceByLap = ({ type, offsetM }: Feature): Feature => ({
+  const addPerimeter = ({ type, offsetM }: Feature): Feature => ({
     type,
     offsetM: offsetM + lengthM,
   });
@@ -53,9 +53,9 @@ export function cutConductor({
     ];
   }
 
-  // The last piece of a closed conductor runs through its start, into a second lap.
-  const twoLapMarks = sort([...marks, ...marks.map(advanceByLap)], ({ offsetM }) => offsetM);
-  return pairs(isClosed ? [...cuts, advanceByLap(cuts[0])] : cuts).map(([start, end]) => {
+  // The last piece of a closed conductor runs through its start, so its offsets exceed lengthM.
+  const repeatedMarks = sort([...marks, ...marks.map(addPerimeter)], ({ offsetM }) => offsetM);
+  return pairs(isClosed ? [...cuts, addPerimeter(cuts[0])] : cuts).map(([start, end]) => {
     const middleM = ((start.offsetM + end.offsetM) / 2) % lengthM;
     const section = greatest(
       sections.filter(({ offsetM }) => offsetM <= middleM),
@@ -64,7 +64,7 @@ export function cutConductor({
     return orientPiece({
       lengthM: end.offsetM - start.offsetM,
       diameterMm: 2 * (section ?? sections[0]).radiusMm,
-      marks: twoLapMarks
+      marks: repeatedMarks
         .filter(({ offsetM }) => offsetM > start.offsetM && offsetM < end.offsetM)
         .map(({ type, offsetM }) => ({ type, offsetM: offsetM - start.offsetM })),
       endTypes: [start.type, end.type],

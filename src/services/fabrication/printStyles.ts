@@ -21,7 +21,7 @@ td { padding: 0.45em 0; vertical-align: top; }
 .tick { width: 2em; }
 .tick input { width: 1.3em; height: 1.3em; margin: 0; accent-color: #0B1C21; }
 .value { padding-left: 1em; text-align: right; white-space: nowrap; }
-.value b { font-size: 1.2em; font-weight: 600; }
+.value b { font-size: 1.2em; font-weight: 600; word-spacing: 0.15em; }
 .spans { display: flex; margin-top: 0.7em; }
 .spans small { position: relative; padding: 4px 4px 0; border-top: 3px solid #A44800;
   text-align: center; white-space: nowrap; }

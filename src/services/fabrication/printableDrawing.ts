@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { LABEL_FONT_SIZE, type Label } from '../drawing/boxes';
+import { LABEL_FONT_SIZE, LABEL_WORD_SPACING, type Label } from '../drawing/boxes';
 import { formatDimension } from '../drawing/dimensionText';
 import type { Drawing, DrawingPoint } from '../drawing/drawing';
 import { layoutDrawing } from '../drawing/layoutDrawing';
@@ -33,6 +33,6 @@ export function renderDrawing(drawing: Drawing, units: Units, frequencyMHz: numb
 <path class="wire" stroke-width="${layout.isDense ? 1.5 : 3}" d="${layout.wirePath}"/>
 ${layout.loads.map(renderLoad).join('')}${layout.sources.map(renderSource).join('')}
 <g>${layout.captions.map(renderLabel).join('')}</g>
-<g font-weight="600">${layout.labels.map(renderLabel).join('')}</g>
+<g font-weight="600" word-spacing="${LABEL_WORD_SPACING}">${layout.labels.map(renderLabel).join('')}</g>
 </svg>`;
 }

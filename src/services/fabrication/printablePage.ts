@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { OutputFile } from '../appServices';
 import { createTextFile } from '../formats/outputFile';
+import { GROUND_NAMES } from '../model/groundNames';
 import type { Project } from '../model/types';
 import { QUANTITIES, type Units } from '../units/quantities';
 import { formatQuantity, joinFormattedValue } from '../units/quantity';
@@ -41,7 +42,7 @@ function renderPage(
   sheet: BuildSheet,
   units: Units,
 ): string {
-  const { frequencyMHz } = sheet.environment;
+  const { frequencyMHz, groundType } = sheet.environment;
   const { cutItems, totals, tables, cuttingNote } = describeBuildSheet(sheet, units);
   return `<!doctype html>
 <html lang="en-GB">
@@ -53,7 +54,7 @@ function renderPage(
 </head>
 <body>
 <h1>${escapeHtml(name)}</h1>
-<p class="secondary">Wirelobe build sheet · ${formatQuantity(QUANTITIES.frequency, frequencyMHz)}</p>
+<p class="secondary">Wirelobe build sheet · ${formatQuantity(QUANTITIES.frequency, frequencyMHz)} · ${GROUND_NAMES[groundType]}</p>
 ${renderDrawing(sheet.drawing, units, frequencyMHz)}
 <h2>Cut list</h2>
 <table>${cutItems.map(item => renderCutItem(item, completedCutIds.includes(item.id))).join('\n')}</table>

@@ -1,4 +1,5 @@
 import { MAX_FREQUENCY_MHZ, MIN_FREQUENCY_MHZ } from '../model/limits';
+import { clampValue } from '../model/scalars';
 import type { Model } from '../model/types';
 import type { DesignAnalyzer } from './designAnalyzer';
 import type { VariableValues } from './designSpace';
@@ -30,7 +31,7 @@ export function findModelDip(
   expectedMHz: number,
 ): ModelDip | null {
   const limitFrequency = (factor: number): number =>
-    Math.min(Math.max(factor * expectedMHz, MIN_FREQUENCY_MHZ), MAX_FREQUENCY_MHZ);
+    clampValue(factor * expectedMHz, MIN_FREQUENCY_MHZ, MAX_FREQUENCY_MHZ);
   const [minimum, value, maximum] = [1 - MAX_DIP_OFFSET, 1, 1 + MAX_DIP_OFFSET].map(limitFrequency);
   const { values, isAtLimit } = minimizeResiduals({
     space: createProportionalSpace([{ id: 'frequencyMHz', minimum, value, maximum }]),

@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+import { clampValue } from '../model/scalars';
 import type { ImpedancePoint } from '../model/types';
 import { computeSwr, convertSwrToReflectionMagnitude } from '../rf/swr';
 
@@ -51,7 +53,7 @@ export function findSwrDipMHz(
   const swrs = points.map(point => computeSwr(point, refImpedanceOhm));
   const magnitudes = swrs.map(convertSwrToReflectionMagnitude);
   const noiseProminence = PROMINENCE_PER_NOISE * estimateNoise(magnitudes);
-  const prominence = Math.min(Math.max(noiseProminence, MIN_PROMINENCE), MAX_PROMINENCE);
+  const prominence = clampValue(noiseProminence, MIN_PROMINENCE, MAX_PROMINENCE);
 
   const dipFrequenciesMHz = swrs.flatMap((swr, dipIndex) => {
     if (swr > MAX_DIP_SWR) return [];
@@ -64,8 +66,5 @@ export function findSwrDipMHz(
       indices.map(index => swrs[index] + 1 / swrs[index]),
     );
   });
-  const getOffsetMHz = (frequencyMHz: number): number => Math.abs(frequencyMHz - targetMHz);
-  return (
-    dipFrequenciesMHz.sort((first, second) => getOffsetMHz(first) - getOffsetMHz(second))[0] ?? null
-  );
+  return least(dipFrequenciesMHz, frequencyMHz => Math.abs(frequencyMHz - targetMHz)) ?? null;
 }

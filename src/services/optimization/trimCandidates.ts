@@ -1,3 +1,4 @@
+import { maxIndex } from 'd3-array';
 import type { DesignAnalyzer } from './designAnalyzer';
 import { selectVariables, type DesignSpace, type TrimCandidate } from './designSpace';
 import { getUnitChange } from './searchSpace';
@@ -25,5 +26,5 @@ export function selectTrimCandidate(
     const { zR, zX } = analyzer.analyzeAt(model, frequencyMHz, 'none');
     return preference * Math.hypot(zR - start.zR, zX - start.zX);
   });
-  return candidates[scores.indexOf(Math.max(...scores))];
+  return candidates[maxIndex(scores)];
 }

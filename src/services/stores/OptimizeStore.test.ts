@@ -36,3 +36,9 @@ test('another objective discards the result', async () => {
   store.setObjective('gain');
   expect(store.optimization.best).toBeNull();
 });
+
+test('the wire that tunes the other band of a trap dipole starts unticked', () => {
+  const solver = createFakeSolver();
+  const tuneStore = new TuneStore(solver, createFormModel('trap-dipole'));
+  expect(new OptimizeStore(solver, tuneStore, 1).selectedIds).toEqual(['outerM']);
+});

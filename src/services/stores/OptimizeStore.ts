@@ -2,7 +2,7 @@ import { actionBound, makeObservable, observableRef } from 'mobx';
 import type { Solver } from '../jobs/solver';
 import type { DesignVariable } from '../model/designVariable';
 import { getBandEdgesMHz } from '../optimization/bandEdges';
-import { assignValues } from '../optimization/designSpace';
+import { assignValues, type DesignSpace } from '../optimization/designSpace';
 import type { Objective } from '../optimization/objectives';
 import type { Optimization } from '../optimization/optimizeModel';
 import type { IaruRegion } from '../rf/bands';
@@ -14,6 +14,23 @@ const NO_OPTIMIZATION: Optimization = { designCount: 0, best: null };
 const MAX_DEFAULT_VARIABLE_COUNT = 16;
 /** Three frequencies in each of about eight steps. */
 const TYPICAL_SOLVES_PER_VARIABLE = 24;
+
+/** The lengths and trimmable parts, except any that tune another band, which the search ignores. */
+function listDefaultIds(
+  { variables, trimPlan, trimCandidates }: DesignSpace,
+  frequencyMHz: number,
+): string[] {
+  const trimIds = trimCandidates.map(({ variableId }) => variableId);
+  const otherBandIds = (trimPlan ?? [])
+    .filter(step => (step.frequencyMHz ?? frequencyMHz) !== frequencyMHz)
+    .flatMap(step => step.variableIds);
+  return variables
+    .filter(
+      ({ id, kind }) => (kind === 'length' || trimIds.includes(id)) && !otherBandIds.includes(id),
+    )
+    .slice(0, MAX_DEFAULT_VARIABLE_COUNT)
+    .map(({ id }) => id);
+}
 
 /** Optimises the design that a TuneStore holds when this store is created. */
 export class OptimizeStore {
@@ -34,11 +51,10 @@ export class OptimizeStore {
     this.variables = assignValues(tuneStore.space.variables, tuneStore.values).filter(
       ({ kind }) => kind !== 'frequency' && !(kind === 'height' && groundType === 'free'),
     );
-    const trimIds = tuneStore.space.trimCandidates.map(({ variableId }) => variableId);
-    this.selectedIds = this.variables
-      .filter(({ id, kind }) => kind === 'length' || trimIds.includes(id))
-      .slice(0, MAX_DEFAULT_VARIABLE_COUNT)
-      .map(({ id }) => id);
+    this.selectedIds = listDefaultIds(
+      tuneStore.space,
+      tuneStore.startModel.environment.frequencyMHz,
+    );
     this.bandEdgesMHz = getBandEdgesMHz(frequencyMHz, iaruRegion);
     this.job = new JobStore(solver, 'optimizeModel');
     makeObservable(this, {

@@ -1,3 +1,4 @@
+import { rollup } from 'd3-array';
 import { dequal } from 'dequal';
 import { actionBound, computed, makeObservable, observableRef } from 'mobx';
 import type { Solver } from '../jobs/solver';
@@ -9,12 +10,20 @@ import type { CutAnalysis } from '../solver/resultTypes';
 import { validateModel } from '../solver/validation/validateModel';
 import { LiveAnalysisStore } from './LiveAnalysisStore';
 
+function countWarningsByCode(warnings: ModelWarning[]): Map<ModelWarning['code'], number> {
+  return rollup(
+    warnings,
+    group => group.length,
+    warning => warning.code,
+  );
+}
+
 /** Changes to a model that are solved as they are made. It never writes to a project. */
 export class TuneStore {
   readonly space: DesignSpace;
   /** Holds only the variables that the user has set. */
   values: VariableValues = {};
-  private readonly startWarningCount: number;
+  private readonly startWarnings: ModelWarning[];
   private readonly startSolves: LiveAnalysisStore;
   private readonly changedSolves: LiveAnalysisStore;
 
@@ -23,7 +32,7 @@ export class TuneStore {
     readonly startModel: ParametricModel,
   ) {
     this.space = createDesignSpace(startModel);
-    this.startWarningCount = validateModel(startModel).warnings.length;
+    this.startWarnings = validateModel(startModel).warnings;
     this.startSolves = new LiveAnalysisStore(solver);
     this.changedSolves = new LiveAnalysisStore(solver);
     makeObservable<this, 'validation'>(this, {
@@ -53,9 +62,13 @@ export class TuneStore {
     return this.validation.errors[0] ?? null;
   }
 
-  /** A warning of `model`, when it has more of them than the start. */
+  /** A warning of `model` whose kind is more frequent there than at the start. */
   get newWarning(): ModelWarning | null {
-    return this.validation.warnings[this.startWarningCount] ?? null;
+    const { warnings } = this.validation;
+    const [startCounts, counts] = [this.startWarnings, warnings].map(countWarningsByCode);
+    return (
+      warnings.find(({ code }) => (counts.get(code) ?? 0) > (startCounts.get(code) ?? 0)) ?? null
+    );
   }
 
   get status(): 'invalid' | 'solving' | 'failed' | 'solved' {

@@ -5,7 +5,7 @@ import type { LengthUnit } from '../units/lengthQuantities';
 import { computeClosedFormValues } from './closedFormModel';
 import { getGroundClearanceM } from './groundClearance';
 import type { AnyParameters, NumberParameterField, ParameterField } from './parameterField';
-import { clampToRoundValue, roundToDigits, type Limits } from './rounding';
+import { clampToRoundValue, roundLimit, type Limits } from './rounding';
 import type { Template } from './template';
 import { getWavelengthMm } from './wireFormulas';
 import { selectWireDiameterMm } from './wireSizes';
@@ -108,7 +108,7 @@ export function createHeightField(
     const halfWaveM = Math.round(getWavelengthM(parameters.frequencyMHz) / 2);
     return Math.max(
       clampToRoundValue(halfWaveM, MAST_HEIGHT_LIMITS_M, 2),
-      roundToDigits(computeMinHeightM(parameters) + HEADROOM_M, 2, Math.ceil),
+      roundLimit(computeMinHeightM(parameters) + HEADROOM_M, 2, Math.ceil),
     );
   }
   function computeMinHeightM(parameters: AnyParameters): number {

@@ -1,5 +1,5 @@
+import { roundToDigits } from '../model/scalars';
 import { getWavelengthM } from '../model/wavelength';
-import { roundToDigits } from './rounding';
 
 /** Trimming can lower the ends of a sloping wire, so the form keeps every wire this far up. */
 export function getGroundClearanceM(frequencyMHz: number): number {

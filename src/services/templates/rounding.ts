@@ -1,21 +1,19 @@
+import { roundToDigits } from '../model/scalars';
+
 export interface Limits {
   minimum: number;
   maximum: number;
 }
 
-/**
- * Rounds a positive value to digitCount significant digits. With Math.ceil or Math.floor as
- * `roundInteger`, it moves a limit to the nearest round value inside its range.
- */
-export function roundToDigits(
-  value: number,
+/** Rounds a positive limit to digitCount significant digits, with Math.ceil or Math.floor. */
+export function roundLimit(
+  limit: number,
   digitCount: number,
-  roundInteger = Math.round,
+  roundInteger: (value: number) => number,
 ): number {
-  const step = 10 ** (Math.floor(Math.log10(value)) - digitCount + 1);
-  // toPrecision removes binary rounding error, which ceil and floor would turn into a whole step.
-  const stepCount = roundInteger(Number((value / step).toPrecision(12)));
-  return Number((stepCount * step).toPrecision(digitCount));
+  const step = 10 ** (Math.floor(Math.log10(limit)) - digitCount + 1);
+  // Without roundToDigits, ceil and floor would turn a binary rounding error into a whole step.
+  return roundToDigits(step * roundInteger(roundToDigits(limit / step)), digitCount);
 }
 
 /** `value` if it lies in the range; otherwise the nearest value inside with digitCount digits. */
@@ -24,6 +22,6 @@ export function clampToRoundValue(
   { minimum, maximum }: Limits,
   digitCount: number,
 ): number {
-  if (value < minimum) return roundToDigits(minimum, digitCount, Math.ceil);
-  return value > maximum ? roundToDigits(maximum, digitCount, Math.floor) : value;
+  if (value < minimum) return roundLimit(minimum, digitCount, Math.ceil);
+  return value > maximum ? roundLimit(maximum, digitCount, Math.floor) : value;
 }

@@ -1,8 +1,7 @@
 import { range } from 'd3-array';
 import type { Polyline } from '../drawing/drawing';
+import { RADIANS_PER_DEGREE } from '../model/scalars';
 import type { Element, Point } from './elements';
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The circumradius of the regular polygon that has the area of a circle of this radius. */
 export function computeEqualAreaRadius(circleRadius: number, sideCount: number): number {

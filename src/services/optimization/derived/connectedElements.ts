@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import {
   computeConnectivity,
   findElements,
@@ -32,7 +33,7 @@ export interface ConnectedElement {
 const MAX_CENTER_OFFSET_PCT = 5;
 
 function sumWireLengthsM(wires: Wire[], wireIndices: number[]): number {
-  return wireIndices.reduce((sumM, wireIndex) => sumM + getWireLengthM(wires[wireIndex]), 0);
+  return sum(wireIndices, wireIndex => getWireLengthM(wires[wireIndex]));
 }
 
 function findTip(model: Model, connectivity: Connectivity, wireIndex: number): Tip | null {
@@ -41,15 +42,14 @@ function findTip(model: Model, connectivity: Connectivity, wireIndex: number): T
   );
   if (!isEnd1Free) return isEnd2Free ? { wireIndex, fixedPositionPct: 0 } : null;
   if (!isEnd2Free) return { wireIndex, fixedPositionPct: 100 };
-  const feedOffsetPct = model.geometry.sources
-    .filter(source => source.wireIndex === wireIndex)
-    .reduce((sumPct, source) => sumPct + source.positionPct - 50, 0);
+  const sources = model.geometry.sources.filter(source => source.wireIndex === wireIndex);
+  const feedOffsetPct = sum(sources, source => source.positionPct - 50);
   if (Math.abs(feedOffsetPct) <= MAX_CENTER_OFFSET_PCT) return { wireIndex, fixedPositionPct: 50 };
   return { wireIndex, fixedPositionPct: feedOffsetPct < 0 ? 0 : 100 };
 }
 
 function averagePoints(points: Vector3[], weights = points.map(() => 1)): Vector3 {
-  const weightSum = weights.reduce((sum, weight) => sum + weight);
+  const weightSum = sum(weights);
   return points
     .map((point, index) => scaleVector(point, weights[index] / weightSum))
     .reduce(addVectors);

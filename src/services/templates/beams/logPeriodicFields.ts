@@ -1,9 +1,10 @@
 import { sum } from 'd3-array';
 import { MAX_FREQUENCY_MHZ, MAX_SEGMENT_COUNT, MIN_FREQUENCY_MHZ } from '../../model/limits';
+import { roundToDigits } from '../../model/scalars';
 import { isInRange, POSITIVE_RANGE } from '../../units/valueRange';
 import { buildGeometry } from '../elements';
 import type { ParameterField } from '../parameterField';
-import { clampToRoundValue, roundToDigits } from '../rounding';
+import { clampToRoundValue } from '../rounding';
 import {
   computeSize,
   createLogPeriodicElements,

@@ -1,9 +1,10 @@
 import { drawLength, listLength } from '../../drawing/dimensions';
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import { interpolateTable } from '../designCurves';
 import { FIRST_WIRE_CENTER, type Element, type Point } from '../elements';
 import { BALUN_FEED } from '../feeds';
 import type { CommonParameters } from '../parameterField';
-import { projectFromFront, RADIANS_PER_DEGREE } from '../shapes';
+import { projectFromFront } from '../shapes';
 import { defineLength, defineSpacing, defineTemplate } from '../template';
 import { getWireScale } from '../wireFormulas';
 

@@ -1,4 +1,5 @@
 import { drawLength } from '../../drawing/dimensions';
+import { clampValue } from '../../model/scalars';
 import { getWavelengthM } from '../../model/wavelength';
 import { FIRST_WIRE_START, type Element } from '../elements';
 import { getGroundClearanceM } from '../groundClearance';
@@ -21,7 +22,7 @@ function createWires(
 ): Element[] {
   const isLevel = groundHeightM === null || farEndHeightM === null;
   const heightDifferenceM = isLevel ? 0 : farEndHeightM - groundHeightM;
-  const riseM = Math.sign(heightDifferenceM) * Math.min(Math.abs(heightDifferenceM), radiatorM);
+  const riseM = clampValue(heightDifferenceM, -radiatorM, radiatorM);
   return [
     {
       name: 'Counterpoise',

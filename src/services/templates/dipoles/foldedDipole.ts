@@ -1,8 +1,8 @@
 import { drawLength, listLength } from '../../drawing/dimensions';
 import { createRectangle } from '../../drawing/outlines';
+import { roundToDigits } from '../../model/scalars';
 import { FIRST_WIRE_CENTER } from '../elements';
 import type { CommonParameters } from '../parameterField';
-import { roundToDigits } from '../rounding';
 import { defineLength, defineSpacing, defineTemplate } from '../template';
 import { computeDipoleFactor, getWavelengthMm, getWireScale } from '../wireFormulas';
 

@@ -1,9 +1,10 @@
 import { drawLength } from '../../drawing/dimensions';
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import { interpolateTable } from '../designCurves';
 import type { Element } from '../elements';
 import { BALUN_FEED } from '../feeds';
 import type { CommonParameters } from '../parameterField';
-import { projectFromFront, RADIANS_PER_DEGREE } from '../shapes';
+import { projectFromFront } from '../shapes';
 import { defineLength, defineTemplate } from '../template';
 import { computeDipoleLengthM } from '../wireFormulas';
 

@@ -1,9 +1,10 @@
 import { range } from 'd3-array';
 import { drawLength, listLength } from '../../drawing/dimensions';
 import type { DrawingPoint, Polyline } from '../../drawing/drawing';
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import { FIRST_WIRE_START, ONE_SEGMENT_PER_WIRE, type Element, type Point } from '../elements';
 import type { CommonParameters } from '../parameterField';
-import { computeEqualAreaRadius, RADIANS_PER_DEGREE } from '../shapes';
+import { computeEqualAreaRadius } from '../shapes';
 import { defineLength, defineSpacing, defineTemplate } from '../template';
 import { getWireScale } from '../wireFormulas';
 

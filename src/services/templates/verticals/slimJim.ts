@@ -1,5 +1,6 @@
 import { drawLength } from '../../drawing/dimensions';
 import type { DrawingPoint } from '../../drawing/drawing';
+import { clampValue } from '../../model/scalars';
 import type { Point } from '../elements';
 import { defineLength, defineSpacing, defineTemplate } from '../template';
 import { getWireScale } from '../wireFormulas';
@@ -24,7 +25,7 @@ export const slimJimTemplate = defineTemplate({
 
   computeVariables(parameters) {
     const { wavelengthM, wireWavelengthM, relativeDiameter } = getWireScale(parameters);
-    const spacingM = Math.min(Math.max(10 * relativeDiameter, 0.0033), 0.02) * wavelengthM;
+    const spacingM = clampValue(10 * relativeDiameter, 0.0033, 0.02) * wavelengthM;
     return {
       longLegM: defineLength('Long leg', 0.752 * wireWavelengthM),
       stubM: defineLength('Short leg', 0.25 * wireWavelengthM),
