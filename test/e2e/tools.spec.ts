@@ -29,7 +29,7 @@ test('Acceptance check 11: Losses tool', async ({ page }) => {
   await selectCable(page, 'Custom');
   await fillNumberFields(page, { 'Cable loss': '3', Length: '30', 'SWR at the antenna': '1' });
 
-  expect(await readMetric(page, 'Total loss')).toBe('0.90 dB');
+  expect(await readMetric(page, 'Total loss')).toBe('0.9 dB');
 });
 
 test('a tool keeps its inputs while the other tool is shown', async ({ page }) => {

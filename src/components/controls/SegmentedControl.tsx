@@ -104,6 +104,7 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SEGMENT_PADDING,
+    paddingVertical: 11,
   },
   highlight: {
     margin: HIGHLIGHT_INSET,

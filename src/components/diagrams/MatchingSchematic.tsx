@@ -2,34 +2,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImpedancePoint } from '../../services/model/types';
 import type { LNetwork, QuarterWaveLine, ReactiveComponent } from '../../services/rf/matching';
-import { formatSignificant, MINUS_SIGN } from '../../services/units/decimal';
+import { formatComponent, formatOhms } from '../../services/units/componentValues';
+import { formatDecimal, getDecimalCount, MINUS_SIGN } from '../../services/units/decimal';
 import { formatQuantity } from '../../services/units/quantity';
 import { SectionHeader } from '../layout/SectionHeader';
 import { AppText } from '../theme/AppText';
 import { useUnits } from '../theme/units';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { Schematic, type SchematicPart } from './Schematic';
 import { createCoaxialLineSymbol, getComponentSymbol } from './schematicSymbols';
 
-/** Real components have a tolerance of 1% at best. */
-const COMPONENT_DIGIT_COUNT = 3;
+const CONNECTION_TEXTS = { series: 'in series', shunt: 'in parallel', line: 'line' };
 
 export interface Terminations {
   load: ImpedancePoint;
   sourceOhm: number;
 }
 
-function formatOhms(valueOhm: number): string {
-  return `${formatSignificant(valueOhm, COMPONENT_DIGIT_COUNT)} Ω`;
-}
-
-function formatComponent(component: ReactiveComponent): string {
-  return component.type === 'inductor'
-    ? `${formatSignificant(component.inductanceUh, COMPONENT_DIGIT_COUNT)} µH`
-    : `${formatSignificant(component.capacitancePf, COMPONENT_DIGIT_COUNT)} pF`;
-}
-
 function createParts(
   component: ReactiveComponent | null,
+  qualityFactor: number,
   connection: SchematicPart['connection'],
   positionFraction: number,
 ): SchematicPart[] {
@@ -37,7 +29,7 @@ function createParts(
   return [
     {
       symbol: getComponentSymbol(component),
-      label: formatComponent(component),
+      label: formatComponent(component, qualityFactor),
       connection,
       positionFraction,
     },
@@ -66,13 +58,13 @@ export function MatchingSchematic({
   load,
   sourceOhm,
 }: MatchingSchematicProps): ReactElement {
+  // The labels of a drawing do not follow the font scale, so large text repeats them below it.
+  const isLargeText = useIsLargeText();
   const reactanceLines =
     load.zX === 0 ? [] : [`${load.zX < 0 ? MINUS_SIGN : '+'}j${formatOhms(Math.abs(load.zX))}`];
-  const partDescriptions = parts.map(
-    ({ label, connection }) => `${label} in ${connection === 'series' ? 'series' : 'parallel'}`,
-  );
+  const partDescriptions = parts.map(part => `${part.label} ${CONNECTION_TEXTS[part.connection]}`);
   return (
-    <View style={styles.section}>
+    <View>
       <SectionHeader title={title} detail={detail} />
       <Schematic
         parts={parts}
@@ -80,8 +72,14 @@ export function MatchingSchematic({
         loadLines={[formatOhms(load.zR), ...reactanceLines]}
         summary={['The source', ...partDescriptions, 'the load'].join(', then ')}
       />
+      {isLargeText &&
+        partDescriptions.map(text => (
+          <AppText key={text} weight="medium">
+            {text}
+          </AppText>
+        ))}
       {note !== undefined && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.note}>
           {note}
         </AppText>
       )}
@@ -96,13 +94,19 @@ export function LNetworkSchematic({
   const { series, shunt, shuntSide, qualityFactor } = network;
   const parts =
     shuntSide === 'source'
-      ? [...createParts(shunt, 'shunt', 0.22), ...createParts(series, 'series', 0.68)]
-      : [...createParts(series, 'series', 0.32), ...createParts(shunt, 'shunt', 0.78)];
+      ? [
+          ...createParts(shunt, qualityFactor, 'shunt', 0.22),
+          ...createParts(series, qualityFactor, 'series', 0.68),
+        ]
+      : [
+          ...createParts(series, qualityFactor, 'series', 0.32),
+          ...createParts(shunt, qualityFactor, 'shunt', 0.78),
+        ];
   return (
     <MatchingSchematic
       {...terminations}
       title={getNetworkTitle(network)}
-      detail={`Q ${formatSignificant(qualityFactor, 2)}`}
+      detail={`Q ${formatDecimal(qualityFactor, Math.min(getDecimalCount(qualityFactor, 2), 2))}`}
       parts={parts}
     />
   );
@@ -112,12 +116,14 @@ export function QuarterWaveSchematic({
   line,
   ...terminations
 }: Terminations & { line: QuarterWaveLine }): ReactElement {
-  const lengthQuantity = useUnits().getLengthQuantity(terminations.load.frequencyMHz);
+  const { zR, zX, frequencyMHz } = terminations.load;
+  const lengthQuantity = useUnits().getLengthQuantity(frequencyMHz);
+  const qualityFactor = Math.abs(zX) / zR;
   const { series } = line;
   const linePart: SchematicPart = {
-    symbol: createCoaxialLineSymbol(series ? 40 : 64),
+    symbol: createCoaxialLineSymbol(series ? 44 : 64),
     label: formatOhms(line.impedanceOhm),
-    connection: 'series',
+    connection: 'line',
     positionFraction: series ? 0.32 : 0.5,
   };
   return (
@@ -125,14 +131,14 @@ export function QuarterWaveSchematic({
       {...terminations}
       title="Quarter-wave line"
       detail={`${formatQuantity(lengthQuantity, line.lengthM)} × velocity factor`}
-      parts={[linePart, ...createParts(series, 'series', 0.8)]}
+      parts={[linePart, ...createParts(series, qualityFactor, 'series', 0.8)]}
       note={
         series
-          ? `First cancel the reactance with a ${formatComponent(series)} ${series.type} in series with the load. The line alone matches only a resistance.`
+          ? `First cancel the reactance with a ${formatComponent(series, qualityFactor)} ${series.type} in series with the load. The line alone matches only a resistance.`
           : undefined
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: 4 } });
+const styles = StyleSheet.create({ note: { paddingTop: 4 } });

@@ -4,25 +4,29 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { SizedView } from '../layout/SizedView';
 import { SvgLabel } from '../theme/SvgLabel';
 import { useColors } from '../theme/theme';
-import type { SchematicSymbol } from './schematicSymbols';
+import { COAXIAL_LINE_RADIUS, type SchematicSymbol } from './schematicSymbols';
 
-const HEIGHT = 92;
-const TOP_RAIL_Y = 32;
-const BOTTOM_RAIL_Y = 86;
+const MAX_WIDTH = 480;
+const HEIGHT = 88;
+const TOP_RAIL_Y = 31;
+const BOTTOM_RAIL_Y = 83;
 const CENTER_Y = (TOP_RAIL_Y + BOTTOM_RAIL_Y) / 2;
-const TERMINAL_MARGIN = 60;
+const TERMINAL_MARGIN = 63;
 const SOURCE_RADIUS = 11;
 const LOAD_HALF_HEIGHT = 14;
+const JUNCTION_RADIUS = 2.8;
+const RAIL_WIDTH = 1.4;
 
 export interface SchematicPart {
   symbol: SchematicSymbol;
   label: string;
-  connection: 'series' | 'shunt';
+  /** A `line` is in series, with its shield on the bottom rail. */
+  connection: 'series' | 'shunt' | 'line';
   /** 0 at the source and 1 at the load. */
   positionFraction: number;
 }
 
-export interface SchematicProps {
+interface SchematicProps {
   /** In order from the source to the load. */
   parts: SchematicPart[];
   sourceLines: string[];
@@ -53,7 +57,7 @@ function Circuit({
     sourceX + (loadX - sourceX) * part.positionFraction;
 
   const seriesGaps = parts
-    .filter(part => part.connection === 'series')
+    .filter(part => part.connection !== 'shunt')
     .map(part => `H${getPartX(part) - part.symbol.halfLength}m${2 * part.symbol.halfLength} 0`);
   const topRail = `M${sourceX} ${CENTER_Y - SOURCE_RADIUS}V${TOP_RAIL_Y}${seriesGaps.join('')}H${loadX}V${CENTER_Y - LOAD_HALF_HEIGHT}`;
   const bottomRail = `M${sourceX} ${CENTER_Y + SOURCE_RADIUS}V${BOTTOM_RAIL_Y}H${loadX}V${CENTER_Y + LOAD_HALF_HEIGHT}`;
@@ -62,17 +66,14 @@ function Circuit({
 
   return (
     <Svg width={width} height={HEIGHT}>
-      <G fill="none" stroke={colors.text} strokeWidth={1.4} strokeLinejoin="round">
+      <G fill="none" stroke={colors.text} strokeWidth={RAIL_WIDTH} strokeLinejoin="round">
         <Path d={topRail + bottomRail + sineWave + loadBox} />
         <Circle cx={sourceX} cy={CENTER_Y} r={SOURCE_RADIUS} />
       </G>
-      {parts.map(part =>
-        part.connection === 'series' ? (
-          <SeriesPart key={part.positionFraction} part={part} x={getPartX(part)} />
-        ) : (
-          <ShuntPart key={part.positionFraction} part={part} x={getPartX(part)} />
-        ),
-      )}
+      {parts.map(part => {
+        const Part = PART_COMPONENTS[part.connection];
+        return <Part key={part.positionFraction} part={part} x={getPartX(part)} />;
+      })}
       <TerminalLabel x={0} textAnchor="start" lines={['Source', ...sourceLines]} />
       <TerminalLabel x={width} textAnchor="end" lines={['Load', ...loadLines]} />
     </Svg>
@@ -118,7 +119,7 @@ function ShuntPart({ part, x }: PartProps): ReactElement {
       <Path
         d={`M${x} ${TOP_RAIL_Y}v${leadLength}M${x} ${BOTTOM_RAIL_Y}v${-leadLength}`}
         stroke={colors.text}
-        strokeWidth={1.4}
+        strokeWidth={RAIL_WIDTH}
       />
       <Path
         {...SYMBOL_STYLE}
@@ -126,8 +127,8 @@ function ShuntPart({ part, x }: PartProps): ReactElement {
         stroke={colors.geometryAccent}
         transform={`translate(${x} ${CENTER_Y}) rotate(90)`}
       />
-      <Circle cx={x} cy={TOP_RAIL_Y} r={2.8} fill={colors.text} />
-      <Circle cx={x} cy={BOTTOM_RAIL_Y} r={2.8} fill={colors.text} />
+      <Circle cx={x} cy={TOP_RAIL_Y} r={JUNCTION_RADIUS} fill={colors.text} />
+      <Circle cx={x} cy={BOTTOM_RAIL_Y} r={JUNCTION_RADIUS} fill={colors.text} />
       <SvgLabel
         {...PART_LABEL_STYLE}
         x={x + (isNearSource ? 18 : -18)}
@@ -139,6 +140,32 @@ function ShuntPart({ part, x }: PartProps): ReactElement {
     </>
   );
 }
+
+function LinePart({ part, x }: PartProps): ReactElement {
+  const colors = useColors();
+  const shieldOffset = part.symbol.halfLength - 10;
+  const shieldPath = [x - shieldOffset, x + shieldOffset]
+    .map(shieldX => `M${shieldX} ${TOP_RAIL_Y + COAXIAL_LINE_RADIUS}V${BOTTOM_RAIL_Y}`)
+    .join('');
+  return (
+    <>
+      <Path d={shieldPath} stroke={colors.text} strokeWidth={RAIL_WIDTH} />
+      <Path
+        {...SYMBOL_STYLE}
+        d={part.symbol.path}
+        stroke={colors.geometryAccent}
+        transform={`translate(${x} ${TOP_RAIL_Y})`}
+      />
+      <Circle cx={x - shieldOffset} cy={BOTTOM_RAIL_Y} r={JUNCTION_RADIUS} fill={colors.text} />
+      <Circle cx={x + shieldOffset} cy={BOTTOM_RAIL_Y} r={JUNCTION_RADIUS} fill={colors.text} />
+      <SvgLabel {...PART_LABEL_STYLE} x={x} y={CENTER_Y + 10}>
+        {part.label}
+      </SvgLabel>
+    </>
+  );
+}
+
+const PART_COMPONENTS = { series: SeriesPart, shunt: ShuntPart, line: LinePart };
 
 interface TerminalLabelProps {
   x: number;
@@ -161,4 +188,6 @@ function TerminalLabel({ x, textAnchor, lines }: TerminalLabelProps): ReactEleme
   ));
 }
 
-const styles = StyleSheet.create({ frame: { height: HEIGHT } });
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: MAX_WIDTH, height: HEIGHT, alignSelf: 'center' },
+});

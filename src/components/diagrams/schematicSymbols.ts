@@ -16,10 +16,15 @@ export function getComponentSymbol(component: ReactiveComponent): SchematicSymbo
   return SYMBOLS[component.type];
 }
 
+export const COAXIAL_LINE_RADIUS = 9;
+
+/** A cylinder seen slightly from the left, so that its left end is a whole ellipse. */
 export function createCoaxialLineSymbol(halfLength: number): SchematicSymbol {
   const capX = halfLength - 4;
+  const arcDown = `a4 ${COAXIAL_LINE_RADIUS} 0 0 1 0 ${2 * COAXIAL_LINE_RADIUS}`;
+  const arcUp = `a4 ${COAXIAL_LINE_RADIUS} 0 0 1 0 ${-2 * COAXIAL_LINE_RADIUS}`;
   return {
-    path: `M${-capX}-9H${capX}a4 9 0 0 1 0 18H${-capX}a4 9 0 0 1 0-18a4 9 0 0 1 0 18`,
+    path: `M${-capX} ${-COAXIAL_LINE_RADIUS}H${capX}${arcDown}H${-capX}${arcUp}${arcDown}`,
     halfLength,
   };
 }

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/IconButton';
+import { useIsNarrow } from '../theme/fontScale';
 import { Icon } from '../theme/Icon';
 import { CONTROL_GAP, HEIGHTS, RADII } from '../theme/metrics';
 import { useControlBackground } from '../theme/surface';
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 /** Takes the spare width of its row. */
 export function SearchField(inputProps: SearchFieldProps): ReactElement {
   const backgroundColor = useControlBackground();
+  const isNarrow = useIsNarrow();
   return (
     <View style={[styles.field, { backgroundColor }]}>
       <Icon icon={Search} color="textSecondary" />
@@ -26,6 +28,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
         autoCapitalize="none"
         enterKeyHint="search"
         {...inputProps}
+        placeholder={isNarrow ? 'Search' : inputProps.placeholder}
       />
       {inputProps.value !== '' && (
         <IconButton

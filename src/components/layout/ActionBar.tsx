@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../theme/fontScale';
+import { FontScaleLimit } from '../theme/FontScaleLimit';
 import { CONTROL_GAP, SCREEN_GUTTER } from '../theme/metrics';
 import { IsOnSurfaceContext } from '../theme/surface';
 import { createStylesHook } from '../theme/theme';
@@ -27,10 +27,10 @@ export function ActionBar({
   return (
     <View style={[styles.bar, hasDivider && styles.divider, { paddingBottom }, style]}>
       <IsOnSurfaceContext value>
-        <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+        <FontScaleLimit>
           {alerts}
           <View style={styles.buttons}>{children}</View>
-        </MaxFontScaleContext>
+        </FontScaleLimit>
       </IsOnSurfaceContext>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../theme/AppText';
-import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../theme/fontScale';
+import { FontScaleLimit } from '../theme/FontScaleLimit';
 
 export interface TitleBlockProps {
   title: string;
@@ -12,7 +12,7 @@ export interface TitleBlockProps {
 export function TitleBlock({ title, subtitle }: TitleBlockProps): ReactElement {
   return (
     <View style={styles.block}>
-      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+      <FontScaleLimit>
         <AppText role="heading" variant="headline" numberOfLines={1}>
           {title}
         </AppText>
@@ -21,7 +21,7 @@ export function TitleBlock({ title, subtitle }: TitleBlockProps): ReactElement {
             {subtitle}
           </AppText>
         )}
-      </MaxFontScaleContext>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsEditing } from '../fields/activeField';
-import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../theme/fontScale';
+import { FontScaleLimit } from '../theme/FontScaleLimit';
 
 const DESIGN_WINDOW_HEIGHT = 844;
 /** Status bar, header and action bar: the part of the window that does not scale. */
@@ -26,7 +26,7 @@ export function Viewport({ height, editingHeight = 150, children }: ViewportProp
   const scaledHeight = Math.round((isEditing ? editingHeight : height) * scale);
   return (
     <View style={{ height: isHidden ? 0 : scaledHeight, overflow: 'hidden' }}>
-      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>{children}</MaxFontScaleContext>
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

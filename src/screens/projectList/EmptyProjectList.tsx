@@ -9,6 +9,7 @@ import { DipoleArtwork } from '../../components/projects/DipoleArtwork';
 import type { SheetAction } from '../../components/sheets/ActionSheet';
 import { AppText } from '../../components/theme/AppText';
 
+const MIN_ARTWORK_SIZE = 96;
 const MAX_ARTWORK_SIZE = 480;
 
 export function EmptyProjectList({ actions }: { actions: SheetAction[] }): ReactElement {
@@ -16,11 +17,13 @@ export function EmptyProjectList({ actions }: { actions: SheetAction[] }): React
   return (
     <>
       <SizedView aria-hidden style={styles.artworkArea}>
-        {({ width, height }) => (
-          <View style={styles.artwork}>
-            <DipoleArtwork size={Math.min(width, height, MAX_ARTWORK_SIZE)} />
-          </View>
-        )}
+        {({ width, height }) =>
+          height >= MIN_ARTWORK_SIZE && (
+            <View style={styles.artwork}>
+              <DipoleArtwork size={Math.min(width, height, MAX_ARTWORK_SIZE)} />
+            </View>
+          )
+        }
       </SizedView>
       <ContentPanel fitsContent>
         <ScrollArea contentStyle={styles.text}>

@@ -40,6 +40,7 @@ export function DefaultImpedanceSheet({
     >
       <NumberField
         label="Impedance"
+        autoFocus
         quantity={QUANTITIES.impedance}
         value={impedanceOhm}
         errorText={getRangeErrorText(impedanceOhm, POSITIVE_RANGE, QUANTITIES.impedance)}

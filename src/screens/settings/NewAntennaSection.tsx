@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Section } from '../../components/layout/Section';
 import { SettingRow } from '../../components/layout/SettingRow';
 import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
+import { GROUND_NAMES } from '../../services/model/groundNames';
 import type { GroundType } from '../../services/model/types';
 import { useStores } from '../../services/stores/storesContext';
 import { QUANTITIES } from '../../services/units/quantities';
@@ -10,9 +11,13 @@ import { formatQuantity } from '../../services/units/quantity';
 import { DefaultImpedanceSheet } from './DefaultImpedanceSheet';
 
 const GROUND_OPTIONS: SheetOption<GroundType>[] = [
-  { value: 'free', label: 'Free space', description: 'No ground: best for comparing designs' },
-  { value: 'real', label: 'Real ground', description: 'Average soil: closest to a garden' },
-  { value: 'perfect', label: 'Perfect ground', description: 'An endless, lossless metal sheet' },
+  { value: 'free', label: GROUND_NAMES.free, description: 'No ground: best for comparing designs' },
+  { value: 'real', label: GROUND_NAMES.real, description: 'Average soil: closest to a garden' },
+  {
+    value: 'perfect',
+    label: GROUND_NAMES.perfect,
+    description: 'An endless, lossless metal sheet',
+  },
 ];
 
 export const NewAntennaSection = observer(function NewAntennaSection(): ReactElement {
@@ -28,7 +33,7 @@ export const NewAntennaSection = observer(function NewAntennaSection(): ReactEle
       />
       <SettingRow
         label="Ground"
-        value={GROUND_OPTIONS.find(option => option.value === defaultGroundType)?.label}
+        value={GROUND_NAMES[defaultGroundType]}
         onPress={() => setOpenSheet('ground')}
       />
       {openSheet === 'impedance' && (

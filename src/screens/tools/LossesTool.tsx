@@ -3,10 +3,9 @@ import { Checkbox } from '../../components/controls/Checkbox';
 import { NumberField } from '../../components/fields/NumberField';
 import { SelectField } from '../../components/fields/SelectField';
 import { Columns } from '../../components/layout/Columns';
-import { ScrollArea } from '../../components/layout/ScrollArea';
-import { useBottomPadding } from '../../components/layout/useBottomPadding';
 import type { SheetOption } from '../../components/sheets/OptionSheet';
 import { useUnits } from '../../components/theme/units';
+import type { ImpedancePoint } from '../../services/model/types';
 import { CABLE_TYPES, getCableLossDbPer100m, type CableType } from '../../services/rf/cables';
 import { formatQuantity, type Quantity } from '../../services/units/quantity';
 import { LossesResult } from './LossesResult';
@@ -22,7 +21,7 @@ function createCableOptions(
     ...CABLE_TYPES.map(cable => ({
       value: cable,
       label: cable.name,
-      description: `${cable.partNumber} · ${cable.impedanceOhm} Ω · VF ${cable.velocityFactor}`,
+      description: `${cable.partNumber} · ${cable.impedanceOhm}\u00a0Ω · VF\u00a0${cable.velocityFactor}`,
       detail:
         frequencyMHz === null
           ? undefined
@@ -31,46 +30,40 @@ function createCableOptions(
   ];
 }
 
-export function LossesTool({
-  initialFrequencyMHz,
-}: {
-  initialFrequencyMHz?: number;
-}): ReactElement {
+export function LossesTool({ initialLoad }: { initialLoad?: ImpedancePoint }): ReactElement {
   const { form, cable, setCable, isSwrAtRadio, setIsSwrAtRadio, swrFieldProps, resultProps } =
-    useLossesForm(initialFrequencyMHz);
+    useLossesForm(initialLoad);
   const cableOptions = createCableOptions(
     form.getValue('frequencyMHz'),
     useUnits().cableAttenuation,
   );
-  const cableHint = cable && `${cable.partNumber} · SWR is relative to ${cable.impedanceOhm} Ω`;
-  const paddingBottom = useBottomPadding();
+  const cableHint =
+    cable && `${cable.partNumber} · SWR is relative to ${cable.impedanceOhm}\u00a0Ω`;
   return (
     <ToolLayout result={resultProps && <LossesResult {...resultProps} />}>
-      <ScrollArea contentStyle={{ paddingBottom, gap: 8 }}>
-        <Columns>
-          <SelectField
-            label="Cable"
-            options={cableOptions}
-            value={cable}
-            onChange={setCable}
-            hint={cableHint}
-          />
-          {cable === null && <NumberField {...form.getFieldProps('customLossDbPer100m')} />}
-        </Columns>
-        <Columns>
-          <NumberField {...form.getFieldProps('lengthM')} />
-          <NumberField {...form.getFieldProps('frequencyMHz')} />
-        </Columns>
-        <Columns>
-          <NumberField {...swrFieldProps} />
-          <NumberField {...form.getFieldProps('powerW')} />
-        </Columns>
-        <Checkbox
-          label="SWR was measured at the radio"
-          isChecked={isSwrAtRadio}
-          onChange={setIsSwrAtRadio}
+      <Columns>
+        <SelectField
+          label="Cable"
+          options={cableOptions}
+          value={cable}
+          onChange={setCable}
+          hint={cableHint}
         />
-      </ScrollArea>
+        {cable === null && <NumberField {...form.getFieldProps('customLossDbPer100m')} />}
+      </Columns>
+      <Columns>
+        <NumberField {...form.getFieldProps('lengthM')} />
+        <NumberField {...form.getFieldProps('frequencyMHz')} />
+      </Columns>
+      <Columns>
+        <NumberField {...swrFieldProps} />
+        <NumberField {...form.getFieldProps('powerW')} />
+      </Columns>
+      <Checkbox
+        label="SWR was measured at the radio"
+        isChecked={isSwrAtRadio}
+        onChange={setIsSwrAtRadio}
+      />
     </ToolLayout>
   );
 }

@@ -2,9 +2,7 @@ import Antenna from 'lucide-react-native/icons/antenna';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { NumberField } from '../../components/fields/NumberField';
-import { ActionBar } from '../../components/layout/ActionBar';
 import { Columns } from '../../components/layout/Columns';
-import { ScrollArea } from '../../components/layout/ScrollArea';
 import type { ImpedancePoint } from '../../services/model/types';
 import { useStores } from '../../services/stores/storesContext';
 import { QUANTITIES } from '../../services/units/quantities';
@@ -44,26 +42,25 @@ export function MatchingTool({ initialLoad }: { initialLoad?: ImpedancePoint }):
   }
 
   return (
-    <ToolLayout result={renderResult()}>
-      <ScrollArea>
-        <Columns>
-          <NumberField {...form.getFieldProps('zR')} />
-          <NumberField {...form.getFieldProps('zX')} />
-        </Columns>
-        <Columns>
-          <NumberField {...form.getFieldProps('sourceOhm')} />
-          <NumberField {...form.getFieldProps('frequencyMHz')} />
-        </Columns>
-      </ScrollArea>
-      <ActionBar>
+    <ToolLayout
+      result={renderResult()}
+      action={
         <Button
           title="Use an antenna’s impedance"
           variant="secondary"
           icon={Antenna}
-          flexGrow={1}
           onPress={() => setIsPickerOpen(true)}
         />
-      </ActionBar>
+      }
+    >
+      <Columns>
+        <NumberField {...form.getFieldProps('zR')} />
+        <NumberField {...form.getFieldProps('zX')} />
+      </Columns>
+      <Columns>
+        <NumberField {...form.getFieldProps('sourceOhm')} />
+        <NumberField {...form.getFieldProps('frequencyMHz')} />
+      </Columns>
       {isPickerOpen && (
         <ProjectPickerSheet
           title="Use the impedance of"

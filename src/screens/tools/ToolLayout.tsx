@@ -1,38 +1,76 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsEditing } from '../../components/fields/activeField';
 import { ContentPanel } from '../../components/layout/ContentPanel';
-import { EmptyState } from '../../components/layout/EmptyState';
 import { ScrollArea } from '../../components/layout/ScrollArea';
+import { useBottomPadding } from '../../components/layout/useBottomPadding';
+import { AppText } from '../../components/theme/AppText';
+import { useFontScale } from '../../components/theme/fontScale';
+import { CONTROL_GAP, RADII, SCREEN_GUTTER } from '../../components/theme/metrics';
 
-/** On a small phone the inputs scroll, so that the result keeps the rest of the window. */
-const MAX_PANEL_HEIGHT_FRACTION = 0.46;
+/** In pt at font scale 1. A shorter window cannot show the result and the inputs together. */
+const MIN_SPLIT_WINDOW_HEIGHT = 640;
 
 interface ToolLayoutProps {
   /** null while an input is invalid. */
   result: ReactNode;
-  /** The content of the input panel. */
+  /** A button below the fields. */
+  action?: ReactNode;
+  /** The fields. */
   children: ReactNode;
 }
 
-export function ToolLayout({ result, children }: ToolLayoutProps): ReactElement {
-  const maxHeight = useWindowDimensions().height * MAX_PANEL_HEIGHT_FRACTION;
+/** The result above the inputs. In a short window they scroll as one page, with the inputs first. */
+export function ToolLayout({ result, action, children }: ToolLayoutProps): ReactElement {
+  const isSplit = useWindowDimensions().height / useFontScale() >= MIN_SPLIT_WINDOW_HEIGHT;
+  const isEditing = useIsEditing();
+  const paddingBottom = useBottomPadding();
+  const resultContent = result ?? (
+    <AppText color="textSecondary" align="center" style={styles.placeholder}>
+      Correct the marked value to see the result.
+    </AppText>
+  );
+  const inputs = (
+    <>
+      {children}
+      {action !== undefined && !isEditing && <View style={styles.action}>{action}</View>}
+    </>
+  );
+
+  if (!isSplit) {
+    return (
+      <ScrollArea contentStyle={[styles.result, { paddingBottom }]}>
+        <ContentPanel fitsContent style={[styles.inputs, styles.inlinePanel]}>
+          {inputs}
+        </ContentPanel>
+        {resultContent}
+      </ScrollArea>
+    );
+  }
   return (
     <>
-      <View style={styles.result}>
-        {result === null ? (
-          <EmptyState
-            title="Check the marked value"
-            message="The result appears as soon as every value is valid."
-          />
-        ) : (
-          <ScrollArea>{result}</ScrollArea>
-        )}
+      <View style={styles.resultFrame}>
+        <ScrollArea contentStyle={styles.result}>{resultContent}</ScrollArea>
       </View>
-      <ContentPanel fitsContent style={{ maxHeight }}>
-        {children}
+      <ContentPanel fitsContent>
+        <ScrollArea contentStyle={[styles.inputs, { paddingBottom }]}>{inputs}</ScrollArea>
       </ContentPanel>
     </>
   );
 }
 
-const styles = StyleSheet.create({ result: { flex: 1 } });
+const styles = StyleSheet.create({
+  resultFrame: { flex: 1 },
+  result: { gap: 10, paddingTop: 12, paddingBottom: 12 },
+  placeholder: { marginVertical: 'auto', paddingVertical: 16 },
+  inputs: { gap: CONTROL_GAP },
+  action: { paddingTop: CONTROL_GAP },
+  inlinePanel: {
+    flexShrink: 0,
+    marginHorizontal: -SCREEN_GUTTER,
+    marginBottom: CONTROL_GAP,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: 16,
+    borderRadius: RADII.panel,
+  },
+});

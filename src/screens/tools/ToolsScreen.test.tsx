@@ -35,7 +35,7 @@ test('picking a calculated project fills in its resistance', async () => {
 test('a frequency outside the published range is labelled an estimate', async () => {
   await renderLossesTool();
   await enterText('Frequency', '2400');
-  expect(screen.getByText('Power at the antenna (estimate)')).toBeOnTheScreen();
+  expect(screen.getByText('Estimate')).toBeOnTheScreen();
 });
 
 test('an SWR at the radio that the cable loss makes impossible has an inline error', async () => {
@@ -43,4 +43,10 @@ test('an SWR at the radio that the cable loss makes impossible has an inline err
   await fireEvent.press(screen.getByRole('checkbox'));
   await enterText('SWR at the radio', '20');
   expect(screen.getByText(/which this cable shows with no antenna/)).toBeOnTheScreen();
+});
+
+test('Losses starts with the SWR of the antenna that opened the tools', async () => {
+  await renderApp({ route: 'Tools', params: { load: { zR: 200, zX: 0, frequencyMHz: 7 } } });
+  await fireEvent.press(screen.getByRole('tab', { name: 'Losses' }));
+  expect(screen.getByLabelText('SWR at the antenna')).toHaveDisplayValue('4');
 });

@@ -35,10 +35,12 @@ export function ToolsScreen({ navigation, route }: ScreenProps<'Tools'>): ReactE
         <MatchingTool initialLoad={load} />
       </Activity>
       <Activity mode={tool === 'losses' ? 'visible' : 'hidden'}>
-        <LossesTool initialFrequencyMHz={load?.frequencyMHz} />
+        <LossesTool initialLoad={load} />
       </Activity>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 4 } });
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: 4 },
+});

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import type { NumberFieldProps } from '../../components/fields/NumberField';
 import { useUnits } from '../../components/theme/units';
+import { roundToDigits } from '../../services/model/scalars';
+import type { ImpedancePoint } from '../../services/model/types';
 import {
   CABLE_TYPES,
   getCableLossDbPer100m,
@@ -8,6 +10,7 @@ import {
   type CableType,
 } from '../../services/rf/cables';
 import { computeAntennaSwr, computeMaxRadioSwr } from '../../services/rf/lineLoss';
+import { computeSwr } from '../../services/rf/swr';
 import { formatSwr, QUANTITIES } from '../../services/units/quantities';
 import { FREQUENCY_RANGE, POSITIVE_RANGE } from '../../services/units/valueRange';
 import type { LossesResultProps } from './LossesResult';
@@ -34,11 +37,17 @@ interface LossesForm {
   resultProps: LossesResultProps | null;
 }
 
+function getInitialValues(load: ImpedancePoint | undefined): typeof INITIAL_VALUES {
+  if (load === undefined || INITIAL_CABLE === null) return INITIAL_VALUES;
+  const swr = roundToDigits(computeSwr(load, INITIAL_CABLE.impedanceOhm), 3);
+  return { ...INITIAL_VALUES, frequencyMHz: load.frequencyMHz, swr };
+}
+
 function getEstimateReason(cable: CableType | null, frequencyMHz: number): string | null {
   if (cable === null || !isCableLossEstimate(cable, frequencyMHz)) return null;
   return cable.publishedMinMHz === null
-    ? 'No maker publishes figures for this line. They omit radiation, so they are too low at UHF, and ice or snow multiplies the loss.'
-    : `The maker’s figures for this cable cover ${cable.publishedMinMHz} to ${cable.publishedMaxMHz} MHz.`;
+    ? 'No maker’s data. Expect more loss at UHF or in ice.'
+    : `The maker’s data covers ${cable.publishedMinMHz} to ${cable.publishedMaxMHz}\u00a0MHz.`;
 }
 
 function getMatchedLossDb(form: LossesForm['form'], cable: CableType | null): number | null {
@@ -68,7 +77,7 @@ function resolveRadioSwr(
   return { antennaSwr, hint: `${formatSwr(antennaSwr)} at the antenna` };
 }
 
-export function useLossesForm(initialFrequencyMHz = INITIAL_VALUES.frequencyMHz): LossesForm {
+export function useLossesForm(initialLoad?: ImpedancePoint): LossesForm {
   const units = useUnits();
   const [cable, setCable] = useState(INITIAL_CABLE);
   const [isSwrAtRadio, setIsSwrAtRadio] = useState(false);
@@ -84,11 +93,11 @@ export function useLossesForm(initialFrequencyMHz = INITIAL_VALUES.frequencyMHz)
       swr: {
         label: isSwrAtRadio ? 'SWR at the radio' : 'SWR at the antenna',
         quantity: QUANTITIES.dimensionless,
-        range: { minimum: 1, maximum: 1000 },
+        range: { minimum: 1 },
       },
       powerW: { label: 'Transmit power', quantity: QUANTITIES.power, range: POSITIVE_RANGE },
     },
-    { ...INITIAL_VALUES, frequencyMHz: initialFrequencyMHz },
+    getInitialValues(initialLoad),
   );
 
   const matchedLossDb = getMatchedLossDb(form, cable);

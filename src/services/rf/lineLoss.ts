@@ -28,7 +28,9 @@ export function computeLineLoss(
 ): LineLoss {
   const reflectedFraction = convertSwrToReflectionMagnitude(antennaSwr) ** 2;
   const returnedFraction = reflectedFraction * convertDbToPowerRatio(-2 * matchedLossDb);
-  const additionalLossDb = 10 * Math.log10((1 - returnedFraction) / (1 - reflectedFraction));
+  // 1 − |Γ|², in a form that does not cancel at a very high SWR.
+  const acceptedFraction = 4 / (antennaSwr + 2 + 1 / antennaSwr);
+  const additionalLossDb = Math.max(10 * Math.log10((1 - returnedFraction) / acceptedFraction), 0);
   const totalLossDb = matchedLossDb + additionalLossDb;
   const matchedPowerW = powerW * convertDbToPowerRatio(-matchedLossDb);
   const antennaPowerW = powerW * convertDbToPowerRatio(-totalLossDb);

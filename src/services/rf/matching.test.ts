@@ -60,6 +60,11 @@ test('a load outside both unit circles of the Smith chart has four networks', ()
   expect(designLNetworks(createLoad(20, 80), 50)).toHaveLength(4);
 });
 
+test('the Q of a network is at least that of its load', () => {
+  const networks = designLNetworks(createLoad(2, -1000), 50);
+  expect(networks.map(network => network.qualityFactor)).toEqual([500, 500, 500, 500]);
+});
+
 test('a load with the source resistance has exactly one series-only network', () => {
   const networks = designLNetworks(createLoad(50, 30), 50).filter(
     network => network.shunt === null,

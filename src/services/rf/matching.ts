@@ -9,6 +9,7 @@ export interface LNetwork {
   series: ReactiveComponent | null;
   shunt: ReactiveComponent | null;
   shuntSide: 'source' | 'load';
+  /** The highest |X| / R at any node, the load included. It limits the bandwidth of the match. */
   qualityFactor: number;
 }
 
@@ -67,7 +68,7 @@ export function designLNetworks(
       series: hasSeries ? createComponent(seriesReactance * sourceOhm, frequencyMHz) : null,
       shunt: hasShunt ? createComponent(-sourceOhm / shuntSusceptance, frequencyMHz) : null,
       shuntSide,
-      qualityFactor: Math.abs(signedQ),
+      qualityFactor: Math.max(Math.abs(signedQ), Math.abs(zX) / zR),
     };
   }
 
