@@ -33,7 +33,7 @@ interface SeriesTracesProps {
 }
 
 interface SeriesChartProps extends Size, SeriesTracesProps {
-  cursorIndex: number;
+  cursorMHz: number | null;
 }
 
 function createValueScale(seriesList: Series[], height: number): LinearScale {
@@ -55,7 +55,7 @@ function formatTick(value: number): string {
 export function SeriesChart({
   width,
   height,
-  cursorIndex,
+  cursorMHz,
   ...traceProps
 }: SeriesChartProps): ReactElement {
   const colors = useColors();
@@ -66,6 +66,7 @@ export function SeriesChart({
     () => createValueScale(seriesList, plotHeight),
     [seriesList, plotHeight],
   );
+  const cursorIndex = seriesList[0].points.findIndex(point => point.frequencyMHz === cursorMHz);
   const cursorPoint = seriesList[0].points[cursorIndex];
   const cursorX = cursorPoint && frequencyScale(cursorPoint.frequencyMHz);
 

@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   viewport: { flex: 1 },
   surface: { flex: 1 },
   footer: { gap: 4, paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: 6 },
-  controls: { gap: 10, paddingTop: 14, paddingBottom: 6 },
+  controls: { gap: 10, paddingTop: 14, paddingBottom: 12 },
 });

@@ -65,7 +65,7 @@ export function CutSection({ result, plane, figures }: CutSectionProps): ReactEl
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  figures: { minWidth: 110, gap: 6 },
+  figures: { minWidth: 104, gap: 8 },
   // The "0°" label extends over the gutter.
   plot: { flex: 1, marginRight: -8, marginVertical: -6 },
 });

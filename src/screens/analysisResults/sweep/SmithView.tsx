@@ -100,9 +100,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
 
     gap: READOUTS_GAP,
     paddingLeft: LEFT_PADDING,
   },
-  readouts: { flex: 1, gap: 14 },
+  readouts: { flex: 1, maxWidth: 2 * READOUTS_WIDTH, gap: 14 },
 });

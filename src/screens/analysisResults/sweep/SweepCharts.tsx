@@ -1,81 +1,56 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CursorArea } from '../../../components/charts/CursorArea';
 import { SeriesChart } from '../../../components/charts/sweep/SeriesChart';
 import { createFrequencyScale } from '../../../components/charts/sweep/sweepScales';
 import { SwrChart } from '../../../components/charts/sweep/SwrChart';
-import { ChipGroup } from '../../../components/controls/ChipGroup';
-import { useLayoutSize } from '../../../components/layout/useLayoutSize';
+import type { Size } from '../../../components/layout/useLayoutSize';
 import { useFontScale } from '../../../components/theme/fontScale';
-import { SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { useUnits } from '../../../components/theme/units';
 import type { IaruRegion } from '../../../services/rf/bands';
-import {
-  findLowestSwrIndex,
-  findNearestPointIndex,
-  type FrequencyRange,
-} from '../../../services/rf/sweepAnalysis';
-import type { SwrImpedancePoint } from '../../../services/rf/sweepCurve';
+import { findNearestPointIndex, type FrequencyRange } from '../../../services/rf/sweepAnalysis';
+import type { SweepCurve, SwrImpedancePoint } from '../../../services/rf/sweepCurve';
 import { findBandsInRange } from '../../../services/rf/sweepRange';
 import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatCount } from '../../../services/units/formatCount';
-import { CursorReadouts } from './CursorReadouts';
-import { clipOverlay, sampleOverlay, type MeasurementOverlay } from './measurementOverlay';
+import { joinFormattedValue } from '../../../services/units/quantity';
+import { formatLowestSwr } from './findingText';
+import { clipOverlay, type MeasurementOverlay } from './measurementOverlay';
 import { getMaxSmithDiameter, SmithView } from './SmithView';
-import {
-  createSeriesList,
-  getFrequencyQuantity,
-  SWEEP_VIEW_OPTIONS,
-  type SweepView,
-} from './sweepViews';
-import { describeSweepPoint, useSweepCursor } from './useSweepCursor';
+import { createSeriesList, getFrequencyQuantity, type SweepView } from './sweepViews';
+import type { SweepCursor } from './useSweepCursor';
 
-/** The charts keep this much height however long the panel is. */
-const MIN_HEIGHT = 370;
-const WINDOW_FRACTION = 0.5;
 /** The lower chart's share of the height. */
 const SERIES_HEIGHT_FRACTION = 0.35;
 const SMITH_HEIGHT_FRACTION = 0.56;
 
-interface SweepChartsProps {
+export interface SweepChartData {
+  view: SweepView;
   range: FrequencyRange;
   points: SweepPoint[];
-  /** `points`, with any that are interpolated between them. */
-  curvePoints: SwrImpedancePoint[];
+  /** null until a sweep has finished. */
+  curve: SweepCurve | null;
   overlay: MeasurementOverlay;
   designFrequencyMHz: number;
   refImpedanceOhm: number;
   region: IaruRegion;
-  view: SweepView;
-  onChangeView: (view: SweepView) => void;
 }
 
-function describeSweep(
-  pointCount: number,
-  curvePoints: SwrImpedancePoint[],
-  range: FrequencyRange,
-): string {
-  if (pointCount === 0) return 'SWR chart';
-  const lowest = describeSweepPoint(curvePoints[findLowestSwrIndex(curvePoints)], range);
-  return `SWR chart, ${formatCount(pointCount, 'point')}, lowest ${lowest}`;
+interface SweepChartsProps extends SweepChartData, Size {
+  cursor: SweepCursor;
+  measuredCursor: SwrImpedancePoint | null;
 }
 
-export function SweepCharts({
-  range,
-  points,
-  curvePoints,
-  overlay,
-  designFrequencyMHz,
-  refImpedanceOhm,
-  region,
-  view,
-  onChangeView,
-}: SweepChartsProps): ReactElement {
+function describeSweep({ points, curve }: SweepChartData): string {
+  if (curve === null) return 'SWR chart';
+  const lowest = joinFormattedValue(formatLowestSwr(curve));
+  return `SWR chart, ${formatCount(points.length, 'point')}, lowest SWR ${lowest}`;
+}
+
+/** The SWR chart above the chart that `view` selects. `width` is 0 before the first layout. */
+export function SweepCharts(props: SweepChartsProps): ReactElement {
+  const { view, range, points, overlay, designFrequencyMHz, region, cursor, width, height } = props;
   const units = useUnits();
-  const windowHeight = useWindowDimensions().height;
-  const { width, height, onLayout } = useLayoutSize();
-  const fontScale = useFontScale();
-  const cursor = useSweepCursor(points, range, designFrequencyMHz);
+  const maxSmithDiameter = getMaxSmithDiameter(width, useFontScale());
   const frequencyScale = useMemo(() => createFrequencyScale(range, width), [range, width]);
   const bands = useMemo(
     () => findBandsInRange(range, designFrequencyMHz, region),
@@ -84,92 +59,62 @@ export function SweepCharts({
   const visibleOverlay = useMemo(() => clipOverlay(overlay, range), [overlay, range]);
   const seriesList = useMemo(() => createSeriesList(view, points, units), [view, points, units]);
 
-  const frequencyQuantity = getFrequencyQuantity(range);
-  const measuredCursor = cursor.point && sampleOverlay(overlay, cursor.point.frequencyMHz);
+  const curvePoints = props.curve?.points ?? points;
   const isSmith = view === 'smith';
   const lowerHeight = Math.round(
     isSmith
-      ? Math.min(SMITH_HEIGHT_FRACTION * height, getMaxSmithDiameter(width, fontScale))
+      ? Math.min(SMITH_HEIGHT_FRACTION * height, maxSmithDiameter)
       : SERIES_HEIGHT_FRACTION * height,
   );
-  const minHeight = Math.max(MIN_HEIGHT, windowHeight * WINDOW_FRACTION);
+  const swrCursor = cursor.point && {
+    ...cursor.point,
+    text: getFrequencyQuantity(range).formatValue(cursor.point.frequencyMHz).number,
+  };
   const chartProps = { width, frequencyScale, bands };
 
   return (
-    <View style={[styles.viewport, { minHeight }]}>
-      {!isSmith && (
-        <CursorReadouts
-          view={view}
-          frequencyQuantity={frequencyQuantity}
-          cursor={cursor.point}
-          measuredCursor={measuredCursor}
+    <>
+      <CursorArea
+        label={describeSweep(props)}
+        valueText={cursor.spokenValues}
+        onMove={({ x }) =>
+          cursor.selectIndex(findNearestPointIndex(points, frequencyScale.invert(x)))
+        }
+        onStep={cursor.stepIndex}
+        isInScrollView
+      >
+        {width > 0 && (
+          <SwrChart
+            {...chartProps}
+            height={height - lowerHeight}
+            points={points}
+            curvePoints={curvePoints}
+            measuredPoints={visibleOverlay.points}
+            measuredMinimumMHz={visibleOverlay.minimumMHz}
+            designFrequencyMHz={designFrequencyMHz}
+            cursor={swrCursor}
+          />
+        )}
+        {width > 0 && !isSmith && (
+          <SeriesChart
+            {...chartProps}
+            height={lowerHeight}
+            seriesList={seriesList}
+            cursorMHz={cursor.point?.frequencyMHz ?? null}
+          />
+        )}
+      </CursorArea>
+      {width > 0 && isSmith && (
+        <SmithView
+          diameter={lowerHeight}
+          refImpedanceOhm={props.refImpedanceOhm}
+          points={points}
+          curvePoints={curvePoints}
+          overlay={visibleOverlay}
+          cursor={cursor}
+          measuredCursor={props.measuredCursor}
         />
       )}
-      <View style={styles.charts} onLayout={onLayout}>
-        <View style={StyleSheet.absoluteFill}>
-          <CursorArea
-            label={describeSweep(points.length, curvePoints, range)}
-            valueText={cursor.spokenValues}
-            onMove={({ x }) =>
-              cursor.selectIndex(findNearestPointIndex(points, frequencyScale.invert(x)))
-            }
-            onStep={cursor.stepIndex}
-            isInScrollView
-          >
-            {width > 0 && (
-              <SwrChart
-                {...chartProps}
-                height={height - lowerHeight}
-                points={points}
-                curvePoints={curvePoints}
-                measuredPoints={visibleOverlay.points}
-                measuredMinimumMHz={visibleOverlay.minimumMHz}
-                designFrequencyMHz={designFrequencyMHz}
-                cursor={
-                  cursor.point && {
-                    ...cursor.point,
-                    text: frequencyQuantity.formatValue(cursor.point.frequencyMHz).number,
-                  }
-                }
-              />
-            )}
-            {width > 0 && !isSmith && (
-              <SeriesChart
-                {...chartProps}
-                height={lowerHeight}
-                seriesList={seriesList}
-                cursorIndex={cursor.index}
-              />
-            )}
-          </CursorArea>
-          {width > 0 && isSmith && (
-            <SmithView
-              diameter={lowerHeight}
-              refImpedanceOhm={refImpedanceOhm}
-              points={points}
-              curvePoints={curvePoints}
-
-              overlay={visibleOverlay}
-              cursor={cursor}
-              measuredCursor={measuredCursor}
-            />
-          )}
-        </View>
-      </View>
-      <View style={styles.chips}>
-        <ChipGroup
-          label="Lower chart"
-          options={SWEEP_VIEW_OPTIONS}
-          value={view}
-          onChange={onChangeView}
-        />
-      </View>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  viewport: { flexGrow: 1 },
-  charts: { flexGrow: 1, minHeight: 280 },
-  chips: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 2 },
-});

@@ -103,6 +103,13 @@ test('two steps on either side of a dip do not deny that there is one', async ()
   expect(screen.getByText(/steps are too far apart/)).toBeOnTheScreen();
 });
 
+test('the lowest SWR is found between two steps, with only the digits that are resolved', async () => {
+  await renderSweepTab();
+  await fillFields({ Start: '10', Stop: '20', Steps: '11' });
+  await pressControl('Run sweep');
+  expect(screen.getByLabelText('Lowest SWR: 1.44 at 14.20 MHz')).toBeOnTheScreen();
+});
+
 test('a stop frequency that is too high for a fixed segment count has a warning', async () => {
   await renderResults({ draft: importSections(), initialTab: 'sweep' });
   await fillFields({ Stop: '100' });

@@ -12,9 +12,9 @@ import { includeMeasuredMinimum } from './defaultSweepRange';
 import { createMeasurementOverlay } from './measurementOverlay';
 import { MeasurementSection } from './MeasurementSection';
 import { SweepActionBar } from './SweepActionBar';
-import { SweepCharts } from './SweepCharts';
 import { SweepFields } from './SweepFields';
 import { BandwidthList, SweepFindings } from './SweepFindings';
+import { SweepViewport } from './SweepViewport';
 import { useSweepForm } from './useSweepForm';
 
 export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
@@ -64,10 +64,10 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
     <>
       <ScrollingTab
         viewport={
-          <SweepCharts
+          <SweepViewport
             range={chartRange}
             points={points}
-            curvePoints={curve?.points ?? points}
+            curve={curve}
             overlay={overlay}
             designFrequencyMHz={environment.frequencyMHz}
             refImpedanceOhm={result.refImpedanceOhm}

@@ -5,6 +5,7 @@ import {
 } from '../../../services/rf/sweepAnalysis';
 import type { SweepCurve } from '../../../services/rf/sweepCurve';
 import { isSwrInfinite } from '../../../services/rf/swr';
+import { formatDecimal, getDecimalCount } from '../../../services/units/decimal';
 import { formatSwr } from '../../../services/units/quantities';
 import type { FormattedValue } from '../../../services/units/quantity';
 import { getFrequencyQuantity } from './sweepViews';
@@ -17,10 +18,9 @@ export function formatLowestSwr({ points, isResolved }: SweepCurve): FormattedVa
   if (lowestIndex === 0) return { number: `${formatSwr(swr)} at the start`, unit: '' };
   if (lowestIndex === points.length - 1)
     return { number: `${formatSwr(swr)} at the stop`, unit: '' };
-  const { number, unit } = getFrequencyQuantity(getFrequencyRange(points)).formatValue(
-    frequencyMHz,
-  );
-  return { number: `${isResolved ? '' : '≈'}${formatSwr(swr)} at ${number}`, unit };
+  const resolutionMHz = points[lowestIndex + 1].frequencyMHz - frequencyMHz;
+  const frequency = formatDecimal(frequencyMHz, getDecimalCount(resolutionMHz, 1));
+  return { number: `${isResolved ? '' : '≈'}${formatSwr(swr)} at ${frequency}`, unit: 'MHz' };
 }
 
 /** "20.897 – 21.838 MHz". An end that lies beyond the sweep has "<" or ">". */

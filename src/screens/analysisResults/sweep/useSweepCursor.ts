@@ -4,7 +4,6 @@ import {
   findLowestSwrIndex,
   findNearestPointIndex,
   type FrequencyRange,
-  type SwrPoint,
 } from '../../../services/rf/sweepAnalysis';
 import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatImpedance, formatSwr } from '../../../services/units/quantities';
@@ -12,7 +11,6 @@ import { formatQuantity, joinFormattedValue } from '../../../services/units/quan
 import { getFrequencyQuantity } from './sweepViews';
 
 export interface SweepCursor {
-  index: number;
   /** null while there are no points. */
   point: SweepPoint | null;
   spokenValues: string;
@@ -21,9 +19,9 @@ export interface SweepCursor {
   stepIndex: (direction: -1 | 1) => void;
 }
 
-export function describeSweepPoint(point: SwrPoint, range: FrequencyRange): string {
+function describeSweepPoint(point: SweepPoint, range: FrequencyRange): string {
   const frequency = formatQuantity(getFrequencyQuantity(range), point.frequencyMHz);
-  return `SWR ${formatSwr(point.swr)} at ${frequency}`;
+  return `SWR ${formatSwr(point.swr)} at ${frequency}, ${joinFormattedValue(formatImpedance(point))}`;
 }
 
 /** The cursor that all the charts share. It starts at the design frequency, or the lowest SWR. */
@@ -44,11 +42,8 @@ export function useSweepCursor(
   }
 
   return {
-    index,
     point,
-    spokenValues: point
-      ? `${describeSweepPoint(point, range)}, ${joinFormattedValue(formatImpedance(point))}`
-      : 'No sweep yet',
+    spokenValues: point ? describeSweepPoint(point, range) : 'No sweep yet',
     selectIndex,
     stepIndex: direction => selectIndex(index + direction),
   };
