@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/appTest';
-import { chooseMenuAction } from '../support/editorActions';
+import { chooseMenuAction, getRow } from '../support/editorActions';
 import { confirmImport, dropFile, getValueRow, pickImportFile } from '../support/importActions';
 import { createMaaText, YAGI_MAA_TEXT } from '../support/maaFiles';
 import { getField, getVisibleText, readMetric, tapButton } from '../support/pageActions';
@@ -75,4 +75,14 @@ test('a file opened while a sheet is showing becomes a second project', async ({
   await tapButton(page, 'Back');
   await expect(getProjectRow(page, '2 m portable Yagi')).toBeVisible();
   await expect(getProjectRow(page, 'Test antenna')).toBeVisible();
+});
+
+test('a file opened above an editor with invalid text can be confirmed', async ({ page }) => {
+  await dropFile(page, 'dipole.maa', createMaaText());
+  await confirmImport(page);
+  await getRow(page, 'Wire 1').tap();
+  await getField(page, 'X1').fill('1..');
+  await dropFile(page, 'yagi.maa', YAGI_MAA_TEXT);
+  await confirmImport(page);
+  await expect(getRow(page, 'Wire 3')).toBeVisible();
 });

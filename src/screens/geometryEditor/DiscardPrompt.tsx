@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useEditor, useEditorNavigation } from './editorContext';
@@ -8,7 +8,9 @@ export const DiscardPrompt = observer(function DiscardPrompt() {
   const { inputGuard, resetForms } = useEditor();
   const navigation = useEditorNavigation();
   const { hasInvalidInput, invalidLabels, pendingAction } = inputGuard;
-  usePreventRemove(hasInvalidInput, ({ data }) =>
+  // An import that was confirmed above this screen has already replaced the open project.
+  const isFocused = useIsFocused();
+  usePreventRemove(hasInvalidInput && isFocused, ({ data }) =>
     inputGuard.guardAction(() => navigation.dispatch(data.action)),
   );
 

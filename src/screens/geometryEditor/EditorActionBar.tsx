@@ -4,23 +4,16 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Touchable } from '../../components/controls/Touchable';
 import { useIsEditing } from '../../components/fields/activeField';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { StaleBanner } from '../../components/layout/StaleBanner';
-import { Icon } from '../../components/theme/Icon';
-import { HEIGHTS, RADII } from '../../components/theme/metrics';
-import { createStylesHook } from '../../components/theme/theme';
 import type { ItemType } from '../../services/model/geometryItem';
 import { useStores } from '../../services/stores/storesContext';
 import { getIssueText } from '../common/modelIssueText';
 import { SaveFailureAlert } from '../common/SaveFailureAlert';
 import { IssueAlert, NoticeAlert } from './editorAlerts';
 import { useEditor, useEditorNavigation } from './editorContext';
-import { useIsNarrow } from './useIsNarrow';
-
-/** In a narrower window, stale results open from the menu only. */
-const MIN_WIDTH_FOR_RESULTS_BESIDE_RECALCULATE = 340;
+import { ResultsLink } from './ResultsLink';
 
 /** Hidden behind the keypad, where it would take the fields' room and hash the model on every key. */
 export function EditorActionBar(): ReactElement | null {
@@ -32,9 +25,7 @@ const Actions = observer(function Actions() {
   const editor = useEditor();
   const navigation = useEditorNavigation();
   const { project, issues } = editor.modelStore;
-  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_RESULTS_BESIDE_RECALCULATE);
-  const hasResultsButton =
-    openProjectStore.result !== null && !(isNarrow && openProjectStore.isStale);
+  const { result, isStale, lastEditDescription } = openProjectStore;
   const segmentLimitIssue = issues.find(({ issue }) => issue.code === 'tooManySegments');
   const isDisabled = segmentLimitIssue !== undefined || editor.inputGuard.hasInvalidInput;
 
@@ -57,39 +48,26 @@ const Actions = observer(function Actions() {
       {segmentLimitIssue && <IssueAlert issue={segmentLimitIssue} />}
     </>
   );
-  const secondaryButtons = (
-    <>
-      {editor.tab !== 'environment' && (
-        <AddButton
-          type={project.geometry.wires.length === 0 ? 'wire' : editor.tab}
-          isCompact={hasResultsButton}
-        />
-      )}
-      {hasResultsButton && (
-        <Button
-          title="Results"
-          variant="secondary"
-          onPress={() => navigation.navigate('AnalysisResults')}
-        />
-      )}
-    </>
+  const addButton = editor.tab !== 'environment' && (
+    <AddButton type={project.geometry.wires.length === 0 ? 'wire' : editor.tab} />
   );
 
-  if (openProjectStore.isStale) {
+  if (isStale) {
     return (
       <StaleBanner
         alerts={alerts}
-        description={openProjectStore.lastEditDescription}
+        description={lastEditDescription}
         isDisabled={isDisabled}
         onRecalculate={handleCalculate}
       >
-        {secondaryButtons}
+        {addButton || undefined}
       </StaleBanner>
     );
   }
   return (
     <ActionBar alerts={alerts} hasDivider>
-      {secondaryButtons}
+      {result && <ResultsLink result={result} />}
+      {addButton}
       <Button
         title="Calculate"
         icon={Play}
@@ -101,27 +79,9 @@ const Actions = observer(function Actions() {
   );
 });
 
-/** The compact form leaves room for a third button. */
-function AddButton({ type, isCompact }: { type: ItemType; isCompact: boolean }): ReactElement {
-  const styles = useStyles();
+function AddButton({ type }: { type: ItemType }): ReactElement {
   const { addItem } = useEditor();
-  const title = `Add ${type}`;
-  if (!isCompact)
-    return <Button title={title} icon={Plus} variant="secondary" onPress={() => addItem(type)} />;
   return (
-    <Touchable aria-label={title} onPress={() => addItem(type)} style={styles.compactButton}>
-      <Icon icon={Plus} size={22} />
-    </Touchable>
+    <Button title={`Add ${type}`} icon={Plus} variant="secondary" onPress={() => addItem(type)} />
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  compactButton: {
-    width: HEIGHTS.field,
-    height: HEIGHTS.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.button,
-    backgroundColor: colors.controlBackground,
-  },
-}));

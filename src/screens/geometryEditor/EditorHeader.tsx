@@ -14,7 +14,7 @@ import { RenameSheet } from '../common/RenameSheet';
 import { ExportSheet } from '../export/ExportSheet';
 import { useEditor, useEditorNavigation, useGuardedAction } from './editorContext';
 import { EditorMenu, TransformMenu, type HeaderSheet } from './EditorMenu';
-import { useIsNarrow } from './useIsNarrow';
+import { useHasRegularWidth } from './useHasRegularWidth';
 
 export const EditorHeader = observer(function EditorHeader() {
   const { openProjectStore } = useStores();
@@ -25,9 +25,9 @@ export const EditorHeader = observer(function EditorHeader() {
   const closeSheet = (): void => setSheet(null);
   const { project, validation } = editor.modelStore;
   const isOverLimit = validation.segmentCount > MAX_SEGMENT_COUNT;
-  const segmentText = useIsNarrow()
-    ? formatCount(validation.segmentCount, 'segment')
-    : `${validation.segmentCount} of ${MAX_SEGMENT_COUNT} segments`;
+  const segmentText = useHasRegularWidth()
+    ? `${validation.segmentCount} of ${MAX_SEGMENT_COUNT} segments`
+    : formatCount(validation.segmentCount, 'segment').replace(' ', '\u00a0');
 
   const subtitle = (
     <>

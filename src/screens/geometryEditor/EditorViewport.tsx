@@ -2,11 +2,13 @@ import { observer } from 'mobx-react-lite';
 import { useIsEditing } from '../../components/fields/activeField';
 import { WireView } from '../../components/geometry/WireView';
 import { Viewport } from '../../components/layout/Viewport';
+import { useIsLargeText } from '../../components/theme/useIsLargeText';
 import { AxesGuide } from './AxesGuide';
 import { useEditor } from './editorContext';
 
 const FULL_HEIGHT = 300;
 const HEIGHT_ABOVE_LONG_FORM = 216;
+const LARGE_TEXT_HEIGHT_FACTOR = 0.7;
 
 export const EditorViewport = observer(function EditorViewport() {
   const editor = useEditor();
@@ -16,8 +18,9 @@ export const EditorViewport = observer(function EditorViewport() {
   const isAboveEnvironment = panel === 'tabs' && tab === 'environment';
   const isAboveLongForm = panel === 'item' || isAboveEnvironment;
   const allowsSelection = previewModel === null && !isAboveEnvironment;
+  const heightFactor = useIsLargeText() ? LARGE_TEXT_HEIGHT_FACTOR : 1;
   return (
-    <Viewport height={isAboveLongForm ? HEIGHT_ABOVE_LONG_FORM : FULL_HEIGHT}>
+    <Viewport height={heightFactor * (isAboveLongForm ? HEIGHT_ABOVE_LONG_FORM : FULL_HEIGHT)}>
       {project.geometry.wires.length === 0 ? (
         <AxesGuide />
       ) : (

@@ -1,15 +1,17 @@
 import { autorun } from 'mobx';
-import { buildHelixRows, buildModel } from '../../../test/support/editorModels';
+import { buildHelixRows, buildModel, buildSource } from '../../../test/support/editorModels';
 import { createDipoleDraft, launchStores } from '../../../test/support/testStores';
-import { replaceWire } from '../model/edits/itemEdits';
+import { replaceWire, updateEnvironment } from '../model/edits/itemEdits';
 import { EditorStore } from './EditorStore';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function openHelix(wireCount) {
+async function openHelix(wireCount, options) {
   const { openProjectStore } = await launchStores();
-  await openProjectStore.createProject(createDipoleDraft(buildModel(buildHelixRows(wireCount))));
+  await openProjectStore.createProject(
+    createDipoleDraft(buildModel(buildHelixRows(wireCount), options)),
+  );
   return new EditorStore(openProjectStore);
 }
 
@@ -40,4 +42,27 @@ test('undoing the addition of a wire closes its form', async () => {
   editor.addItem('wire');
   editor.undoEdit();
   expect(editor.panel).toBe('tabs');
+});
+
+test('a later keystroke withdraws the offer to undo a command', async () => {
+  const editor = await openHelix(2);
+  editor.deleteItem({ type: 'wire', index: 1 });
+  editor.modelStore.applyFieldEdit('Edited', model =>
+    updateEnvironment(model, { frequencyMHz: 7 }),
+  );
+  expect(editor.notice).toBeNull();
+});
+
+test('a command that changes nothing does not offer to undo the edit before it', async () => {
+  const editor = await openHelix(1);
+  editor.addItem('wire');
+  editor.applyCommand('The antenna was moved', model => model);
+  expect(editor.notice).toBeNull();
+});
+
+test('a source that replaces a deleted one goes on the same wire', async () => {
+  const editor = await openHelix(3, { sources: [buildSource(2)] });
+  editor.deleteItem({ type: 'source', index: 0 });
+  editor.addItem('source');
+  expect(editor.modelStore.project.geometry.sources).toEqual([buildSource(2)]);
 });

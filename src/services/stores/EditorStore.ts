@@ -33,21 +33,21 @@ export class EditorStore {
   readonly modelStore: EditorModelStore;
   readonly inputGuard = new InputGuardStore();
   tab: EditorTab = 'wire';
-  notice: Notice | null = null;
   /** The end whose coordinate has the focus. */
   activeEnd: 1 | 2 | null = null;
   /** The result of a transform that has not been applied yet. */
   previewModel: Model | null = null;
   /** Increases when the model changes other than through a field, so that forms start afresh. */
   formRevision = 0;
+  private latestNotice: Notice | null = null;
   private requestedPanel: EditorPanel = 'tabs';
   private requestedItem: GeometryItem | null = null;
 
   constructor(private readonly openProjectStore: OpenProjectStore) {
     this.modelStore = new EditorModelStore(openProjectStore);
-    makeAutoObservable<this, 'requestedItem'>(
+    makeAutoObservable<this, 'latestNotice' | 'requestedItem'>(
       this,
-      { notice: observableRef, previewModel: observableRef, requestedItem: observableRef },
+      { latestNotice: observableRef, previewModel: observableRef, requestedItem: observableRef },
       { autoBind: true },
     );
   }
@@ -62,6 +62,13 @@ export class EditorStore {
     return this.requestedPanel === 'item' && !this.selectedItem ? 'tabs' : this.requestedPanel;
   }
 
+  /** A notice with Undo lasts only while Undo would revert the edit that it describes. */
+  get notice(): Notice | null {
+    const notice = this.latestNotice;
+    const isSuperseded = notice?.text !== this.openProjectStore.lastEditDescription;
+    return notice?.hasUndo && isSuperseded ? null : notice;
+  }
+
   private get geometry(): Geometry {
     return this.modelStore.project.geometry;
   }
@@ -69,7 +76,7 @@ export class EditorStore {
   showPanel(panel: EditorPanel): void {
     this.modelStore.endFieldEdit();
     this.requestedPanel = panel;
-    this.notice = null;
+    this.latestNotice = null;
     this.activeEnd = null;
   }
 
@@ -115,7 +122,7 @@ export class EditorStore {
     if (isAllowed) this.modelStore.applyEdit(description, () => model);
     this.resetForms();
     const text = isAllowed ? description : `An antenna can have at most ${MAX_WIRE_COUNT} wires`;
-    this.notice = { text, hasUndo: isAllowed };
+    this.latestNotice = { text, hasUndo: isAllowed };
     return isAllowed;
   }
 
@@ -139,8 +146,10 @@ export class EditorStore {
     );
   }
 
+  /** A deleted source leaves its wire selected, so that the next source goes on that wire. */
   deleteItem(item: GeometryItem): void {
-    this.requestedItem = null;
+    const source = item.type === 'source' ? this.geometry.sources[item.index] : undefined;
+    this.requestedItem = source ? { type: 'wire', index: source.wireIndex } : null;
     this.showTab(item.type);
     this.applyCommand(describeDeletion(this.geometry, item), model => deleteItem(model, item));
   }
@@ -163,7 +172,7 @@ export class EditorStore {
   }
 
   showNotice(text: string | null): void {
-    this.notice = text === null ? null : { text, hasUndo: false };
+    this.latestNotice = text === null ? null : { text, hasUndo: false };
   }
 
   setActiveEnd(end: 1 | 2 | null): void {

@@ -22,7 +22,7 @@ const DISC_RADII = [0.58, 0.74, 0.88, 1];
 const MIN_HEIGHT_LINE_LENGTH = 16;
 const MIN_LABELED_HALF_LENGTH = 36;
 const LABEL_OFFSET = 10;
-const CALLOUT_CLEARANCE = { x: 110, y: 26 };
+const CALLOUT_CLEARANCE = { x: 130, y: 28 };
 const BREAK_HALF_GAP = 2.5;
 
 function createGridCoordinates({ center, radiusM }: SceneGround, discRadius: number): Float64Array {
@@ -94,16 +94,22 @@ export function HeightLinePath({ projection, line }: HeightLineProps): ReactElem
   );
 }
 
-function isNearCallout(point: ScreenPoint, callout: ScreenPoint | null): boolean {
+/** Moves the label below the selection's callout. null when that would take it past maxY. */
+function avoidCallout(
+  point: ScreenPoint,
+  callout: ScreenPoint | null,
+  maxY: number,
+): ScreenPoint | null {
   'worklet';
-  if (callout === null) return false;
-  return (
+  const isCovered =
+    callout !== null &&
     Math.abs(point.x - callout.x) < CALLOUT_CLEARANCE.x &&
-    Math.abs(point.y - callout.y) < CALLOUT_CLEARANCE.y
-  );
+    Math.abs(point.y - callout.y) < CALLOUT_CLEARANCE.y;
+  if (!isCovered) return point;
+  const y = callout.y + CALLOUT_CLEARANCE.y;
+  return y <= maxY ? { x: point.x, y } : null;
 }
 
-/** Hidden where the selection's callout would cover it. */
 export function HeightLabel({
   projection,
   line,
@@ -117,7 +123,7 @@ export function HeightLabel({
     // Beside the middle of a short line, the label would cover the antenna.
     const isShort = bottom.y - middle.y < MIN_LABELED_HALF_LENGTH;
     const point = { x: middle.x + LABEL_OFFSET, y: isShort ? bottom.y : middle.y };
-    return isNearCallout(point, calloutPosition.get()) ? null : point;
+    return avoidCallout(point, calloutPosition.get(), bottom.y + LABEL_OFFSET);
   });
   return (
     <FloatingLabel position={position} isLeftAligned color="text" backgroundColor="surface">

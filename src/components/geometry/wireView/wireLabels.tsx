@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
+import { findElements } from '../../../services/model/connectivity';
 import {
   projectPoint,
   type Projection,
@@ -7,7 +8,7 @@ import {
 } from '../../../services/model/projection';
 import type { Geometry, WireEndpoints } from '../../../services/model/types';
 import type { Vector3 } from '../../../services/model/vector';
-import { getPointOnWire } from '../../../services/model/wireGeometry';
+import { getEnd1, getEnd2, getPointOnWire } from '../../../services/model/wireGeometry';
 import { createStylesHook } from '../../theme/theme';
 import { FloatingLabel } from '../FloatingLabel';
 import type { ProjectedProps } from '../projectedShapes';
@@ -44,6 +45,12 @@ export function measureProjectedWire(
   return { length, normal: isCenterAbove ? { x: -up.x, y: -up.y } : up };
 }
 
+/** The point beyond `end` by `fraction` of the line's length. */
+function extrapolateLine(start: ScreenPoint, end: ScreenPoint, fraction: number): ScreenPoint {
+  'worklet';
+  return { x: end.x + (end.x - start.x) * fraction, y: end.y + (end.y - start.y) * fraction };
+}
+
 interface WireNumbersProps extends ProjectedProps {
   geometry: Geometry;
   /** Each number goes on the side of its wire that faces away from this point. */
@@ -58,8 +65,21 @@ export function WireNumbers({
 }: WireNumbersProps): (ReactElement | null)[] {
   const { wires, sources, loads } = geometry;
   if (wires.length > MAX_NUMBERED_WIRE_COUNT) return [];
+  const isolatedIndices = findElements(wires)
+    .filter(indices => indices.length === 1)
+    .flat();
   return wires.map((wire, wireIndex) => {
     if (wireIndex === omittedWireIndex) return null;
+    if (isolatedIndices.includes(wireIndex)) {
+      return (
+        <TipNumber
+          key={wireIndex}
+          projection={props.projection}
+          wire={wire}
+          number={wireIndex + 1}
+        />
+      );
+    }
     const hasMarker = [...sources, ...loads].some(position => position.wireIndex === wireIndex);
     const anchor = getPointOnWire(wire, hasMarker ? 72 : 56);
     return (
@@ -68,11 +88,28 @@ export function WireNumbers({
   });
 }
 
-interface WireNumberProps extends ProjectedProps {
+interface TipNumberProps extends ProjectedProps {
   wire: WireEndpoints;
+  number: number;
+}
+
+/** Beyond end 2, because a number between two parallel elements could belong to either. */
+function TipNumber({ projection, wire, number }: TipNumberProps): ReactElement {
+  const [end1, end2] = [getEnd1(wire), getEnd2(wire)];
+  const position = useDerivedValue(() => {
+    const start = projectPoint(projection.get(), end1);
+    const tip = projectPoint(projection.get(), end2);
+    const length = Math.hypot(tip.x - start.x, tip.y - start.y);
+    return length < MIN_NUMBERED_LENGTH
+      ? null
+      : extrapolateLine(start, tip, NUMBER_OFFSET / length);
+  });
+  return <FloatingLabel position={position}>{number}</FloatingLabel>;
+}
+
+interface WireNumberProps extends TipNumberProps {
   anchor: Vector3;
   center: Vector3;
-  number: number;
 }
 
 function WireNumber({ projection, wire, anchor, center, number }: WireNumberProps): ReactElement {
@@ -111,10 +148,7 @@ export function EndBadge({
     // The badges of a short wire move apart until they no longer overlap.
     const offset = clearsEnd ? MARKER_CLEARANCE : Math.max((MIN_BADGE_SPACING - length) / 2, 0);
     if (length < MIN_DIRECTED_LENGTH) return { x: x + (end === 1 ? -offset : offset), y };
-    return {
-      x: x + ((x - opposite.x) * offset) / length,
-      y: y + ((y - opposite.y) * offset) / length,
-    };
+    return extrapolateLine(opposite, { x, y }, offset / length);
   });
   return (
     <FloatingLabel

@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { Columns } from '../../../components/layout/Columns';
 import { useUnits } from '../../../components/theme/units';
 import { computeBounds } from '../../../services/model/bounds';
@@ -9,6 +8,7 @@ import { formatQuantity, type Quantity } from '../../../services/units/quantity'
 import { useEditor, useGuardedAction } from '../editorContext';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
+import { LabeledChips } from '../LabeledChips';
 import { GroundPicker } from './GroundPicker';
 import { useEnvironmentForm } from './useEnvironmentForm';
 
@@ -62,7 +62,7 @@ const SoilFields = observer(function SoilFields() {
   );
   return (
     <>
-      <ChipGroup
+      <LabeledChips
         label="Soil"
         options={SOIL_OPTIONS}
         value={preset?.soil}

@@ -6,7 +6,7 @@ import { getWireLengthM } from '../../../services/model/wireGeometry';
 import { useEditor } from '../editorContext';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
-import { useIsNarrow } from '../useIsNarrow';
+import { useHasRegularWidth } from '../useHasRegularWidth';
 import type { PlacementProps } from './wireFieldProps';
 
 type CoordinateName = keyof WireEndpoints;
@@ -38,7 +38,7 @@ export function CoordinateFields({ wire, frequencyMHz, onMove }: PlacementProps)
       name => quantity.formatValue(wire[name]).number.length > MAX_COMPACT_TEXT_LENGTH,
     ),
   );
-  const needsWideFields = useIsNarrow() || hasLongValue;
+  const needsWideFields = !useHasRegularWidth() || hasLongValue;
   const wireAtFocus = useRef(wire);
   const [rejection, setRejection] = useState<Rejection | null>(null);
   const endpoints = rejection?.endpoints ?? wire;

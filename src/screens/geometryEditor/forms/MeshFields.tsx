@@ -12,7 +12,8 @@ import { AUTOMATIC_SEGMENTATION } from '../../../services/model/defaults';
 import { QUANTITIES } from '../../../services/units/quantities';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
-import { useIsNarrow } from '../useIsNarrow';
+import { getRadiusQuantity } from '../radiusQuantity';
+import { useHasRegularWidth } from '../useHasRegularWidth';
 import type { WireChangeProps } from './wireFieldProps';
 
 interface MeshFieldsProps extends WireChangeProps {
@@ -29,7 +30,7 @@ export function MeshFields({
   onShowTubing,
 }: MeshFieldsProps): ReactElement {
   const units = useUnits();
-  const hasThirdColumn = !useIsNarrow();
+  const hasThirdColumn = useHasRegularWidth();
   const segmentCount = wire.segments > 0 ? wire.segments : solvedSegmentCount || 1;
   const stateAtFocus = useRef({ segmentCount, segments: wire.segments });
 
@@ -63,7 +64,7 @@ export function MeshFields({
         ) : (
           <EditorField
             label="Radius"
-            quantity={units.thickness}
+            quantity={getRadiusQuantity(units)}
             range={FIELD_RANGES.radius}
             value={wire.radiusMm}
             hint={isInsulator(wire) ? 'An insulator' : null}

@@ -9,7 +9,7 @@ import { QUANTITIES } from '../../../services/units/quantities';
 import { useEditor } from '../editorContext';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
-import { useIsNarrow } from '../useIsNarrow';
+import { useHasRegularWidth } from '../useHasRegularWidth';
 import { POSITION_OPTIONS } from './positionOptions';
 import type { ItemEdits } from './useItemEdits';
 
@@ -37,7 +37,7 @@ export const PositionFields = observer(function PositionFields({
   const [typedDistanceM, setTypedDistanceM] = useState(NaN);
   const isTypedDistance = convertToPct(typedDistanceM) === positionPct;
 
-  const isNarrow = useIsNarrow();
+  const hasThirdColumn = useHasRegularWidth();
 
   const distanceField = lengthM > 0 && (
     <EditorField
@@ -72,9 +72,9 @@ export const PositionFields = observer(function PositionFields({
           value={positionPct}
           onChangeValue={value => onKeystroke({ positionPct: value })}
         />
-        {!isNarrow && distanceField}
+        {hasThirdColumn && distanceField}
       </Columns>
-      {isNarrow && distanceField}
+      {!hasThirdColumn && distanceField}
       <ChipGroup
         label="Position"
         options={POSITION_OPTIONS}

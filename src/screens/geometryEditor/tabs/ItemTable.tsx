@@ -13,7 +13,7 @@ import type { LocatedIssue } from '../../../services/model/issueLookup';
 import { useEditor } from '../editorContext';
 import { RowIssue } from './RowIssue';
 import { createColumns } from './tableColumns';
-import { HeaderRow, ItemRow } from './tableRows';
+import { HeaderRow, ItemRow, TableFontLimit } from './tableRows';
 import { useListStart } from './useListStart';
 
 /** Later ones appear as these are fixed. */
@@ -54,7 +54,7 @@ export const ItemTable = observer(function ItemTable({ type }: { type: ItemType 
   }
 
   return (
-    <>
+    <TableFontLimit>
       <HeaderRow columns={columns} />
       <FlashList<object>
         key={listStart.revision}
@@ -68,7 +68,7 @@ export const ItemTable = observer(function ItemTable({ type }: { type: ItemType 
         initialScrollIndex={listStart.index}
         initialScrollIndexParams={{ viewOffset: listStart.index > 0 ? -HEIGHTS.wireRow : 0 }}
       />
-    </>
+    </TableFontLimit>
   );
 });
 

@@ -4,6 +4,7 @@ import type { Option } from '../../../components/controls/option';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { useIsEditing } from '../../../components/fields/activeField';
 import { ContentPanel } from '../../../components/layout/ContentPanel';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../../components/theme/fontScale';
 import { CONTROL_GAP, SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { listItems } from '../../../services/model/geometryItem';
 import type { EditorTab } from '../../../services/stores/EditorStore';
@@ -33,7 +34,9 @@ export const TabsPanel = observer(function TabsPanel() {
           value={editor.tab}
           onChange={tab => runGuarded(() => editor.showTab(tab))}
         />
-        {!isKeypadOpen && <IssueSummary />}
+        <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+          {!isKeypadOpen && <IssueSummary />}
+        </MaxFontScaleContext>
       </View>
       <TabContent />
     </ContentPanel>

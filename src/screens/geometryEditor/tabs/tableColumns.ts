@@ -3,6 +3,7 @@ import type { Model, Wire, WirePosition } from '../../../services/model/types';
 import { QUANTITIES, type Units } from '../../../services/units/quantities';
 import type { Quantity } from '../../../services/units/quantity';
 import { formatLoadValues, getLoadName } from '../loadText';
+import { getRadiusQuantity } from '../radiusQuantity';
 
 export interface TableCell {
   /** One value for each of the column's names. */
@@ -28,10 +29,9 @@ function createNumberColumn(
   quantity: Quantity,
   getValue: (index: number) => number,
 ): TableColumn {
-  const { unit } = quantity.formatValue(0);
   return {
     names: [name],
-    unit,
+    unit: quantity.unit,
     flex: 1,
     getCell: index => ({ values: formatNumbers(quantity, getValue(index)) }),
   };
@@ -48,9 +48,10 @@ function createWireColumns(
   units: Units,
 ): TableColumn[] {
   const coordinate = units.getCoordinateQuantity(environment.frequencyMHz);
+  const radius = getRadiusQuantity(units);
   const coordinateColumns = (['x', 'y', 'z'] as const).map((axis): TableColumn => ({
     names: [`${axis.toUpperCase()}1`, `${axis.toUpperCase()}2`],
-    unit: coordinate.formatValue(0).unit,
+    unit: coordinate.unit,
     flex: 1,
     getCell: index => ({
       values: formatNumbers(coordinate, wires[index][`${axis}1`], wires[index][`${axis}2`]),
@@ -60,10 +61,10 @@ function createWireColumns(
     ...coordinateColumns,
     {
       names: ['Radius'],
-      unit: units.thickness.formatValue(0).unit,
-      flex: 0.88,
+      unit: radius.unit,
+      flex: 0.94,
       getCell: index => ({
-        values: formatNumbers(units.thickness, wires[index].radiusMm),
+        values: formatNumbers(radius, wires[index].radiusMm),
         note: getRadiusNote(wires[index]),
       }),
     },

@@ -1,26 +1,28 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/theme/AppText';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../../components/theme/fontScale';
 import { HEIGHTS, RADII, SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { createStylesHook } from '../../../components/theme/theme';
+import { useIsLargeText } from '../../../components/theme/useIsLargeText';
 import { getItemName, type GeometryItem } from '../../../services/model/geometryItem';
-import { useIsNarrow } from '../useIsNarrow';
 import { describeRow, type TableCell, type TableColumn } from './tableColumns';
 
+// Window widths in pt, at font scale 1, in which the columns fit.
 const MIN_WIDTH_FOR_BODY_TEXT = 355;
-const MIN_WIDTH_FOR_COLUMNS = 310;
+const MIN_WIDTH_FOR_CAPTION_TEXT = 320;
 
-/** With large text the columns no longer fit, and each row becomes a sentence that wraps. */
-function useTableLayout(): 'regular' | 'narrow' | 'sentence' {
-  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_BODY_TEXT);
-  if (useIsNarrow(MIN_WIDTH_FOR_COLUMNS)) return 'sentence';
-  return isNarrow ? 'narrow' : 'regular';
+/** Columns grow as far as they fit. With large text each row is a sentence that wraps instead. */
+export function TableFontLimit({ children }: { children: ReactNode }): ReactElement {
+  const fittingScale = Math.max(useWindowDimensions().width / MIN_WIDTH_FOR_CAPTION_TEXT, 1);
+  const maxFontScale = useIsLargeText() ? Math.max(fittingScale, LIMITED_FONT_SCALE) : fittingScale;
+  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
 }
 
 export function HeaderRow({ columns }: { columns: TableColumn[] }): ReactElement | null {
   const styles = useStyles();
-  if (useTableLayout() === 'sentence') return null;
+  if (useIsLargeText()) return null;
   return (
     <View aria-hidden style={[styles.row, styles.headerRow]}>
       <AppText variant="label" color="textSecondary" align="center" style={styles.number}>
@@ -55,7 +57,7 @@ interface ItemRowProps {
 
 export function ItemRow({ item, columns, isSelected, onPress }: ItemRowProps): ReactElement {
   const styles = useStyles();
-  const layout = useTableLayout();
+  const isSentence = useIsLargeText();
   const cells = columns.map(column => column.getCell(item.index));
   const description = describeRow(columns, cells);
   const rowNumber = item.index + 1;
@@ -77,12 +79,10 @@ export function ItemRow({ item, columns, isSelected, onPress }: ItemRowProps): R
           {rowNumber}
         </AppText>
       </View>
-      {layout === 'sentence' ? (
+      {isSentence ? (
         <AppText style={styles.sentence}>{description}</AppText>
       ) : (
-        cells.map((cell, index) => (
-          <Cell key={index} {...cell} flex={columns[index].flex} isNarrow={layout === 'narrow'} />
-        ))
+        cells.map((cell, index) => <Cell key={index} {...cell} flex={columns[index].flex} />)
       )}
     </Touchable>
   );
@@ -91,12 +91,9 @@ export function ItemRow({ item, columns, isSelected, onPress }: ItemRowProps): R
 /** A value with more characters needs the smaller text. */
 const MAX_BODY_TEXT_LENGTH = 7;
 
-function Cell({
-  values,
-  note,
-  flex,
-  isNarrow,
-}: TableCell & { flex: number; isNarrow: boolean }): ReactElement {
+function Cell({ values, note, flex }: TableCell & { flex: number }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_BODY_TEXT;
   const isLong = values.length > 1 && values.some(value => value.length > MAX_BODY_TEXT_LENGTH);
   return (
     <View style={{ flex }}>

@@ -12,7 +12,7 @@ import { getAmateurBands } from '../../../services/rf/bands';
 import { useStores } from '../../../services/stores/storesContext';
 import { QUANTITIES } from '../../../services/units/quantities';
 import { formatQuantity } from '../../../services/units/quantity';
-import { FREQUENCY_RANGE, isInRange } from '../../../services/units/valueRange';
+import { FREQUENCY_RANGE } from '../../../services/units/valueRange';
 import { EditorField } from '../EditorField';
 import { TransformSheet } from './TransformSheet';
 
@@ -49,18 +49,12 @@ export function RescaleForm({ model }: { model: Model }): ReactElement {
   const currentMHz = model.environment.frequencyMHz;
   const [frequencyMHz, setFrequencyMHz] = useState(currentMHz);
   const [options, setOptions] = useState({ scalesRadii: true, scalesHeight: true });
-  // An imported model can have a frequency of 0, which gives no ratio.
-  const hasFrequency = isInRange(currentMHz, FREQUENCY_RANGE);
   return (
     <TransformSheet
       title="Rescale to a frequency"
       description={`The antenna was rescaled to ${formatQuantity(QUANTITIES.frequency, frequencyMHz)}`}
-      result={hasFrequency ? rescaleModel(model, frequencyMHz, options) : model}
-      note={
-        hasFrequency
-          ? 'Coils, capacitors and tubing steps are scaled too. If you keep the thickness or the height, calculate and tune again before you cut.'
-          : 'First set the present frequency under Environment.'
-      }
+      result={rescaleModel(model, frequencyMHz, options)}
+      note="Coils, capacitors and tubing steps are scaled too. If you keep the thickness or the height, calculate and tune again before you cut."
     >
       <EditorField
         label="New frequency"
