@@ -94,6 +94,27 @@ test('a monopole’s elevation beamwidth ends at the ground, so it is half of 78
   expect(Math.abs(elevationBeamwidthDeg - 39)).toBeLessThan(1);
 });
 
+test('an antenna more than 2 λ high has a sphere with rows 1° apart', () => {
+  const model = changeEnvironment(DIPOLE, { groundType: 'real', groundHeightM: 5.8 });
+  expect(runAnalysis(model, 'sphere').sphere.total).toHaveLength(91 * 72);
+});
+
+test('turning a dipole that fires at the zenith does not change its elevation beamwidth', () => {
+  const [alongY, alongX] = [buildDipoleRow(0.48), [-0.24, 0, 0, 0.24, 0, 0]].map(row =>
+    runAnalysis(buildIdealModel([row], { groundType: 'perfect', groundHeightM: 0.1 }), 'cuts'),
+  );
+  expect(alongX.elevationBeamwidthDeg).toBeCloseTo(alongY.elevationBeamwidthDeg);
+});
+
+test('a pattern below MIN_GAIN_DBI keeps its shape', () => {
+  const model = changeEnvironment(importReferenceModel('small-loop-copper'), {
+    frequencyMHz: 0.01,
+  });
+  const { gainDbi, patternAz } = runAnalysis(model, 'cuts');
+  expect(gainDbi).toBeLessThan(MIN_GAIN_DBI);
+  expect(Math.min(...patternAz)).toBeLessThan(gainDbi - 40);
+});
+
 describe('front/rear', () => {
   const moxon = importReferenceModel('moxon-20m');
 

@@ -95,6 +95,7 @@ function addSommerfeldRow(
   halfLengthsM: number[],
   table: SommerfeldTable,
   wavenumber: number,
+  pollCancellation: () => void,
 ): void {
   const test = segments[testIndex];
   const testScale = COUPLING_SCALE_OHM * wavenumber * halfLengthsM[testIndex];
@@ -114,6 +115,8 @@ function addSommerfeldRow(
     const scale = testScale * halfLengthsM[sourceIndex];
     mean.re = mean.im = 0;
     if (isFar) table.addCoupling(mean, 1, test, source, dx, dy, heightSumM);
+    // At the hub of a radial system, one row has hundreds of these slow pairs.
+    if (addHalfCoupling === addIntegratedCoupling) pollCancellation();
     for (let testSide = -1; testSide <= 1; testSide += 2) {
       const { re, im } = testSide < 0 ? startHalf : endHalf;
       for (let sourceSide = -1, half = 2 * sourceIndex; sourceSide <= 1; sourceSide += 2, half++) {
@@ -142,5 +145,6 @@ export function createSommerfeldTerm(
   if (wavenumber * extent.minHeightSumM >= MAX_DISTANCE_RAD) return () => {};
   const table = new SommerfeldTable(wavenumber, permittivity, extent, onProgress);
   const halfLengthsM = computeHalfLengthsM(segments, 'galerkin', wavenumber);
-  return row => addSommerfeldRow(row, segments, halfLengthsM, table, wavenumber);
+  return row =>
+    addSommerfeldRow(row, segments, halfLengthsM, table, wavenumber, () => onProgress(1));
 }

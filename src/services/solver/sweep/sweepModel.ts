@@ -23,10 +23,10 @@ import { PeakTracker } from './peakTracker';
 const POINTS_PER_PUBLICATION = 8;
 
 /* Typical counts, which only pace the progress. */
-const BASE_SOLVE_COUNT = 8;
-const SOLVES_PER_RAD = 3;
-const MIN_REMAINING_SOLVE_COUNT = 3;
-const RAYS_PER_POINT = 60;
+const BASE_SOLVE_COUNT = 6;
+const SOLVES_PER_RAD = 2;
+const MIN_REMAINING_SOLVE_COUNT = 2;
+const RAYS_PER_POINT = 30;
 
 class Sweep implements SweepProblem {
   readonly voltages: ComplexVector;
@@ -121,7 +121,7 @@ class Sweep implements SweepProblem {
     const remainingCount = Math.max(
       expectedCount - solveCount,
       MIN_REMAINING_SOLVE_COUNT,
-      solveCount / 3,
+      solveCount / 4,
     );
     return Math.min(remainingCount, frequenciesMHz.length - solveCount);
   }
