@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Columns } from '../../../components/layout/Columns';
 import { useUnits } from '../../../components/theme/units';
+import { useIsLargeText } from '../../../components/theme/useIsLargeText';
 import type { WireEndpoints } from '../../../services/model/types';
 import { getWireLengthM } from '../../../services/model/wireGeometry';
+import { formatFieldValue } from '../../../services/units/quantity';
 import { useEditor } from '../editorContext';
 import { EditorField } from '../EditorField';
 import { FIELD_RANGES } from '../fieldRanges';
@@ -35,10 +37,11 @@ export function CoordinateFields({ wire, frequencyMHz, onMove }: PlacementProps)
   // Decided once, so that the fields do not move while the user types.
   const [hasLongValue] = useState(() =>
     ROWS_BY_END.flat().some(
-      name => quantity.formatValue(wire[name]).number.length > MAX_COMPACT_TEXT_LENGTH,
+      name => formatFieldValue(quantity, wire[name]).number.length > MAX_COMPACT_TEXT_LENGTH,
     ),
   );
   const needsWideFields = !useHasRegularWidth() || hasLongValue;
+  const isStacked = useIsLargeText();
   const wireAtFocus = useRef(wire);
   const [rejection, setRejection] = useState<Rejection | null>(null);
   const endpoints = rejection?.endpoints ?? wire;
@@ -78,7 +81,7 @@ export function CoordinateFields({ wire, frequencyMHz, onMove }: PlacementProps)
     );
   }
 
-  return (needsWideFields ? ROWS_BY_AXIS : ROWS_BY_END).map(names => (
+  return (needsWideFields && !isStacked ? ROWS_BY_AXIS : ROWS_BY_END).map(names => (
     <Columns key={names.join()}>{names.map(renderField)}</Columns>
   ));
 }

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/controls/Checkbox';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../../components/theme/fontScale';
 import { HEIGHTS, SCREEN_GUTTER } from '../../../components/theme/metrics';
 import { createStylesHook } from '../../../components/theme/theme';
 import { useUnits } from '../../../components/theme/units';
@@ -13,7 +14,7 @@ import type { LocatedIssue } from '../../../services/model/issueLookup';
 import { useEditor } from '../editorContext';
 import { RowIssue } from './RowIssue';
 import { createColumns } from './tableColumns';
-import { HeaderRow, ItemRow, TableFontLimit } from './tableRows';
+import { HeaderRow, ItemRow } from './tableRows';
 import { useListStart } from './useListStart';
 
 /** Later ones appear as these are fixed. */
@@ -54,7 +55,7 @@ export const ItemTable = observer(function ItemTable({ type }: { type: ItemType 
   }
 
   return (
-    <TableFontLimit>
+    <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
       <HeaderRow columns={columns} />
       <FlashList<object>
         key={listStart.revision}
@@ -68,7 +69,7 @@ export const ItemTable = observer(function ItemTable({ type }: { type: ItemType 
         initialScrollIndex={listStart.index}
         initialScrollIndexParams={{ viewOffset: listStart.index > 0 ? -HEIGHTS.wireRow : 0 }}
       />
-    </TableFontLimit>
+    </MaxFontScaleContext>
   );
 });
 

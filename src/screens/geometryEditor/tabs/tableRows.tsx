@@ -2,10 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/theme/AppText';
-import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../../components/theme/fontScale';
-import { HEIGHTS, RADII, SCREEN_GUTTER } from '../../../components/theme/metrics';
+import { MaxFontScaleContext } from '../../../components/theme/fontScale';
+import {
+  HEIGHTS,
+  MAX_CONTENT_WIDTH,
+  RADII,
+  SCREEN_GUTTER,
+} from '../../../components/theme/metrics';
 import { createStylesHook } from '../../../components/theme/theme';
-import { useIsLargeText } from '../../../components/theme/useIsLargeText';
 import { getItemName, type GeometryItem } from '../../../services/model/geometryItem';
 import { describeRow, type TableCell, type TableColumn } from './tableColumns';
 
@@ -13,32 +17,33 @@ import { describeRow, type TableCell, type TableColumn } from './tableColumns';
 const MIN_WIDTH_FOR_BODY_TEXT = 355;
 const MIN_WIDTH_FOR_CAPTION_TEXT = 320;
 
-/** Columns grow as far as they fit. With large text each row is a sentence that wraps instead. */
-export function TableFontLimit({ children }: { children: ReactNode }): ReactElement {
-  const fittingScale = Math.max(useWindowDimensions().width / MIN_WIDTH_FOR_CAPTION_TEXT, 1);
-  const maxFontScale = useIsLargeText() ? Math.max(fittingScale, LIMITED_FONT_SCALE) : fittingScale;
-  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
+/** Large text grows only as far as the columns fit. A row's form shows its values at full size. */
+function ColumnFontLimit({ children }: { children: ReactNode }): ReactElement {
+  const maxFontScale =
+    Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) / MIN_WIDTH_FOR_CAPTION_TEXT;
+  return <MaxFontScaleContext value={Math.max(maxFontScale, 1)}>{children}</MaxFontScaleContext>;
 }
 
-export function HeaderRow({ columns }: { columns: TableColumn[] }): ReactElement | null {
+export function HeaderRow({ columns }: { columns: TableColumn[] }): ReactElement {
   const styles = useStyles();
-  if (useIsLargeText()) return null;
   return (
     <View aria-hidden style={[styles.row, styles.headerRow]}>
-      <AppText variant="label" color="textSecondary" align="center" style={styles.number}>
-        #
-      </AppText>
-      {columns.map(column => (
-        <AppText
-          key={column.names[0]}
-          variant="label"
-          color="textSecondary"
-          align="right"
-          style={{ flex: column.flex }}
-        >
-          {getHeading(column)}
+      <ColumnFontLimit>
+        <AppText variant="label" color="textSecondary" align="center" style={styles.number}>
+          #
         </AppText>
-      ))}
+        {columns.map(column => (
+          <AppText
+            key={column.names[0]}
+            variant="label"
+            color="textSecondary"
+            align="right"
+            style={{ flex: column.flex }}
+          >
+            {getHeading(column)}
+          </AppText>
+        ))}
+      </ColumnFontLimit>
     </View>
   );
 }
@@ -57,33 +62,31 @@ interface ItemRowProps {
 
 export function ItemRow({ item, columns, isSelected, onPress }: ItemRowProps): ReactElement {
   const styles = useStyles();
-  const isSentence = useIsLargeText();
   const cells = columns.map(column => column.getCell(item.index));
-  const description = describeRow(columns, cells);
   const rowNumber = item.index + 1;
   return (
     <Touchable
-      aria-label={`${getItemName(item)}: ${description}`}
+      aria-label={`${getItemName(item)}: ${describeRow(columns, cells)}`}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.number, styles.badge, isSelected && styles.selectedBadge]}>
-        <AppText
-          variant={rowNumber < 100 ? 'label' : 'axis'}
-          weight="semiBold"
-          color={isSelected ? 'surface' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {rowNumber}
-        </AppText>
-      </View>
-      {isSentence ? (
-        <AppText style={styles.sentence}>{description}</AppText>
-      ) : (
-        cells.map((cell, index) => <Cell key={index} {...cell} flex={columns[index].flex} />)
-      )}
+      <ColumnFontLimit>
+        <View style={[styles.number, styles.badge, isSelected && styles.selectedBadge]}>
+          <AppText
+            variant={rowNumber < 100 ? 'label' : 'axis'}
+            weight="semiBold"
+            color={isSelected ? 'surface' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {rowNumber}
+          </AppText>
+        </View>
+        {cells.map((cell, index) => (
+          <Cell key={index} {...cell} flex={columns[index].flex} />
+        ))}
+      </ColumnFontLimit>
     </Touchable>
   );
 }
@@ -138,5 +141,4 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.controlBackground,
   },
   selectedBadge: { backgroundColor: colors.geometryAccent },
-  sentence: { flex: 1, marginLeft: 12 },
 }));
