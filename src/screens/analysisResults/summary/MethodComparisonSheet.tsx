@@ -1,32 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { InlineAlert } from '../../../components/layout/InlineAlert';
-import { useRowStyles } from '../../../components/layout/rowStyles';
 import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { AppText } from '../../../components/theme/AppText';
-import { useUnits } from '../../../components/theme/units';
-import { ValueText } from '../../../components/theme/ValueText';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from '../../../components/theme/fontScale';
 import type { Model } from '../../../services/model/types';
 import type { CutAnalysis } from '../../../services/solver/resultTypes';
-import {
-  formatImpedance,
-  formatSwr,
-  QUANTITIES,
-  type Units,
-} from '../../../services/units/quantities';
-import type { FormattedValue } from '../../../services/units/quantity';
 import { getSolverErrorText } from '../calculation/solverErrorText';
+import { MethodTable } from './MethodTable';
 import { useMethodAnalysis } from './useMethodAnalysis';
-
-const METHOD_LABELS = ['Most accurate', 'MMANA-compatible'];
-
-const ROW_FORMATTERS: Record<string, (analysis: CutAnalysis, units: Units) => FormattedValue> = {
-  Impedance: formatImpedance,
-  SWR: ({ swr }) => ({ number: formatSwr(swr), unit: '' }),
-  Gain: ({ gainDbi }, units) => units.formatGain(gainDbi, 2),
-  'Front/rear': ({ frontRearDb }) => QUANTITIES.decibels.formatValue(frontRearDb),
-  Segments: ({ segmentCount }) => QUANTITIES.dimensionless.formatValue(segmentCount),
-};
 
 interface MethodComparisonSheetProps {
   model: Model;
@@ -41,8 +22,6 @@ export function MethodComparisonSheet({
   analysis,
   onClose,
 }: MethodComparisonSheetProps): ReactElement {
-  const rowStyles = useRowStyles();
-  const units = useUnits();
   const usesGalerkin = model.environment.solverMethod === 'galerkin';
   const state = useMethodAnalysis(model, usesGalerkin ? 'pointMatching' : 'galerkin');
   const otherAnalysis = state.status === 'completed' ? state.analysis : null;
@@ -51,37 +30,9 @@ export function MethodComparisonSheet({
 
   return (
     <BottomSheet title="Compare with MMANA" onClose={onClose}>
-      <View>
-        <View accessible style={[rowStyles.row, styles.row]}>
-          <View style={styles.label} />
-          {METHOD_LABELS.map(label => (
-            <AppText
-              key={label}
-              variant="label"
-              color="textSecondary"
-              align="right"
-              style={styles.cell}
-            >
-              {label}
-            </AppText>
-          ))}
-        </View>
-        {Object.entries(ROW_FORMATTERS).map(([label, formatCell]) => (
-          <View key={label} accessible style={[rowStyles.row, styles.row]}>
-            <AppText style={styles.label}>{label}</AppText>
-            {columns.map((column, index) => (
-              <ValueText
-                key={index}
-                variant="body"
-                weight="medium"
-                align="right"
-                value={column ? formatCell(column, units) : missingValue}
-                style={styles.cell}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
+      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+        <MethodTable columns={columns} missingValue={missingValue} />
+      </MaxFontScaleContext>
       {state.status === 'failed' && (
         <InlineAlert
           tone="danger"
@@ -102,9 +53,3 @@ export function MethodComparisonSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: 40, gap: 4 },
-  label: { flex: 4, minWidth: 78 },
-  cell: { flex: 6 },
-});
