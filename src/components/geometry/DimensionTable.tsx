@@ -7,6 +7,7 @@ import { formatDecimal } from '../../services/units/decimal';
 import type { Units } from '../../services/units/quantities';
 import { formatQuantity, joinFormattedValue } from '../../services/units/quantity';
 import { AppText } from '../theme/AppText';
+import { useIsNarrow } from '../theme/fontScale';
 import { createStylesHook } from '../theme/theme';
 import { useUnits } from '../theme/units';
 import { ValueText } from '../theme/ValueText';
@@ -60,6 +61,8 @@ function DimensionRow({
 }): ReactElement {
   const styles = useStyles();
   const units = useUnits();
+  // A position is needed to build the antenna, but a length in wavelengths is not.
+  const isDetailVisible = !useIsNarrow() || dimension.positionM !== undefined;
   const value = formatDimension(dimension, units, frequencyMHz);
   const detail = formatDetail(dimension, units, frequencyMHz);
   return (
@@ -74,9 +77,11 @@ function DimensionRow({
         {letter}
       </AppText>
       <AppText style={styles.label}>{dimension.label}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {detail}
-      </AppText>
+      {isDetailVisible && (
+        <AppText variant="caption" color="textSecondary">
+          {detail}
+        </AppText>
+      )}
       <ValueText value={value} align="right" style={styles.value} />
     </View>
   );
@@ -95,6 +100,6 @@ const useStyles = createStylesHook(colors => ({
     borderTopColor: colors.track,
   },
   letter: { minWidth: 18 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
+  label: { flexGrow: 1, flexBasis: 84 },
   value: { minWidth: 80 },
 }));

@@ -79,7 +79,7 @@ export function ComparisonPlot({
 }
 
 const styles = StyleSheet.create({
-  plot: { flex: 1, minHeight: 180 },
+  plot: { flex: 1 },
   planeButton: {
     position: 'absolute',
     top: 0,

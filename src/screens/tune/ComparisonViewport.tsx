@@ -15,8 +15,8 @@ import { ComparisonPlot } from './ComparisonPlot';
 const MIN_PLOT_HEIGHT_FRACTION = 0.31;
 /** The figures must stay beside the sliders, so large text enlarges them only in a taller window. */
 const WINDOW_HEIGHT_PER_FONT_SCALE = 600;
-/** Fixed, so that the plot keeps its size while the figures change. */
-const FIGURE_COLUMN_WIDTH = 100;
+/** At font scale 1. It is fixed, so that the plot keeps its size while the figures change. */
+const FIGURE_COLUMN_SIZE = { width: 100, height: 204 };
 
 interface ComparisonViewportProps extends AnalysisComparison {
   traceName: string;
@@ -36,13 +36,17 @@ export const ComparisonViewport = memo(function ComparisonViewport({
 }: ComparisonViewportProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const maxFontScale = clampValue(height / WINDOW_HEIGHT_PER_FONT_SCALE, 1, LIMITED_FONT_SCALE);
-  const figureColumnWidth = FIGURE_COLUMN_WIDTH * Math.min(fontScale, maxFontScale);
+  const figureScale = Math.min(fontScale, maxFontScale);
+  const rowHeight = Math.max(
+    MIN_PLOT_HEIGHT_FRACTION * height,
+    FIGURE_COLUMN_SIZE.height * figureScale,
+  );
   const impedance = comparison.analysis ? formatImpedance(comparison.analysis) : NO_VALUE;
   return (
     <IsStaleContext value={isStale}>
       <MaxFontScaleContext value={maxFontScale}>
-        <View style={[styles.row, { minHeight: MIN_PLOT_HEIGHT_FRACTION * height }]}>
-          <View style={[styles.figureColumn, { width: figureColumnWidth }]}>
+        <View style={[styles.row, { height: rowHeight }]}>
+          <View style={[styles.figureColumn, { width: FIGURE_COLUMN_SIZE.width * figureScale }]}>
             <ComparisonFigures
               analysis={comparison.analysis}
               startAnalysis={isStale ? null : comparison.startAnalysis}

@@ -146,6 +146,15 @@ test('the total states the wire', () => {
   expect(describeModel(model).totals.map(formatRow)).toEqual(['Total, 2 mm bare copper: 10 m']);
 });
 
+test('a total of 32′ 9 3/4″ is rounded up to the next inch', () => {
+  expect(describeModel(importSections(), 'imperial').totals[0].value.number).toMatch(/^32′\s10″$/);
+});
+
+test('a line cannot break between the inches of a mark and their fraction', () => {
+  const [{ note }] = describeModel(createFormModel('j-pole'), 'imperial').cutItems;
+  expect(note).not.toMatch(/\d \d/);
+});
+
 test('a piece gets a new id when its length changes', () => {
   const getId = model => createBuildSheet(model).cutItems[0].id;
   expect(getId(scaleLengths(importSections(), 1.001))).not.toBe(getId(importSections()));

@@ -2,7 +2,9 @@ import { rollups, sum } from 'd3-array';
 import { formatDimension } from '../drawing/dimensionText';
 import type { Dimension } from '../drawing/drawing';
 import { CONDUCTOR_MATERIALS } from '../model/conductorMaterials';
+import { roundToDigits } from '../model/scalars';
 import type { Environment } from '../model/types';
+import { METERS_PER_INCH } from '../units/feetInches';
 import type { Units } from '../units/quantities';
 import { formatQuantity, type FormattedValue, type Quantity } from '../units/quantity';
 import type { BuildSheet } from './buildSheet';
@@ -37,6 +39,12 @@ function nameLoads({ loadParts }: BuildSheet): string {
   return otherNames.length === 0 ? name : 'load';
 }
 
+/** To a whole centimetre or inch, so that the total is never less than its pieces. */
+function roundTotalUpM(lengthM: number, { lengthUnit }: Units): number {
+  const stepM = lengthUnit === 'imperial' ? METERS_PER_INCH : 0.01;
+  return stepM * Math.ceil(roundToDigits(lengthM / stepM));
+}
+
 function listTotals({ cutItems, environment }: BuildSheet, units: Units): TableRow[] {
   return rollups(
     cutItems.filter(({ diameterMm }) => diameterMm > 0),
@@ -44,7 +52,7 @@ function listTotals({ cutItems, environment }: BuildSheet, units: Units): TableR
     ({ diameterMm }) => diameterMm,
   ).map(([diameterMm, lengthM]) => ({
     label: `Total, ${formatQuantity(units.wireDiameter, diameterMm)} ${describeConductor(environment)}`,
-    value: units.distance.formatValue(Number(lengthM.toFixed(3))),
+    value: units.distance.formatValue(roundTotalUpM(lengthM, units)),
   }));
 }
 

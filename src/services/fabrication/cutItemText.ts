@@ -1,5 +1,10 @@
 import { pairs } from 'd3-array';
-import { formatQuantity, type FormattedValue, type Quantity } from '../units/quantity';
+import {
+  formatQuantity,
+  joinFormattedValue,
+  type FormattedValue,
+  type Quantity,
+} from '../units/quantity';
 import type { FeatureType } from './conductorFeatures';
 import type { CutItem } from './cutList';
 
@@ -44,11 +49,12 @@ function describeMarks(
   }))
     .filter(({ offsetsM }) => offsetsM.length > 0)
     .map(({ verb, offsetsM }, sentenceIndex) => {
-      const texts = offsetsM.map((offsetM, index) =>
-        index === offsetsM.length - 1
-          ? formatQuantity(quantity, offsetM)
-          : quantity.formatValue(offsetM).number,
-      );
+      // Only the last value names its unit.
+      const texts = offsetsM
+        .map(offsetM => quantity.formatValue(offsetM))
+        .map(({ number, unit }, index) =>
+          joinFormattedValue({ number, unit: index === offsetsM.length - 1 ? unit : '' }),
+        );
       return `${verb} at ${joinList(texts)} from ${sentenceIndex === 0 ? origin : 'the same end'}`;
     });
 }

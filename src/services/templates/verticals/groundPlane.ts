@@ -71,7 +71,7 @@ export const groundPlaneTemplate = defineTemplate<Parameters, VariableId>({
     {
       refImpedanceOhm: 28,
       advice:
-        'Feed it through a quarter wave of two 75 Ω coax cables in parallel. For a direct 50 Ω feed, droop the radials by 45°.',
+        'Feed it through a quarter wave of two 75 Ω coax cables in parallel, shortened by their velocity factor. For a direct 50 Ω feed, droop the radials by 45°.',
     },
   ],
   computeVariables(parameters) {
