@@ -8,6 +8,8 @@ import { useEditor } from './editorContext';
 
 const FULL_HEIGHT = 300;
 const HEIGHT_ABOVE_LONG_FORM = 216;
+/** Leaves room for all eight fields of a wire. */
+const HEIGHT_WITH_KEYPAD = 132;
 const LARGE_TEXT_HEIGHT_FACTOR = 0.7;
 
 export const EditorViewport = observer(function EditorViewport() {
@@ -20,7 +22,10 @@ export const EditorViewport = observer(function EditorViewport() {
   const allowsSelection = previewModel === null && !isAboveEnvironment;
   const heightFactor = useIsLargeText() ? LARGE_TEXT_HEIGHT_FACTOR : 1;
   return (
-    <Viewport height={heightFactor * (isAboveLongForm ? HEIGHT_ABOVE_LONG_FORM : FULL_HEIGHT)}>
+    <Viewport
+      height={heightFactor * (isAboveLongForm ? HEIGHT_ABOVE_LONG_FORM : FULL_HEIGHT)}
+      editingHeight={HEIGHT_WITH_KEYPAD}
+    >
       {project.geometry.wires.length === 0 ? (
         <AxesGuide />
       ) : (

@@ -28,6 +28,11 @@ test('parallel elements along X get a boom', () => {
   expect(drawRows([DIPOLE_ROW, [3, -5, 0, 3, 5, 0]]).supports).toHaveLength(1);
 });
 
+test('two stacked beams get no boom', () => {
+  const rows = [0, 8].flatMap(z => [0, 3].map(x => [x, -5, z, x, 5, z]));
+  expect(drawRows(rows).supports).toEqual([]);
+});
+
 test('upright wires 1% of their length apart are drawn visibly apart', () => {
   const { width, height } = drawRows([
     [0, 0, 0, 0, 0, 1],

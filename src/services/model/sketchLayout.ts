@@ -30,6 +30,7 @@ const BEAM_VIEW_ANGLES = { azimuthDeg: -50, elevationDeg: 25 };
 const MAX_SKETCHED_WIRE_COUNT = 300;
 const MAX_MARKER_COUNT = 4;
 const MAX_POLYLINE_COUNT_FOR_GAPS = 12;
+const MAX_BOOM_SLOPE = 0.2;
 const MAST_TO_ANTENNA_HEIGHT_RATIO = 1.7;
 
 // Fractions of the model's longest side.
@@ -99,7 +100,7 @@ function findFaceOnAngles(wires: Wire[], { size, longestSideM }: Bounds): ViewAn
   return isPlanar ? { azimuthDeg: azimuthRad / RADIANS_PER_DEGREE, elevationDeg: 0 } : null;
 }
 
-/** The line through the centres of the elements that are spaced along X; null without two. */
+/** The line through the centres of the elements that are spaced along X; null without such a line. */
 export function findBoom(wires: Wire[], { longestSideM }: Bounds): Vector3[] | null {
   const toleranceM = FLATNESS_TOLERANCE * longestSideM;
   const centers = findElements(wires)
@@ -109,7 +110,8 @@ export function findBoom(wires: Wire[], { longestSideM }: Bounds): Vector3[] | n
   const rear = least(centers, ({ x }) => x);
   const front = greatest(centers, ({ x }) => x);
   if (rear === undefined || front === undefined) return null;
-  const isAlongX = Math.hypot(front.y - rear.y, front.z - rear.z) < 0.2 * (front.x - rear.x);
+  const maxOffsetM = MAX_BOOM_SLOPE * (front.x - rear.x);
+  const isAlongX = centers.every(({ y, z }) => Math.hypot(y - rear.y, z - rear.z) < maxOffsetM);
   return isAlongX ? [rear, front] : null;
 }
 

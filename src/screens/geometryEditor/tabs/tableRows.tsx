@@ -11,16 +11,16 @@ import {
 } from '../../../components/theme/metrics';
 import { createStylesHook } from '../../../components/theme/theme';
 import { getItemName, type GeometryItem } from '../../../services/model/geometryItem';
+import { useHasRegularWidth } from '../useHasRegularWidth';
 import { describeRow, type TableCell, type TableColumn } from './tableColumns';
 
-// Window widths in pt, at font scale 1, in which the columns fit.
-const MIN_WIDTH_FOR_BODY_TEXT = 355;
-const MIN_WIDTH_FOR_CAPTION_TEXT = 320;
+/** The window width in which the columns fit with the smaller text, at font scale 1. */
+const MIN_WIDTH_FOR_COLUMNS = 320;
 
 /** Large text grows only as far as the columns fit. A row's form shows its values at full size. */
 function ColumnFontLimit({ children }: { children: ReactNode }): ReactElement {
   const maxFontScale =
-    Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) / MIN_WIDTH_FOR_CAPTION_TEXT;
+    Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) / MIN_WIDTH_FOR_COLUMNS;
   return <MaxFontScaleContext value={Math.max(maxFontScale, 1)}>{children}</MaxFontScaleContext>;
 }
 
@@ -95,13 +95,12 @@ export function ItemRow({ item, columns, isSelected, onPress }: ItemRowProps): R
 const MAX_BODY_TEXT_LENGTH = 7;
 
 function Cell({ values, note, flex }: TableCell & { flex: number }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_BODY_TEXT;
+  const hasRegularWidth = useHasRegularWidth();
   const isLong = values.length > 1 && values.some(value => value.length > MAX_BODY_TEXT_LENGTH);
   return (
     <View style={{ flex }}>
       <AppText
-        variant={isNarrow || isLong ? 'caption' : 'body'}
+        variant={hasRegularWidth && !isLong ? 'body' : 'caption'}
         align="right"
         numberOfLines={2}
         adjustsFontSizeToFit

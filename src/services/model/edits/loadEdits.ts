@@ -9,8 +9,8 @@ export function getLoadKind(load: Load): LoadKind | null {
 }
 
 /**
- * Between series and parallel the components stay. To or from a fixed impedance, the load keeps
- * zR + j zX, which is its impedance at frequencyMHz.
+ * Between series and parallel the components stay. zR + j zX, the load's impedance at frequencyMHz,
+ * becomes the fixed impedance, or the resistor with a coil or capacitor that has it in series.
  */
 export function convertLoad(
   load: Load,
