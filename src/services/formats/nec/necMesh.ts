@@ -17,7 +17,7 @@ export interface NecWire extends WireSection {
 
 /** The extended thin-wire kernel is within 1% down to 2 radii; this leaves a margin. */
 const MIN_SEGMENT_RADIUS_COUNT = 4;
-/** How far a source or load may be from a segment's centre, in target segment lengths. */
+/** How far a source or load may be from a segment's centre, in automatic segment lengths. */
 const MAX_OFFSET_RATIO = 0.05;
 /** The most by which the segment count is multiplied to meet MAX_OFFSET_RATIO. */
 const MAX_REFINEMENT_FACTOR = 3;
@@ -34,6 +34,7 @@ function chooseSegmentCount(
   section: WireSection,
   fractions: number[],
   targetLengthM: number,
+  maxOffsetM: number,
 ): number {
   const lengthM = section.endM - section.startM;
   const radiusLimit = Math.floor((lengthM * 1000) / (MIN_SEGMENT_RADIUS_COUNT * section.radiusMm));
@@ -45,7 +46,7 @@ function chooseSegmentCount(
     const offset = max(fractions, fraction =>
       Math.abs((getSegmentIndex(fraction, count) + 0.5) / count - fraction),
     );
-    return Math.max((offset ?? 0) * lengthM - MAX_OFFSET_RATIO * targetLengthM, 0);
+    return Math.max((offset ?? 0) * lengthM - maxOffsetM, 0);
   };
   return (
     least(range(minCount, Math.min(maxCount, minCount + 200) + 1), getExcessOffsetM) ?? minCount
@@ -73,7 +74,8 @@ function divideWire(model: Model, wireIndex: number, automaticLengthM: number): 
         .filter(distanceM => distanceM >= startM && distanceM <= endM)
         .map(distanceM => (distanceM - startM) / (endM - startM));
       const targetLengthM = wire.segments > 0 ? (endM - startM) / wire.segments : automaticLengthM;
-      const segmentCount = chooseSegmentCount(section, fractions, targetLengthM);
+      const maxOffsetM = MAX_OFFSET_RATIO * automaticLengthM;
+      const segmentCount = chooseSegmentCount(section, fractions, targetLengthM, maxOffsetM);
       return {
         ...section,
         wireIndex,

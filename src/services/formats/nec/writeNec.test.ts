@@ -36,13 +36,16 @@ test('a dipole is a complete deck, fed on its middle segment', () => {
   ]);
 });
 
-test('an off-centre source is within λ/3200 of a segment’s centre', () => {
-  const draft = createDraft();
-  draft.geometry.sources[0].positionPct = 33;
-  const [[, segmentCount]] = readCards(draft, 'GW');
-  const [[, , segmentNumber]] = readCards(draft, 'EX');
-  expect(Math.abs((10 * (segmentNumber - 0.5)) / segmentCount - 3.3)).toBeLessThan(21.1 / 3200);
-});
+test.each([-1, 10])(
+  'with seg %i, a source at 33%% is within λ/3200 of a segment’s centre',
+  segments => {
+    const draft = createDraft({ wires: [`0, -5, 0, 0, 5, 0, 0.001, ${segments}`] });
+    draft.geometry.sources[0].positionPct = 33;
+    const [[, segmentCount]] = readCards(draft, 'GW');
+    const [[, , segmentNumber]] = readCards(draft, 'EX');
+    expect(Math.abs((10 * (segmentNumber - 0.5)) / segmentCount - 3.3)).toBeLessThan(21.1 / 3200);
+  },
+);
 
 test('a source’s phase becomes a complex voltage', () => {
   expect(readCards(createDraft({ sources: ['w1c, 90, 2'] }), 'EX')[0].slice(4)).toEqual([0, 2]);

@@ -1,5 +1,5 @@
 import Complex from 'complex.js';
-import { roundToDigits } from '../../model/scalars';
+import { RADIANS_PER_DEGREE, roundToDigits } from '../../model/scalars';
 import type { ImpedancePoint } from '../../model/types';
 import { parseFileNumber } from '../fileNumbers';
 import { splitLines, type TextLine } from '../textLines';
@@ -17,7 +17,7 @@ interface Options {
 }
 
 function readPolarPair(magnitude: number, angleDeg: number): Complex {
-  return new Complex({ abs: magnitude, arg: (angleDeg * Math.PI) / 180 });
+  return new Complex({ abs: magnitude, arg: angleDeg * RADIANS_PER_DEGREE });
 }
 
 const UNITS_MHZ = new Map(Object.entries({ hz: 1e-6, khz: 1e-3, mhz: 1, ghz: 1e3 }));
