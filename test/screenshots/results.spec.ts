@@ -1,5 +1,10 @@
 import { test } from '../support/appTest';
-import { dragFingers, openInEditor, setWireLength } from '../support/editorActions';
+import {
+  chooseMenuAction,
+  dragFingers,
+  openInEditor,
+  setWireLength,
+} from '../support/editorActions';
 import { DIPOLE_WIRE_ROW } from '../support/maaFiles';
 import {
   fillNumberFields,
@@ -24,6 +29,7 @@ const TEMPLATE_CASES = {
   moxon: ['Moxon rectangle', MOXON_FIELDS],
   dipole: ['Half-wave dipole'],
   'long-yagi': ['Long Yagi (DL6WU)', { 'Element count': '40' }],
+  'high-yagi': ['3-element Yagi', { 'Design frequency': '145', 'Height above ground': '8' }],
   helix: ['Helical'],
   'magnetic-loop': ['Magnetic loop'],
   vertical: ['Ground-mounted vertical'],
@@ -125,7 +131,9 @@ test('Results: sweep states', async ({ page }) => {
   await saveScreenshot(page, 'results-sweep-empty');
   await fillNumberFields(page, { Start: '7', Stop: '7', Steps: '500' });
   await saveScreenshot(page, 'results-sweep-invalid');
-  await runSweep(page, { Start: '6', Stop: '30', Steps: '121' });
+  await runSweep(page, { Start: '6', Stop: '30', Steps: '5' });
+  await saveScreenshot(page, 'results-sweep-unresolved');
+  await runSweep(page, { Steps: '121' });
   await saveScreenshot(page, 'results-sweep-multiband');
   await selectOption(page, 'Gain');
   await saveScreenshot(page, 'results-sweep-gain');
@@ -155,7 +163,7 @@ test('Results: every tab out of date', async ({ page }) => {
   await runSweep(page);
   await tapButton(page, 'Back');
   await setWireLength(page, 4, '5');
-  await tapButton(page, 'Results');
+  await chooseMenuAction(page, 'Results');
   for (const tabName of ['Summary', 'Pattern', 'Sweep', 'Currents']) {
     await selectTab(page, tabName);
     await saveScreenshot(page, `results-stale-${tabName.toLowerCase()}`);

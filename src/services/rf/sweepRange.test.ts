@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { findBandsInRange, getSweepFrequencies, suggestSweepRange } from './sweepRange';
 
 function suggestRange(frequencyMHz, qualityFactor = 10, swr = 1.4) {
-  return suggestSweepRange({ frequencyMHz, swr, segmentCount: 20 }, qualityFactor, 2);
+  return suggestSweepRange({ frequencyMHz, swr }, qualityFactor, 2);
 }
 
 test('sweep frequencies are exact decimals from start to stop', () => {

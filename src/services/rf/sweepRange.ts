@@ -11,14 +11,14 @@ const DEFAULT_HALF_SPAN = 0.05;
 const MAX_NARROW_HALF_SPAN = 0.02;
 /** Five times the detuning at SWR 2, so that the 2:1 bandwidth takes a fifth of a narrow sweep. */
 const EDGE_DETUNING = 3.5;
-/** A larger model gets fewer steps, because each one is slow. */
-const MAX_SEGMENT_COUNT_FOR_FINE_STEPS = 300;
+/** Rounding the step changes the count by up to 60%. */
+const TARGET_STEP_COUNT = 40;
 
 export interface SweepRange extends FrequencyRange {
   pointCount: number;
 }
 
-type DesignPoint = Pick<ImpedanceAnalysis, 'frequencyMHz' | 'swr' | 'segmentCount'>;
+type DesignPoint = Pick<ImpedanceAnalysis, 'frequencyMHz' | 'swr'>;
 
 export function getSweepFrequencies({ startMHz, stopMHz, pointCount }: SweepRange): number[] {
   return quantize(interpolateNumber(startMHz, stopMHz), pointCount).map(frequencyMHz =>
@@ -36,15 +36,11 @@ export function getSavedSweepRange({ sweep }: AnalysisResult): SweepRange | null
   return sweep.length === 0 ? null : getSweepRange(sweep.map(point => point.frequencyMHz));
 }
 
-/** A sweep with a round step that covers frequenciesMHz and has a point at the design frequency. */
-export function createCoveringSweep(
-  { frequencyMHz, segmentCount }: DesignPoint,
-  frequenciesMHz: number[],
-): SweepRange {
-  const lowMHz = Math.min(frequencyMHz, ...frequenciesMHz);
-  const highMHz = Math.max(frequencyMHz, ...frequenciesMHz);
-  const stepCount = segmentCount > MAX_SEGMENT_COUNT_FOR_FINE_STEPS ? 15 : 30;
-  const stepMHz = tickStep(lowMHz, highMHz, stepCount);
+/** A sweep with a round step that covers coveredMHz and has a point at frequencyMHz. */
+export function createCoveringSweep(frequencyMHz: number, coveredMHz: number[]): SweepRange {
+  const lowMHz = Math.min(frequencyMHz, ...coveredMHz);
+  const highMHz = Math.max(frequencyMHz, ...coveredMHz);
+  const stepMHz = tickStep(lowMHz, highMHz, TARGET_STEP_COUNT);
   const countSteps = (spanMHz: number, maxSpanMHz: number): number =>
     Math.min(Math.ceil(roundToDigits(spanMHz / stepMHz)), Math.floor(maxSpanMHz / stepMHz));
   const lowerStepCount = countSteps(frequencyMHz - lowMHz, frequencyMHz - MIN_FREQUENCY_MHZ);
@@ -61,11 +57,10 @@ export function createCoveringSweep(
  * two of those points, so it gets a few bandwidths instead. qualityFactor is null when unknown.
  */
 export function suggestSweepRange(
-  designPoint: DesignPoint,
+  { frequencyMHz, swr }: DesignPoint,
   qualityFactor: number | null,
   region: IaruRegion,
 ): SweepRange {
-  const { frequencyMHz, swr } = designPoint;
   const getEdgesMHz = (halfSpan: number): number[] => [
     frequencyMHz * (1 - halfSpan),
     frequencyMHz * (1 + halfSpan),
@@ -74,12 +69,12 @@ export function suggestSweepRange(
     // The detuning at the design frequency bounds the distance to the dip.
     const halfSpan = (convertSwrToDetuning(swr) + EDGE_DETUNING) / (2 * qualityFactor);
     if (halfSpan < MAX_NARROW_HALF_SPAN) {
-      return createCoveringSweep(designPoint, getEdgesMHz(halfSpan));
+      return createCoveringSweep(frequencyMHz, getEdgesMHz(halfSpan));
     }
   }
   const band = findBand(frequencyMHz, region);
   const bandEdgesMHz = band ? [band.startMHz, band.stopMHz] : [];
-  return createCoveringSweep(designPoint, [...getEdgesMHz(DEFAULT_HALF_SPAN), ...bandEdgesMHz]);
+  return createCoveringSweep(frequencyMHz, [...getEdgesMHz(DEFAULT_HALF_SPAN), ...bandEdgesMHz]);
 }
 
 /** The bands to mark on a chart: the design band, and the amateur bands that don't overlap it. */

@@ -24,8 +24,8 @@ export const UNITS_PER_POINT = 4;
  */
 const STEPS_PER_SHELL = 3;
 const MAX_SHADOW_STEPS = SHADE_COUNT - STEPS_PER_SHELL;
-/** How far a mesh line is from its quad's colour toward the darkest of the ramp. */
-const MESH_LINE_CONTRAST = 0.25;
+/** How far a mesh line is from its quad's colour toward black. */
+const MESH_LINE_CONTRAST = 0.2;
 
 /** The colours of the paths of `createSurfacePaths`, in the same order. */
 export function createSurfacePathColors(ramp: string[]): Record<'fill' | 'stroke', string>[] {
@@ -34,7 +34,7 @@ export function createSurfacePathColors(ramp: string[]): Record<'fill' | 'stroke
     range(SHADE_COUNT).map(shadeIndex => {
       const position = shellIndex + 1 - (shadeIndex + 0.5) / STEPS_PER_SHELL;
       const fill = getRampColor(Math.max(position / SHELL_COUNT, 0));
-      return { fill, stroke: interpolateRgb(fill, ramp[0])(MESH_LINE_CONTRAST) };
+      return { fill, stroke: interpolateRgb(fill, 'black')(MESH_LINE_CONTRAST) };
     }),
   );
 }

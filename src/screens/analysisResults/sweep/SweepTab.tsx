@@ -54,7 +54,7 @@ export const SweepTab = observer(function SweepTab(tabProps: ResultTabProps) {
     openProjectStore.updateProject({ measurement: nextMeasurement });
     if (nextMeasurement === null) return;
     const { minimumMHz } = createMeasurementOverlay(nextMeasurement, environment);
-    const range = includeMeasuredMinimum(chartRange, minimumMHz, tabProps);
+    const range = includeMeasuredMinimum(chartRange, minimumMHz, environment);
     if (range === savedRange) return;
     onChangeOptions({ sweepFormValues: range });
     void calculationStore.runSweep(getSweepFrequencies(range));

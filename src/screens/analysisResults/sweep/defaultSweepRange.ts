@@ -1,3 +1,4 @@
+import type { Environment } from '../../../services/model/types';
 import type { IaruRegion } from '../../../services/rf/bands';
 import { estimateQualityFactor } from '../../../services/rf/qualityFactor';
 import { containsFrequency } from '../../../services/rf/sweepAnalysis';
@@ -15,30 +16,31 @@ const MAX_COVERED_OFFSET = 0.2;
 export function includeMeasuredMinimum(
   range: SweepRange,
   minimumMHz: number | null,
-  { project, result }: ResultProps,
+  { frequencyMHz }: Environment,
 ): SweepRange {
-  const { frequencyMHz } = project.environment;
   if (minimumMHz === null || containsFrequency(range, minimumMHz)) return range;
   const offsetMHz = minimumMHz - frequencyMHz;
   if (Math.abs(offsetMHz) > MAX_COVERED_OFFSET * frequencyMHz) return range;
-  return createCoveringSweep({ ...result, frequencyMHz }, [
+  return createCoveringSweep(frequencyMHz, [
     range.startMHz,
     range.stopMHz,
     minimumMHz + offsetMHz / 3,
   ]);
 }
 
+interface DefaultRangeOptions {
+  isStale: boolean;
+  region: IaruRegion;
+  measuredMinimumMHz: number | null;
+}
+
 /** The range for a project's first sweep. */
 export function getDefaultSweepRange(
   { project, result }: ResultProps,
-  {
-    isStale,
-    region,
-    measuredMinimumMHz,
-  }: { isStale: boolean; region: IaruRegion; measuredMinimumMHz: number | null },
+  { isStale, region, measuredMinimumMHz }: DefaultRangeOptions,
 ): SweepRange {
   const { frequencyMHz } = project.environment;
   const qualityFactor = isStale ? null : estimateQualityFactor(project, result);
   const range = suggestSweepRange({ ...result, frequencyMHz }, qualityFactor, region);
-  return includeMeasuredMinimum(range, measuredMinimumMHz, { project, result });
+  return includeMeasuredMinimum(range, measuredMinimumMHz, project.environment);
 }

@@ -8,7 +8,7 @@ import { isSwrInfinite } from '../../../services/rf/swr';
 import { formatDecimal, getDecimalCount } from '../../../services/units/decimal';
 import { formatSwr } from '../../../services/units/quantities';
 import type { FormattedValue } from '../../../services/units/quantity';
-import { getFrequencyQuantity } from './sweepViews';
+import { getFrequencyDecimalCount, getFrequencyQuantity } from './sweepViews';
 
 /** "1.01 at 21.178 MHz". At an end of the sweep, the minimum may lie beyond it. */
 export function formatLowestSwr({ points, isResolved }: SweepCurve): FormattedValue {
@@ -19,7 +19,11 @@ export function formatLowestSwr({ points, isResolved }: SweepCurve): FormattedVa
   if (lowestIndex === points.length - 1)
     return { number: `${formatSwr(swr)} at the stop`, unit: '' };
   const resolutionMHz = points[lowestIndex + 1].frequencyMHz - frequencyMHz;
-  const frequency = formatDecimal(frequencyMHz, getDecimalCount(resolutionMHz, 1));
+  const decimalCount = Math.min(
+    getDecimalCount(resolutionMHz, 1),
+    getFrequencyDecimalCount(getFrequencyRange(points)),
+  );
+  const frequency = formatDecimal(frequencyMHz, decimalCount);
   return { number: `${isResolved ? '' : '≈'}${formatSwr(swr)} at ${frequency}`, unit: 'MHz' };
 }
 

@@ -22,9 +22,12 @@ export const SWEEP_VIEW_OPTIONS = [
 export const NO_VALUE: FormattedValue = { number: '–', unit: '' };
 
 /** Three decimals, or as many as resolve a hundredth of a narrow sweep. */
-export function getFrequencyQuantity({ startMHz, stopMHz }: FrequencyRange): Quantity {
-  const decimalCount = Math.max(getDecimalCount(stopMHz - startMHz, 3), 3);
-  return createDecimalQuantity('MHz', { decimalCount });
+export function getFrequencyDecimalCount({ startMHz, stopMHz }: FrequencyRange): number {
+  return Math.max(getDecimalCount(stopMHz - startMHz, 3), 3);
+}
+
+export function getFrequencyQuantity(range: FrequencyRange): Quantity {
+  return createDecimalQuantity('MHz', { decimalCount: getFrequencyDecimalCount(range) });
 }
 
 export function createSeriesList(view: SweepView, points: SweepPoint[], units: Units): Series[] {
