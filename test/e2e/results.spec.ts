@@ -1,5 +1,5 @@
 import { expect, test } from '../support/appTest';
-import { dragFingers, getDrawing, openInEditor } from '../support/editorActions';
+import { dragFingers, getDrawing, openInEditor, setWireLength } from '../support/editorActions';
 import {
   getVisibleText,
   readMetric,
@@ -99,6 +99,20 @@ test('an end-fed has the same SWR in the summary, the sweep and the project list
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
   await expect(page.getByRole('button', { name: `SWR ${summarySwr}` })).toBeVisible();
+});
+
+test('a sweep is repeated over its range after an edit and Recalculate', async ({ page }) => {
+  await calculateDipole(page);
+  await runSweep(page, SWEEP_FIELDS);
+  await tapButton(page, 'Back');
+  await setWireLength(page, 1, '10.75');
+  await tapButton(page, 'Recalculate');
+  await getVisibleText(page, 'Poor match').waitFor();
+
+  await selectTab(page, 'Sweep');
+
+  // 5% longer than 10.24 m, so about 5% below 14.2 MHz.
+  await expect(getSwrChart(page)).toHaveAccessibleName(/21\spoints, lowest SWR .*at\s13\.[45]/);
 });
 
 test('a .s1p file is drawn over the sweep with its offset', async ({ page }) => {

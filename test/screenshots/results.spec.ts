@@ -190,9 +190,9 @@ test('Results: sweeping', async ({ page }) => {
   await createTemplateProject(page, ...TEMPLATE_CASES['long-yagi']);
   await calculateProject(page);
   await selectTab(page, 'Sweep');
-  await fillNumberFields(page, { Steps: '201' });
+  await fillNumberFields(page, { Start: '380', Stop: '500', Steps: '201' });
   await tapButton(page, 'Run sweep');
-  await getVisibleText(page, /^[1-9]\d* of 201 steps/).waitFor();
+  await getVisibleText(page, /^[1-9]\d+ of 201 steps/).waitFor();
   await saveScreenshot(page, 'results-sweeping');
 });
 

@@ -1,6 +1,6 @@
 import { fillNumberFields, selectTab, tapButton } from './pageActions';
 
-/** For `openInEditor`: 2000 segments without symmetry, which take seconds to solve. */
+/** For `openInEditor`: 2000 segments without symmetry over real ground, which take seconds to solve. */
 export const SLOW_MODEL_SECTIONS = {
   title: 'Large loop',
   wires: [
@@ -8,6 +8,7 @@ export const SLOW_MODEL_SECTIONS = {
     '90, 0, 0, 30, 80, 9, 0.001, 700',
     '30, 80, 9, 0, 0, 0, 0.001, 600',
   ],
+  ground: '2, 10, 0, 50, 120, 60, 0',
 };
 
 /** From the Geometry Editor to the Summary. */

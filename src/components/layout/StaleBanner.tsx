@@ -34,10 +34,10 @@ export function StaleBanner({
       <View style={[styles.message, hasButtons && styles.fullWidthMessage]}>
         <Icon icon={RefreshCw} color="warning" />
         <View role="status" aria-live="polite" accessible style={styles.text}>
-          <AppText weight="semiBold" color="warning">
+          <AppText weight="semiBold" color="warning" style={styles.line}>
             Results are out of date
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.line}>
             {description ?? 'The antenna has changed'}
           </AppText>
         </View>
@@ -69,4 +69,5 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'baseline',
     columnGap: CONTROL_GAP,
   },
+  line: { maxWidth: '100%' },
 }));
