@@ -1,4 +1,4 @@
-import './installTextEncoder';
+import './installPolyfills';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { NIL as NIL_UUID } from 'uuid';
 import { exportSweepCsv } from '../../src/services/formats/exportSweepCsv';
