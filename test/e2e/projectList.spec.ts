@@ -7,6 +7,7 @@ import {
   selectOption,
   selectTab,
   tapButton,
+  tapElement,
 } from '../support/pageActions';
 import {
   getProjectRow,
@@ -75,6 +76,20 @@ test('a duplicate can be renamed', async ({ page }) => {
   await expect(getProjectRow(page, DIPOLE_NAME)).toBeVisible();
 });
 
+test('a sheet that is closing accepts no second tap', async ({ page }) => {
+  await restartWithItems(page, (await createStoredItems([createDipoleDraft()])).items);
+  await longPressProject(page, DIPOLE_NAME);
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+
+  const isStillHit = await getButton(page, 'Duplicate').evaluate(async button => {
+    button.click();
+    await new Promise(requestAnimationFrame);
+    const { x, y, width, height } = button.getBoundingClientRect();
+    return button.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+  expect(isStillHit).toBe(false);
+});
+
 test('a duplicate of the last row is scrolled into view', async ({ page }) => {
   const samples = range(1, 10).map(ageHours =>
     createDipoleDraft({ name: `Dipole ${ageHours}`, ageHours }),
@@ -114,6 +129,18 @@ test('settings survive a restart', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Feet', selected: true })).toBeVisible();
 });
 
+test('a sheet whose field has autoFocus comes to rest on the keypad', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tapButton(page, 'Settings');
+  await page.getByRole('button', { name: 'Reference impedance' }).tap();
+
+  await expect(async () => {
+    const sheet = await page.getByRole('dialog').boundingBox();
+    const keypad = await page.getByRole('toolbar', { name: 'Keypad' }).boundingBox();
+    expect(sheet.y + sheet.height).toBeCloseTo(keypad.y, 0);
+  }).toPass({ timeout: 15_000 });
+});
+
 test('1,000 projects can be sorted and searched with few rows mounted', async ({ page }) => {
   const samples = range(1, 1001).map(number =>
     createDipoleDraft({ name: `Dipole ${number}`, ageHours: 1000 - number }),
@@ -124,7 +151,7 @@ test('1,000 projects can be sorted and searched with few rows mounted', async ({
   expect(await rows.count()).toBeLessThan(40);
 
   await tapButton(page, 'Sort by: Last modified');
-  await page.getByRole('radio', { name: 'Name' }).tap();
+  await tapElement(page.getByRole('radio', { name: 'Name' }));
   await expect(getProjectRow(page, 'Dipole 2')).toBeInViewport();
 
   await page.getByRole('searchbox').fill('777');

@@ -28,12 +28,15 @@ export function ChipGroup<Value>({
   const controlBackground = useControlBackground();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const chipCenters = useRef<number[]>([]);
+  // A pressed chip stays under the finger, or a double tap would select its neighbour.
+  const pressedIndex = useRef<number | null>(null);
   const { width, onLayout } = useLayoutSize();
   const selectedIndex = options.findIndex(option => option.value === value);
 
   const centerSelectedChip = useCallback(() => {
     const center = chipCenters.current[selectedIndex];
-    if (center === undefined || width === 0) return;
+    if (center === undefined || width === 0 || selectedIndex === pressedIndex.current) return;
+    pressedIndex.current = null;
     scrollViewRef.current?.scrollTo({ x: Math.max(center - width / 2, 0), animated: false });
   }, [selectedIndex, width]);
   useEffect(centerSelectedChip, [centerSelectedChip]);
@@ -62,7 +65,10 @@ export function ChipGroup<Value>({
             key={option.label}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              pressedIndex.current = index;
+              onChange(option.value);
+            }}
             onLayout={event => handleChipLayout(index, event.nativeEvent.layout)}
             style={styles.target}
           >

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import type { LineLoss } from '../../services/rf/lineLoss';
 import { formatPower } from '../../services/units/quantities';
 import { joinFormattedValue } from '../../services/units/quantity';
 import { SizedView } from '../layout/SizedView';
 import type { Size } from '../layout/useLayoutSize';
+import { MAX_CONTENT_WIDTH } from '../theme/metrics';
 import { SvgLabel } from '../theme/SvgLabel';
 import { useColors } from '../theme/theme';
 
@@ -28,9 +29,10 @@ function formatWatts(powerW: number): string {
 
 /** A Sankey diagram: the width of each branch is its share of powerW. It takes spare height. */
 export function PowerFlowDiagram({ powerW, loss }: PowerFlowDiagramProps): ReactElement {
+  const maxHeight = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) / 2;
   const summary = `Of ${formatWatts(powerW)}, ${formatWatts(loss.antennaPowerW)} reaches the antenna, ${formatWatts(loss.matchedLossW)} is lost in the cable and ${formatWatts(loss.additionalLossW)} is lost to SWR`;
   return (
-    <SizedView role="img" accessible aria-label={summary} style={styles.frame}>
+    <SizedView role="img" accessible aria-label={summary} style={[styles.frame, { maxHeight }]}>
       {size => <PowerFlow {...size} powerW={powerW} loss={loss} />}
     </SizedView>
   );
@@ -121,4 +123,4 @@ function LossBranch({
   );
 }
 
-const styles = StyleSheet.create({ frame: { flexGrow: 1, minHeight: 124, maxHeight: 190 } });
+const styles = StyleSheet.create({ frame: { flexGrow: 1, height: 124 } });

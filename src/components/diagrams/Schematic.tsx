@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { SizedView } from '../layout/SizedView';
+import { MAX_CONTENT_WIDTH } from '../theme/metrics';
 import { SvgLabel } from '../theme/SvgLabel';
 import { useColors } from '../theme/theme';
 import { COAXIAL_LINE_RADIUS, type SchematicSymbol } from './schematicSymbols';
 
-const MAX_WIDTH = 480;
+/** In a wider window the whole drawing is enlarged. */
+const MAX_UNSCALED_WINDOW_WIDTH = 480;
 const HEIGHT = 88;
 const TOP_RAIL_Y = 31;
 const BOTTOM_RAIL_Y = 83;
@@ -37,9 +39,15 @@ interface SchematicProps {
 
 /** A source and a load on two rails, with series and shunt parts between them. */
 export function Schematic({ summary, ...circuitProps }: SchematicProps): ReactElement {
+  const windowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const scale = Math.max(windowWidth / MAX_UNSCALED_WINDOW_WIDTH, 1);
   return (
-    <SizedView role="img" accessible aria-label={summary} style={styles.frame}>
-      {({ width }) => <Circuit width={width} {...circuitProps} />}
+    <SizedView role="img" accessible aria-label={summary} style={{ height: HEIGHT * scale }}>
+      {size => (
+        <Svg {...size} viewBox={`0 0 ${size.width / scale} ${HEIGHT}`}>
+          <Circuit width={size.width / scale} {...circuitProps} />
+        </Svg>
+      )}
     </SizedView>
   );
 }
@@ -65,7 +73,7 @@ function Circuit({
   const loadBox = `M${loadX - 6} ${CENTER_Y - LOAD_HALF_HEIGHT}h12v${2 * LOAD_HALF_HEIGHT}h-12z`;
 
   return (
-    <Svg width={width} height={HEIGHT}>
+    <>
       <G fill="none" stroke={colors.text} strokeWidth={RAIL_WIDTH} strokeLinejoin="round">
         <Path d={topRail + bottomRail + sineWave + loadBox} />
         <Circle cx={sourceX} cy={CENTER_Y} r={SOURCE_RADIUS} />
@@ -76,7 +84,7 @@ function Circuit({
       })}
       <TerminalLabel x={0} textAnchor="start" lines={['Source', ...sourceLines]} />
       <TerminalLabel x={width} textAnchor="end" lines={['Load', ...loadLines]} />
-    </Svg>
+    </>
   );
 }
 
@@ -187,7 +195,3 @@ function TerminalLabel({ x, textAnchor, lines }: TerminalLabelProps): ReactEleme
     </SvgLabel>
   ));
 }
-
-const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: MAX_WIDTH, height: HEIGHT, alignSelf: 'center' },
-});

@@ -1,15 +1,15 @@
-import { useContext, useEffect, useState, type ReactElement, type Ref } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { Keyboard, Platform, TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useMaxFontScale } from '../theme/fontScale';
 import { MIN_TOUCH_TARGET } from '../theme/metrics';
 import { ColorSchemeContext, createStylesHook, useColors } from '../theme/theme';
 import { TEXT_STYLES } from '../theme/typography';
-import { ActivateFieldContext, type KeypadTarget } from './activeField';
+import { ActivateFieldContext, CanAutoFocusContext, type KeypadTarget } from './activeField';
 import type { InputElement } from './FieldGroup';
 
 interface BaseInputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
-  ref?: Ref<InputElement>;
+  ref?: RefObject<InputElement | null>;
   /** With a target the input uses the app's keypad; without one, the system keyboard. */
   keypadTarget?: KeypadTarget | null;
   onFocusChange?: (isFocused: boolean) => void;
@@ -17,6 +17,8 @@ interface BaseInputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 
 /** A themed TextInput that reports its focus to the KeypadHost. */
 export function BaseInput({
+  ref,
+  autoFocus = false,
   keypadTarget = null,
   onFocusChange,
   style,
@@ -27,6 +29,13 @@ export function BaseInput({
   const colorScheme = useContext(ColorSchemeContext);
   const activateField = useContext(ActivateFieldContext);
   const [isFocused, setIsFocused] = useState(false);
+  const ownRef = useRef<InputElement>(null);
+  const inputRef = ref ?? ownRef;
+  const shouldFocus = useContext(CanAutoFocusContext) && autoFocus;
+
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus, inputRef]);
 
   useEffect(() => {
     if (isFocused) return activateField({ keypadTarget });
@@ -51,6 +60,7 @@ export function BaseInput({
 
   return (
     <TextInput
+      ref={inputRef}
       autoCorrect={false}
       autoComplete="off"
       keyboardAppearance={colorScheme}

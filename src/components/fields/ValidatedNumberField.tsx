@@ -27,7 +27,7 @@ export function ValidatedNumberField({
 }: ValidatedNumberFieldProps): ReactElement {
   const valueAtFocus = useRef(value);
   const [rejection, setRejection] = useState<{ typedValue: number | null; storedValue: number }>();
-  const isInvalid = rejection !== undefined && rejection.storedValue === value;
+  const isInvalid = rejection !== undefined && Object.is(rejection.storedValue, value);
 
   const onInvalidChangeRef = useLatestRef(onInvalidChange);
   useEffect(() => {

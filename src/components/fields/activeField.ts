@@ -25,3 +25,6 @@ export const IsEditingContext = createContext(false);
 export function useIsEditing(): boolean {
   return useContext(IsEditingContext);
 }
+
+/** False while the enclosing sheet opens, because its fields are still outside the window. */
+export const CanAutoFocusContext = createContext(true);

@@ -46,23 +46,21 @@ export function describeSwr(swr: number, isStale: boolean): string {
 interface SwrBadgeProps {
   swr: number;
   isStale?: boolean;
-  /** `quality` shows words such as "Good match", for a badge beside the figure itself. */
-  content?: 'value' | 'quality';
 }
 
-export function SwrBadge({ swr, isStale = false, content = 'value' }: SwrBadgeProps): ReactElement {
-  const { label, icon, color, tint } = getSwrAppearance(swr, isStale);
+export function SwrBadge({ swr, isStale = false }: SwrBadgeProps): ReactElement {
+  const { icon, color, tint } = getSwrAppearance(swr, isStale);
   const backgroundColor = useColors()[tint];
   const iconSize = TEXT_STYLES.body.fontSize * useFontScale();
   return (
     <View
       accessible
-      aria-label={content === 'value' ? describeSwr(swr, isStale) : label}
+      aria-label={describeSwr(swr, isStale)}
       style={[styles.badge, { backgroundColor }]}
     >
       <Icon icon={icon} color={color} size={iconSize} />
-      <AppText variant={content === 'value' ? 'body' : 'label'} weight="semiBold" color={color}>
-        {content === 'value' ? formatSwr(swr) : label}
+      <AppText weight="semiBold" color={color}>
+        {formatSwr(swr)}
       </AppText>
     </View>
   );

@@ -1,10 +1,19 @@
 import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
+import { CanAutoFocusContext } from '../fields/activeField';
 import { FieldGroup } from '../fields/FieldGroup';
 import { ActionBar } from '../layout/ActionBar';
 import { ScrollArea } from '../layout/ScrollArea';
@@ -48,6 +57,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const id = useId();
+  const [hasOpened, setHasOpened] = useState(false);
   const { hostHeight, registerSheet } = useContext(SheetHostContext);
   const maxHeight = hostHeight - useSafeAreaInsets().top - TOP_MARGIN - SHEET_HANDLE_HEIGHT;
   const marginHorizontal = Math.max((useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2, 0);
@@ -78,6 +88,7 @@ export function BottomSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal }}
+      onChange={index => setHasOpened(index >= 0)}
       onDismiss={handleDismiss}
     >
       <BottomSheetView>
@@ -95,7 +106,9 @@ export function BottomSheet({
               </View>
             )}
             <ScrollArea contentStyle={styles.content}>
-              <FieldGroup>{children}</FieldGroup>
+              <CanAutoFocusContext value={hasOpened}>
+                <FieldGroup>{children}</FieldGroup>
+              </CanAutoFocusContext>
             </ScrollArea>
             {footer && <ActionBar>{footer}</ActionBar>}
           </IsOnSurfaceContext>

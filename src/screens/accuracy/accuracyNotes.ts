@@ -55,6 +55,6 @@ export const CUTTING_NOTES: Note[] = [
   },
   {
     title: 'Cut long, measure, then trim',
-    text: 'Leave wire elements 2 to 3% long. Measure the antenna in place, enter the result in the Sweep tab, and Wirelobe works out how much to remove.',
+    text: 'Leave some spare wire at each end, since it is easier to remove than to add. Measure the antenna in place, enter the result in the Sweep tab, and Wirelobe works out how much to remove.',
   },
 ];

@@ -11,7 +11,12 @@ import { SheetRowLabel } from '../../components/sheets/SheetRowLabel';
 import { AppText } from '../../components/theme/AppText';
 import { RADII } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/theme';
-import { isSummaryStale, type ProjectSummary } from '../../services/storage/projectIndex';
+import {
+  isReadable,
+  isSummaryStale,
+  type ProjectSummary,
+} from '../../services/storage/projectIndex';
+import { queryProjects } from '../../services/storage/projectQuery';
 import { useStores } from '../../services/stores/storesContext';
 import { QUANTITIES } from '../../services/units/quantities';
 import { formatQuantity } from '../../services/units/quantity';
@@ -40,12 +45,17 @@ export const ProjectPickerSheet = observer(function ProjectPickerSheet({
   const rowStyles = useRowStyles();
   const [searchText, setSearchText] = useState('');
   const [failedName, setFailedName] = useState<string | null>(null);
-  const summaries = useStores()
-    .projectListStore.summaries.filter(summary => summary.id !== excludedProjectId)
-    .filter(summary => !requiresResult || (summary.lastResult !== null && !isSummaryStale(summary)))
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
-  const query = searchText.trim().toLowerCase();
-  const matches = summaries.filter(summary => summary.name.toLowerCase().includes(query));
+  const { projectListStore, settingsStore } = useStores();
+  const summaries = projectListStore.summaries
+    .filter(summary => summary.id !== excludedProjectId)
+    .filter(
+      summary => !requiresResult || (summary.lastResult !== null && !isSummaryStale(summary)),
+    );
+  const { iaruRegion } = settingsStore.settings;
+  const matches = queryProjects(summaries, searchText, {
+    sortOrder: 'updatedAt',
+    iaruRegion,
+  }).filter(isReadable);
 
   return (
     <BottomSheet title={title} onClose={onClose}>
@@ -56,7 +66,7 @@ export const ProjectPickerSheet = observer(function ProjectPickerSheet({
         <InlineAlert
           message={
             requiresResult
-              ? 'Your other antennas appear here once they are calculated.'
+              ? 'An antenna appears here once it is calculated and its results are up to date.'
               : 'Create or import an antenna first.'
           }
         />
@@ -67,7 +77,7 @@ export const ProjectPickerSheet = observer(function ProjectPickerSheet({
             <SearchField
               value={searchText}
               onChangeText={setSearchText}
-              placeholder="Search by name"
+              placeholder="Search antennas"
             />
           </View>
           <AppText variant="caption" color="textSecondary">

@@ -19,7 +19,7 @@ import {
 import { RestoreReportSheet } from './RestoreReportSheet';
 
 type BackupState =
-  | { status: 'idle' | 'backingUp' | 'restoring' }
+  | { status: 'idle' | 'backingUp' | 'picking' | 'restoring' }
   | { status: 'backedUp'; backup: Backup }
   | { status: 'restored'; report: RestoreReport }
   | { status: 'stopped'; tone: 'info' | 'danger'; text: FileErrorText };
@@ -46,9 +46,10 @@ export const BackupSection = observer(function BackupSection(): ReactElement {
 
   async function restoreBackup(): Promise<void> {
     if (state.status !== 'idle') return;
+    setState({ status: 'picking' });
     try {
       const file = await services.filePicker.pickFile('backup');
-      if (file === null) return;
+      if (file === null) return setState({ status: 'idle' });
       setState({ status: 'restoring' });
       setState({ status: 'restored', report: await projectListStore.restoreBackup(file) });
     } catch (error) {

@@ -50,8 +50,8 @@ export function RestoreReportSheet({ report, onClose }: RestoreReportSheetProps)
       {report.failed > 0 && (
         <InlineAlert
           tone="danger"
-          title={`Could not save ${formatCount(report.failed, 'antenna')}`}
-          message="Free some storage space, then restore the same file again."
+          title={`Could not restore ${formatCount(report.failed, 'antenna')}`}
+          message="The device’s storage is full or did not respond. Free some space, then restore the same file again."
         />
       )}
     </BottomSheet>

@@ -32,9 +32,12 @@ function normalizeText(text: string): string {
     .replace(/(\d)\s+(c?m|c|mhz?)\b/g, '$1$2');
 }
 
+function compactText(text: string): string {
+  return normalizeText(text).replace(/\s/g, '');
+}
+
 /** A term matches anywhere in the name or template, and at the start of the frequency or band. */
 function matchesTerms(entry: IndexEntry, terms: string[], region: IaruRegion): boolean {
-  const compactText = (text: string): string => normalizeText(text).replace(/\s/g, '');
   const names = [entry.name ?? '', isReadable(entry) ? getTemplateName(entry) : ''].map(
     compactText,
   );
