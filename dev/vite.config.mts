@@ -14,17 +14,24 @@ const headers = {
   'Cross-Origin-Embedder-Policy': 'require-corp',
 };
 
+/** Without its worklets, a sheet does not move when the keypad shrinks its container. */
+function createBottomSheetPlugin(): ReturnType<typeof babel> {
+  const include = /@gorhom[\\/]bottom-sheet[\\/].*\.js$/;
+  return babel({ include, exclude: [], plugins: ['react-native-worklets/plugin'] });
+}
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   plugins: [
     react(),
     babel({ include: userInterfaceSources, plugins: ['react-native-worklets/plugin'] }),
+    createBottomSheetPlugin(),
   ],
   define: { global: 'globalThis', __DEV__: String(mode !== 'production') },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: {
     entries: ['index.html', 'services/solverWorker.ts'],
-    rolldownOptions: { resolve: { extensions } },
+    rolldownOptions: { resolve: { extensions }, plugins: [createBottomSheetPlugin()] },
   },
   server: { headers },
   build: {
