@@ -52,7 +52,9 @@ test('Acceptance check 5: Frequency sweep', async ({ page }) => {
 
   const markerPath = await page.getByTestId('sweep-points').getAttribute('d');
   expect(markerPath.match(/M/g)).toHaveLength(21);
-  const [, lowestMHz] = (await getSwrChart(page).getAttribute('aria-label')).match(/at (\S+)\sMHz/);
+  const [, lowestMHz] = (await getSwrChart(page).getAttribute('aria-label')).match(
+    /at\s(\S+)\sMHz/,
+  );
   expect(Math.abs(Number(lowestMHz) - 14)).toBeLessThan(0.25);
 });
 
@@ -84,6 +86,16 @@ test('dragging along the sweep moves the cursor to its last point', async ({ pag
   await dragFingers(page, [[100, y, 380, y]]);
 
   await expect(page.getByLabel('SWR at 15.000 MHz: ')).toBeVisible();
+});
+
+test('tapping the top of the Smith chart selects the most inductive point', async ({ page }) => {
+  await calculateDipole(page);
+  await runSweep(page, SWEEP_FIELDS);
+  await selectOption(page, 'Smith');
+
+  await page.getByRole('slider', { name: 'Smith chart' }).tap({ position: { x: 170, y: 40 } });
+
+  await expect(getSwrChart(page)).toHaveAttribute('aria-valuetext', /at 15\.000\sMHz/);
 });
 
 test('an end-fed has the same SWR in the summary, the sweep and the project list', async ({

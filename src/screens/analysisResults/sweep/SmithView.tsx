@@ -71,7 +71,7 @@ export function SmithView({
         {overlay.points.length > 0 && (
           <SmithReadout stroke="measured" label="Measured SWR" point={measuredCursor} />
         )}
-      </View>{' '}
+      </View>
     </View>
   );
 }
