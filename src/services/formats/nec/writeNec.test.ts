@@ -36,7 +36,7 @@ test('a dipole is a complete deck, fed on its middle segment', () => {
   ]);
 });
 
-test.each([-1, 10])(
+test.each([-1, 20])(
   'with seg %i, a source at 33%% is within λ/3200 of a segment’s centre',
   segments => {
     const draft = createDraft({ wires: [`0, -5, 0, 0, 5, 0, 0.001, ${segments}`] });
