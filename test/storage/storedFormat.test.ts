@@ -1,5 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { CONDUCTOR_MATERIALS } from '../../src/services/model/conductorMaterials';
+import { TEXT_ENCODINGS } from '../../src/services/model/maaSettings';
+import { TEMPLATES } from '../../src/services/templates/templateRegistry';
 import { createPickedFile } from '../fakes/fakeServices';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { launchStores } from '../support/testStores';
@@ -53,4 +56,14 @@ test('a backup of format version 1 restores the whole project', async () => {
   await projectListStore.restoreBackup(createPickedFile(fileName, readFixture(fileName)));
   const project = await projectListStore.loadProject(COMPLETE_PROJECT.id);
   expect(project).toEqual({ ...COMPLETE_PROJECT, lastResultId: null });
+});
+
+// A renamed metal or encoding makes a record unreadable; a renamed template makes it "Custom".
+test.each([
+  ['conductorMaterial', Object.keys(CONDUCTOR_MATERIALS)],
+  ['encoding', TEXT_ENCODINGS],
+  ['templateId', TEMPLATES.map(template => template.id)],
+])('every %s that format version 1 can store still exists', (fieldName, currentValues) => {
+  const storedValues = JSON.parse(readFixture('version-1-identifiers.json'))[fieldName];
+  expect(currentValues).toEqual(expect.arrayContaining(storedValues));
 });
