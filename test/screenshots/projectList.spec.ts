@@ -1,6 +1,6 @@
 import { createBackupFile } from '../../src/services/storage/backupFile';
 import { test } from '../support/appTest';
-import { saveScreenshot, selectTab, tapButton } from '../support/pageActions';
+import { saveScreenshot, selectTab, tapButton, tapElement } from '../support/pageActions';
 import {
   getProjectRow,
   longPressProject,
@@ -44,7 +44,7 @@ function failWrites(page) {
   });
 }
 
-const tapRow = (page, name) => page.getByRole('button', { name }).tap();
+const tapRow = (page, name) => tapElement(page.getByRole('button', { name }));
 
 async function tapAndSave(page, buttonName, screenshotName) {
   await tapRow(page, buttonName);
@@ -93,7 +93,7 @@ test('project list sheets', async ({ page }) => {
   await tapAndSave(page, 'New', 'projects-new');
   await tapButton(page, 'Cancel');
   await tapAndSave(page, 'Sort by', 'projects-sort');
-  await page.getByRole('radio', { name: 'Best match' }).tap();
+  await tapElement(page.getByRole('radio', { name: 'Best match' }));
   await longPressProject(page, '15 m Moxon');
   await tapAndSave(page, 'Rename', 'projects-rename');
   await tapButton(page, 'Cancel');

@@ -21,6 +21,7 @@ test('matching tool', async ({ page }) => {
   await saveScreenshot(page, 'tools-matching-matched');
   await getField(page, 'Load R').fill('0');
   await saveScreenshot(page, 'tools-matching-invalid');
+  await tapButton(page, 'Done');
   await tapButton(page, 'Use an antenna’s impedance');
   await saveScreenshot(page, 'tools-matching-picker-empty');
 });
@@ -30,6 +31,7 @@ test('losses tool', async ({ page }) => {
   await fillNumberFields(page, { Frequency: '21.2', 'SWR at the antenna': '2.5' });
   await saveScreenshot(page, 'tools-losses');
   await fillNumberFields(page, { Frequency: '2400' });
+  await page.getByText('Total loss').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'tools-losses-estimate');
   await selectCable(page, 'Custom');
   await page.getByRole('checkbox').tap();
@@ -38,9 +40,16 @@ test('losses tool', async ({ page }) => {
   await saveScreenshot(page, 'tools-losses-cables');
 });
 
-test('tools at 320 × 568', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await saveScreenshot(page, 'tools-small-matching');
-  await selectTab(page, 'Losses');
-  await saveScreenshot(page, 'tools-small-losses');
-});
+for (const [sizeName, viewport] of [
+  ['small', { width: 320, height: 568 }],
+  ['tablet', { width: 820, height: 1180 }],
+]) {
+  test(`tools at ${viewport.width} × ${viewport.height}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await fillNumberFields(page, { 'Load R': '3', 'Load X': '-850' });
+    await page.getByText('First cancel').scrollIntoViewIfNeeded();
+    await saveScreenshot(page, `tools-${sizeName}-matching`);
+    await selectTab(page, 'Losses');
+    await saveScreenshot(page, `tools-${sizeName}-losses`);
+  });
+}

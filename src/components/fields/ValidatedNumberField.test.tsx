@@ -7,6 +7,8 @@ import { ValidatedNumberField } from './ValidatedNumberField';
 
 const INITIAL_MHZ = 14.2123412345;
 
+beforeEach(() => jest.useFakeTimers());
+
 const getInput = () => screen.getByLabelText('Frequency');
 
 async function renderFocusedField() {

@@ -1,10 +1,10 @@
 import type { Note } from '../../components/layout/NoteSection';
 
-// The figures are those of `npm run validate`. Update them together with docs/accuracy.md.
+// The figures are those of docs/accuracy.md, with which accuracyNotes.test.ts compares them.
 
 export const HEADLINE_FIGURES = [
   { label: 'Impedance, typically', value: { number: '±1', unit: 'Ω in 50' } },
-  { label: 'Gain, in these tests', value: { number: '±0.05', unit: 'dB' } },
+  { label: 'Gain, worst seen', value: { number: '±0.05', unit: 'dB' } },
 ];
 
 export const HEADLINE_CAPTION =
@@ -13,11 +13,11 @@ export const HEADLINE_CAPTION =
 export const METHOD_NOTES: Note[] = [
   {
     title: 'Most accurate (the default)',
-    text: 'On those 26 antennas, the reflection coefficient differs by 0.010 typically and by 0.052 at worst, for a J-pole. Efficiency is within 0.6 points, and the elevation of the main lobe within 1°.',
+    text: 'On those 26 antennas, the reflection coefficient differs by 0.010 typically and by 0.052 at worst, for a J-pole. Efficiency is within 0.6 points, and the elevation of the main lobe within 1°. With automatic segments, resistance reads about 2% low.',
   },
   {
     title: 'MMANA-compatible',
-    text: 'Its reflection coefficient is within 0.05 of MMANA-GAL’s for 87 of 89 files. Like MMANA, it leaves the soil out of the impedance, which is then wrong for an antenna lower than about 0.2 λ.',
+    text: 'Its reflection coefficient is within 0.05 of MMANA-GAL’s for 87 of 89 files. Like MMANA, it leaves the soil out of the impedance, which is then wrong for an antenna lower than about 0.2\u00a0λ.',
   },
 ];
 
@@ -44,7 +44,7 @@ export const APPROXIMATION_NOTES: Note[] = [
   },
   {
     title: 'Deep nulls',
-    text: 'A front/back ratio above 22 dB changes a lot with very small changes of size.',
+    text: 'A front/back ratio above 22\u00a0dB changes a lot with very small changes of size.',
   },
 ];
 
