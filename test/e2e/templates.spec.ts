@@ -49,9 +49,9 @@ test('the drawing follows each key of the keypad', async ({ page }) => {
   const drawing = page.getByRole('img', { name: 'Dimension drawing' });
   await getField(page, 'Design frequency').tap();
   await tapButton(page, '7');
-  await expect(drawing).toHaveAccessibleName(/Total length 20\.8\d\d m/);
+  await expect(drawing).toHaveAccessibleName(/Total length 20\.8\d\d\sm/);
   await tapButton(page, '0');
-  await expect(drawing).toHaveAccessibleName(/Total length 2\.06\d m/);
+  await expect(drawing).toHaveAccessibleName(/Total length 2\.06\d\sm/);
 });
 
 test('the form of a magnetic loop shows the capacitor at which it resonates', async ({ page }) => {

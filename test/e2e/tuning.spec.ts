@@ -78,6 +78,12 @@ test.describe('Tune', () => {
   });
 });
 
+test('Tune says that its lengths lack the boom correction', async ({ page }) => {
+  await createTemplateProject(page, '3-element Yagi', { 'Boom diameter': '25' });
+  await chooseMenuAction(page, 'Tune');
+  await expect(getVisibleText(page, 'adds the boom correction')).toBeVisible();
+});
+
 test('Resonate trims an imported dipole in one tap', async ({ page }) => {
   await openInEditor(page, { wires: ['0, -5.6, 0, 0, 5.6, 0, 0.001, -1'] });
   await calculateProject(page);

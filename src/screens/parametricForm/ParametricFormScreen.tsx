@@ -95,7 +95,11 @@ export const ParametricFormScreen = observer(function ParametricFormScreen({
       </ContentPanel>
       <ActionBar
         hasDivider
-        alerts={generationStatus === 'failed' ? failureAlert : <SolutionStatus store={store} />}
+        alerts={
+          generationStatus === 'failed'
+            ? failureAlert
+            : !isProgressVisible && <SolutionStatus store={store} />
+        }
       >
         {isProgressVisible ? (
           <Button

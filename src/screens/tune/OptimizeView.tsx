@@ -20,6 +20,7 @@ import type { VariableValues } from '../../services/optimization/designSpace';
 import type { Objective } from '../../services/optimization/objectives';
 import type { OptimizeStore } from '../../services/stores/OptimizeStore';
 import type { TuneStore } from '../../services/stores/TuneStore';
+import { BoomCorrectionNote } from './BoomCorrectionNote';
 import { ComparisonViewport } from './ComparisonViewport';
 import { OptimizationRow } from './OptimizationRow';
 import { OptimizationStatus } from './OptimizationStatus';
@@ -64,6 +65,7 @@ export const OptimizeView = observer(function OptimizeView({
             <OptimizationRow store={store} variable={item} frequencyMHz={frequencyMHz} />
           )}
           ListHeaderComponent={<OptimizeSettings store={store} />}
+          ListFooterComponent={<BoomCorrectionNote model={tuneStore.startModel} />}
           windowSize={5}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.list}

@@ -10,11 +10,10 @@ import { ContentPanel } from '../../components/layout/ContentPanel';
 import { InlineAlert } from '../../components/layout/InlineAlert';
 import { useDelayedFlag } from '../../components/layout/useDelayedFlag';
 import { DURATIONS_MS, SCREEN_GUTTER } from '../../components/theme/metrics';
-import { getBoomCorrectionM } from '../../services/fabrication/boomCorrection';
 import type { DesignVariable } from '../../services/model/designVariable';
 import type { VariableValues } from '../../services/optimization/designSpace';
 import type { TuneStore } from '../../services/stores/TuneStore';
-import { BOOM_CORRECTION_NOTE } from '../common/variableChangeText';
+import { BoomCorrectionNote } from './BoomCorrectionNote';
 import { ComparisonViewport } from './ComparisonViewport';
 import { TuneAlert } from './TuneAlert';
 import { VariableSlider } from './VariableSlider';
@@ -28,7 +27,6 @@ interface TuneViewProps {
 
 export const TuneView = observer(function TuneView({ store, onApply, onOptimize }: TuneViewProps) {
   const tabs = useMemo(() => createVariableTabs(store.space.variables), [store]);
-  const hasBoomCorrection = useMemo(() => getBoomCorrectionM(store.startModel) > 0, [store]);
   const [selectedTab, setSelectedTab] = useState(tabs[0]);
   const { status, analysis, isChanged } = store;
   // A fast model is solving throughout a drag, but its figures are never out of date for long.
@@ -60,13 +58,7 @@ export const TuneView = observer(function TuneView({ store, onApply, onOptimize 
           key={selectedTab.label}
           data={selectedTab.variables}
           renderItem={({ item }) => <VariableRow store={store} variable={item} />}
-          ListFooterComponent={
-            hasBoomCorrection && selectedTab === tabs[0] ? (
-              <View style={styles.alert}>
-                <InlineAlert message={BOOM_CORRECTION_NOTE} />
-              </View>
-            ) : undefined
-          }
+          ListFooterComponent={<BoomCorrectionNote model={store.startModel} />}
           initialNumToRender={5}
           windowSize={5}
           alwaysBounceVertical={false}
