@@ -3,9 +3,11 @@ import { isTaperedAtOneEnd } from '../mmanaSegmentation';
 import type { WireEnd } from '../modelIssue';
 import { getWireSections } from '../taperSections';
 import type { Model, Wire, WirePosition } from '../types';
-import { createEndpoints, getPointOnWire, getWireLengthM } from '../wireGeometry';
+import { subtractVectors, type Vector3 } from '../vector';
+import { createEndpoints, getEnd1, getPointOnWire, getWireLengthM } from '../wireGeometry';
 import { joinEnds } from './endpointEdits';
 import { mapPositions, updateGeometry } from './itemEdits';
+import { offsetPoint } from './rounding';
 import { sliceTubing } from './tubingEdits';
 
 /** Keeps a rounding error in the split position from adding a segment. */
@@ -25,8 +27,15 @@ function getSliceSegments(wire: Wire, startM: number, endM: number): number {
   return Math.ceil(wire.segments * Math.max(...sectionFractions) - COUNT_TOLERANCE) || 1;
 }
 
+/** The wire's own ends stay exact, and a point between them is rounded as other edits round. */
+function getSlicePoint(wire: Wire, positionPct: number): Vector3 {
+  const point = getPointOnWire(wire, positionPct);
+  const end1 = getEnd1(wire);
+  return positionPct === 100 ? point : offsetPoint(end1, subtractVectors(point, end1));
+}
+
 function sliceWire(wire: Wire, startPct: number, endPct: number): Wire {
-  const [start, end] = [startPct, endPct].map(pct => getPointOnWire(wire, pct));
+  const [start, end] = [startPct, endPct].map(pct => getSlicePoint(wire, pct));
   const [startM, endM] = [startPct, endPct].map(pct => (getWireLengthM(wire) * pct) / 100);
   return {
     ...sliceTubing(wire, startM, endM),
