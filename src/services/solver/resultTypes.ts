@@ -57,6 +57,8 @@ export interface CutAnalysis extends ImpedanceAnalysis {
    * over the zenith: 181 values over ground, 360 in free space.
    */
   patternEl: number[];
+  /** Present when the ground's lobes are too narrow to sample: `patternEl` and `sphere` join their tips. */
+  hasLobeEnvelope?: boolean;
 }
 
 /** Losses as percentages of the input power. With `efficiencyPct` they sum to 100. */

@@ -45,6 +45,7 @@ export const resultRecordSchema: z.ZodType<AnalysisResult> = sourceImpedanceSche
   azimuthCutElevationDeg: storedNumber,
   patternAz: gainsSchema,
   patternEl: gainsSchema,
+  hasLobeEnvelope: z.boolean().optional(),
   efficiencyPct: storedNumber,
   powerSplit: z.object({
     wireLossPct: storedNumber,

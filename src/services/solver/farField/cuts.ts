@@ -80,6 +80,7 @@ export function analyzeCuts(
     azimuthCutElevationDeg: azimuthCut.elevationDeg,
     patternAz,
     patternEl,
+    ...(sampler.hasLobeEnvelope && { hasLobeEnvelope: true }),
   };
   return { figures, azimuthComponents, elevationComponents };
 }

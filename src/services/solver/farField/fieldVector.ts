@@ -30,6 +30,16 @@ export function multiplyFields(first: FieldVector, second: FieldVector): number 
   );
 }
 
+/** Im(first · conj(second)). */
+function multiplyFieldsInQuadrature(first: FieldVector, second: FieldVector): number {
+  return (
+    first.verticalIm * second.verticalRe -
+    first.verticalRe * second.verticalIm +
+    first.horizontalIm * second.horizontalRe -
+    first.horizontalRe * second.horizontalIm
+  );
+}
+
 /** How two waves combine: at their actual phase difference, at the best one, or averaged over all. */
 export type Interference = 'actual' | 'envelope' | 'mean';
 
@@ -41,11 +51,15 @@ export function computeCrossTerm(
 ): number {
   if (interference === 'mean') return 0;
   const re = multiplyFields(first, second);
-  if (interference === 'actual') return re;
-  const im =
-    first.verticalIm * second.verticalRe -
-    first.verticalRe * second.verticalIm +
-    first.horizontalIm * second.horizontalRe -
-    first.horizontalRe * second.horizontalIm;
-  return Math.hypot(re, im);
+  return interference === 'actual' ? re : Math.hypot(re, multiplyFieldsInQuadrature(first, second));
+}
+
+/** Turns `reflected` by the phase at which it adds most to `direct`. */
+export function alignPhase(direct: FieldVector, reflected: FieldVector): void {
+  const phaseRad = Math.atan2(
+    multiplyFieldsInQuadrature(direct, reflected),
+    multiplyFields(direct, reflected),
+  );
+  const rotation = { re: Math.cos(phaseRad), im: Math.sin(phaseRad) };
+  applyReflection(reflected, { vertical: rotation, horizontal: rotation });
 }

@@ -99,6 +99,13 @@ test('an antenna more than 2 λ high has a sphere with rows 1° apart', () => {
   expect(runAnalysis(model, 'sphere').sphere.total).toHaveLength(91 * 72);
 });
 
+test('a dipole 30 λ high has the envelope of its lobes as its elevation cut', () => {
+  const model = changeEnvironment(DIPOLE, { groundType: 'perfect', groundHeightM: 30 });
+  const { hasLobeEnvelope, patternEl, gainDbi } = runAnalysis(model, 'cuts');
+  expect(hasLobeEnvelope).toBe(true);
+  expect(Math.min(...patternEl.slice(1, 180))).toBeCloseTo(gainDbi);
+});
+
 test('turning a dipole that fires at the zenith does not change its elevation beamwidth', () => {
   const [alongY, alongX] = [buildDipoleRow(0.48), [-0.24, 0, 0, 0.24, 0, 0]].map(row =>
     runAnalysis(buildIdealModel([row], { groundType: 'perfect', groundHeightM: 0.1 }), 'cuts'),

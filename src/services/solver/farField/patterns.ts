@@ -1,15 +1,20 @@
+import { RADIANS_PER_DEGREE } from '../../model/scalars';
 import type { ProgressCallback } from '../progress';
 import { type GainsByPolarization, SPHERE_STEP_DEG } from '../resultTypes';
 import type { FarField, Ray } from './farField';
+import { alignPhase } from './fieldVector';
 import { GainScale } from './gain';
 import type { Lobe } from './lobe';
 
 const PROGRESS_STEP_DEG = 30;
 /** Above 2 λ, the ground's lobes are under 15° apart, and rows 5° apart can fall in the nulls. */
 const FINE_ROW_HEIGHT_RAD = 4 * Math.PI;
+/** Above 10 λ they are under 3° apart, and samples 1° apart alias into false lobes. */
+const ENVELOPE_CLEARANCE_RAD = 20 * Math.PI;
 
 /** Samples a far field into arrays of gain in dBi. */
 export class PatternSampler {
+  readonly hasLobeEnvelope: boolean;
   private readonly gainScale: GainScale;
 
   constructor(
@@ -19,6 +24,8 @@ export class PatternSampler {
     /** When false, only `total` is filled. */
     private readonly hasComponents: boolean,
   ) {
+    const clearanceRad = 2 * farField.heightRad - farField.topHeightRad;
+    this.hasLobeEnvelope = clearanceRad > ENVELOPE_CLEARANCE_RAD;
     this.gainScale = new GainScale(peak.eirpW, inputPowerW);
   }
 
@@ -44,7 +51,7 @@ export class PatternSampler {
     const count = farField.hasGround ? 91 : 180;
     for (let angleDeg = 0; angleDeg < count; angleDeg++) {
       if (angleDeg % PROGRESS_STEP_DEG === 0) onProgress(angleDeg / count);
-      farField.traceRays(angleDeg, azimuthDeg);
+      this.traceVerticalRays(angleDeg, azimuthDeg);
       this.writeGains(gains, angleDeg, farField.forward);
       this.writeGains(
         gains,
@@ -66,12 +73,22 @@ export class PatternSampler {
       onProgress(row / rowCount);
       const oppositeRow = farField.hasGround ? row : rowCount - 1 - row;
       for (let column = 0; column < columnCount / 2; column++) {
-        farField.traceRays(90 - row * rowStepDeg, column * SPHERE_STEP_DEG);
+        this.traceVerticalRays(90 - row * rowStepDeg, column * SPHERE_STEP_DEG);
         this.writeGains(gains, row * columnCount + column, farField.forward);
         this.writeGains(gains, (oppositeRow + 0.5) * columnCount + column, farField.opposite);
       }
     }
     return gains;
+  }
+
+  /** `traceRays` for a pattern that varies in elevation. The envelope starts at the lowest lobe. */
+  private traceVerticalRays(elevationDeg: number, azimuthDeg: number): void {
+    const { farField } = this;
+    farField.traceRays(elevationDeg, azimuthDeg);
+    if (!this.hasLobeEnvelope) return;
+    if (farField.heightRad * Math.sin(elevationDeg * RADIANS_PER_DEGREE) < Math.PI / 2) return;
+    alignPhase(farField.forward.direct, farField.forward.reflected);
+    alignPhase(farField.opposite.direct, farField.opposite.reflected);
   }
 
   private createGains(count: number): GainsByPolarization {

@@ -12,6 +12,8 @@ import {
 } from '../mesh/wirePositions';
 
 const MIN_WIRE_LENGTH_M = 1e-9;
+/** A steeper wire that is lower than its radius is a short stub, and is not lying on the ground. */
+const MAX_LEVEL_SLOPE = 0.02;
 
 type WireErrorCode = 'zeroLengthWire' | 'wireBelowGround' | 'wireOnGround';
 type PositionErrorCode = 'missingWire' | 'onFreeEnd' | 'onInsulator';
@@ -24,11 +26,9 @@ function findWireErrorCode(
   if (getWireLengthM(wire) < MIN_WIRE_LENGTH_M) return 'zeroLengthWire';
   if (groundType === 'free') return null;
   if (Math.min(wire.z1, wire.z2) + groundHeightM < 0) return 'wireBelowGround';
-  // The surface of the wire touches the ground along its whole length.
-  const slopeCosine = Math.hypot(wire.x2 - wire.x1, wire.y2 - wire.y1) / getWireLengthM(wire);
-  const isOnGround =
-    Math.max(wire.z1, wire.z2) + groundHeightM <= (slopeCosine * wire.radiusMm) / 1000;
-  return isOnGround ? 'wireOnGround' : null;
+  const isLevel = Math.abs(wire.z2 - wire.z1) < MAX_LEVEL_SLOPE * getWireLengthM(wire);
+  const touchesThroughout = Math.max(wire.z1, wire.z2) + groundHeightM <= wire.radiusMm / 1000;
+  return isLevel && touchesThroughout ? 'wireOnGround' : null;
 }
 
 /** Why no current can flow through a source or load at this position, or null when it can. */

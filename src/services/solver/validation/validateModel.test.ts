@@ -95,6 +95,14 @@ describe('errors', () => {
     ]);
   });
 
+  test('a sloping stub that is lower than its radius is not lying on the ground', () => {
+    const rows = [
+      [0.002, 0, 0.0005, 4, 0, 1],
+      [0, 0, 0, 0.002, 0, 0.0005],
+    ];
+    expect(validateRows(rows, { groundType: 'perfect' }).errors).toEqual([]);
+  });
+
   test('a source can be on a grounded end', () => {
     const options = { groundType: 'perfect', sources: [buildSource(0, 0)] };
     expect(validateRows([[0, 0, 0, 0, 0, 5]], options).errors).toEqual([]);
