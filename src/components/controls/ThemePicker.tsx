@@ -5,6 +5,7 @@ import type { Settings } from '../../services/storage/settingsRecord';
 import { createDipolePatternPath } from '../projects/dipolePaths';
 import { AppText } from '../theme/AppText';
 import { COLORS_BY_SCHEME, type ColorScheme } from '../theme/colors';
+import { LIMITED_FONT_SCALE } from '../theme/fontScale';
 import { RADII, SCREEN_GUTTER } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import type { Option } from './option';
@@ -51,6 +52,7 @@ export function ThemePicker({ value, onChange }: ThemePickerProps): ReactElement
             </View>
             <AppText
               align="center"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               weight={isSelected ? 'semiBold' : 'regular'}
               color={isSelected ? 'text' : 'textSecondary'}
             >

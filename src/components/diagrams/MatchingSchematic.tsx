@@ -124,14 +124,14 @@ export function QuarterWaveSchematic({
     symbol: createCoaxialLineSymbol(series ? 44 : 64),
     label: formatOhms(line.impedanceOhm),
     connection: 'line',
-    positionFraction: series ? 0.32 : 0.5,
+    positionFraction: series ? 0.36 : 0.5,
   };
   return (
     <MatchingSchematic
       {...terminations}
       title="Quarter-wave line"
       detail={`${formatQuantity(lengthQuantity, line.lengthM)} × velocity factor`}
-      parts={[linePart, ...createParts(series, qualityFactor, 'series', 0.8)]}
+      parts={[linePart, ...createParts(series, qualityFactor, 'series', 0.82)]}
       note={
         series
           ? `First cancel the reactance with a ${formatComponent(series, qualityFactor)} ${series.type} in series with the load. The line alone matches only a resistance.`

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { KeepVisibleContext } from '../layout/ScrollArea';
 import { useAnnouncement } from '../layout/useAnnouncement';
 import { AppText } from '../theme/AppText';
+import { useFontScale } from '../theme/fontScale';
 import { Icon } from '../theme/Icon';
 import { HEIGHTS, RADII } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
@@ -38,6 +39,7 @@ export function FieldFrame({
   const styles = useStyles();
   const frameRef = useRef<ComponentRef<typeof View>>(null);
   const keepVisible = useContext(KeepVisibleContext);
+  const fontScale = useFontScale();
   const hasError = Boolean(errorText);
   useAnnouncement(errorText);
 
@@ -62,7 +64,7 @@ export function FieldFrame({
       </View>
       {hasError && (
         <View role="alert" aria-live="polite" accessible style={styles.error}>
-          <Icon icon={CircleAlert} color="danger" size={16} />
+          <Icon icon={CircleAlert} color="danger" size={16 * fontScale} />
           <AppText variant="label" color="danger" style={styles.errorText}>
             {errorText}
           </AppText>

@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../theme/AppText';
 import type { ColorName } from '../theme/colors';
+import { LIMITED_FONT_SCALE, useFontScale } from '../theme/fontScale';
 import { Icon } from '../theme/Icon';
 import { MIN_TOUCH_TARGET, RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
-import { useIsLargeText } from '../theme/useIsLargeText';
 import { useAnnouncement } from './useAnnouncement';
 
 type AlertTone = 'info' | 'success' | 'warning' | 'danger';
@@ -41,7 +41,7 @@ export function InlineAlert({
   const { color, tint } = TONES[tone];
   const backgroundColor = useColors()[tint];
   useAnnouncement(tone === 'danger' || tone === 'success' ? (title ?? message) : null);
-  const isStacked = useIsLargeText();
+  const isStacked = useFontScale() > LIMITED_FONT_SCALE;
   const actionButton = action && (
     <Touchable
       onPress={() => action.onPress()}
