@@ -119,6 +119,21 @@ const callArbitrary = fc.record({
   isFailure: fc.constantFrom(false, false, false, false, true),
 });
 
+function createExample(delayMsByActionName, callDelaysMs) {
+  const steps = Object.entries(delayMsByActionName).map(([actionName, delayMs]) => ({
+    actionName,
+    projectIndex: 0,
+    delayMs,
+  }));
+  return [steps, callDelaysMs.map(delayMs => ({ delayMs, isFailure: false }))];
+}
+
+/** Rare in random runs: an edit during the read of a rename, and during the write of a restore. */
+const EXAMPLES = [
+  createExample({ open: 0, rename: 200, edit: 0 }, [20, 0, 400]),
+  createExample({ open: 0, restore: 200, edit: 0 }, [0, 0, 400]),
+];
+
 test('storage ends with exactly the changes that succeeded, in the order they were made', async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 14, size: 'max' }),
@@ -141,5 +156,5 @@ test('storage ends with exactly the changes that succeeded, in the order they we
       expect(new Set(await listProjectsAfterRestart(itemsWithoutIndex))).toEqual(expectedProjects);
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 200 });
+  await fc.assert(property, { seed: 1, numRuns: 200, examples: EXAMPLES });
 }, 120_000);

@@ -15,5 +15,4 @@ export const useRowStyles = createStylesHook(colors => ({
   tallRow: { minHeight: 56 },
   lastRow: { borderBottomWidth: 0 },
   label: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1 },
 }));

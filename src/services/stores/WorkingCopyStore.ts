@@ -54,7 +54,8 @@ export class WorkingCopyStore {
     const outcome = await this.repository.readProject(id);
     if (this.repository.index !== previousIndex) this.refreshIndexEntries();
     if (outcome.status !== 'valid') throw new ProjectReadError(id, outcome.status);
-    return outcome.value;
+    // The project can have been opened and edited during the read.
+    return this.findWorkingCopy(id) ?? outcome.value;
   }
 
   async loadResult(projectId: string): Promise<AnalysisResult | null> {
