@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createFakeSolver } from '../../../test/fakes/fakeSolver';
+import { createInProcessSolver } from '../../../test/fakes/inProcessSolver';
 import { editEnvironment, pressControl, renderResults } from '../../../test/support/renderResults';
+import { createFormModel } from '../../../test/support/templateModels';
+import { createDipoleDraft } from '../../../test/support/testStores';
 
 async function startFirstRun(behavior) {
   const solver = createFakeSolver({ behavior });
@@ -99,6 +102,14 @@ describe('a refused run', () => {
     await pressControl('Edit');
     expect(navigation.getCurrentRoute().name).toBe('GeometryEditor');
   });
+});
+
+test('the cursor reads an upper bound on the lobe envelope of a very high antenna', async () => {
+  const model = createFormModel('half-wave-dipole', { frequencyMHz: 435, groundHeightM: 20 });
+  const services = { solver: createInProcessSolver() };
+  await renderResults({ draft: createDipoleDraft(model), services, initialTab: 'pattern' });
+  // 2.15 dBi plus 6 dB of ground reflection.
+  expect(screen.getByLabelText('Gain at cursor: ≤8.1 dBi')).toBeOnTheScreen();
 });
 
 test('the selected pattern view remains after Recalculate', async () => {

@@ -35,8 +35,14 @@ export function getCutIndex(angleDeg: number): number {
 }
 
 /** The direction of the peak, to the 1° resolution of the cuts. */
-export function getPeakDirection({ azimuthMaxDeg, elevMaxDeg }: Analysis): Direction {
-  return { azimuthDeg: getCutIndex(azimuthMaxDeg), elevationDeg: Math.round(elevMaxDeg) };
+export function getPeakDirection({
+  azimuthMaxDeg,
+  elevMaxDeg,
+  hasLobeEnvelope,
+}: Analysis): Direction {
+  // The lowest lobe of an envelope can round to 0°, which is a null.
+  const elevationDeg = hasLobeEnvelope ? Math.max(elevMaxDeg, 1) : elevMaxDeg;
+  return { azimuthDeg: getCutIndex(azimuthMaxDeg), elevationDeg };
 }
 
 /** `elevMaxDeg` is in whole degrees. An azimuth cut through the peak has the unrounded angle. */
@@ -46,11 +52,6 @@ export function getPeakElevationDeg({ elevMaxDeg, azimuthCutElevationDeg }: CutA
 
 export function isNullGain(gainDbi: number, peakGainDbi: number): boolean {
   return gainDbi < peakGainDbi - NULL_DEPTH_DB;
-}
-
-/** A first ground lobe under 1.5° repeats within 3°, which samples 1° apart cannot follow. */
-export function hasUndersampledLobes({ elevMaxDeg, patternEl, gainDbi }: CutAnalysis): boolean {
-  return elevMaxDeg >= 0 && elevMaxDeg <= 1 && isNullGain(patternEl[0], gainDbi);
 }
 
 /** An azimuth cut that passes below the peak has its own maximum, which can be elsewhere. */
@@ -111,7 +112,7 @@ export function sampleGain(
 /** The component with most of the power at the peak; null when there is none. */
 export function findPeakPolarization(analysis: Analysis): Polarization | null {
   const { elevMaxDeg, patternEl, elevationComponents } = analysis;
-  const peakIndex = hasUndersampledLobes(analysis) ? maxIndex(patternEl) : getCutIndex(elevMaxDeg);
+  const peakIndex = getCutIndex(getPeakDirection(analysis).elevationDeg);
   const getPowerShare = (component: keyof typeof elevationComponents): number =>
     10 ** ((elevationComponents[component][peakIndex] - patternEl[peakIndex]) / 10);
   if (getPowerShare('rightHand') >= DOMINANT_POWER_SHARE) return 'rightHand';

@@ -1,4 +1,5 @@
 import { memo, useContext, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   useAnimatedProps,
   useDerivedValue,
@@ -80,7 +81,9 @@ export function PatternSurface({
         hasGround={isHalfCircleCut(patternEl)}
       />
       {!isStale && size.height > 3 * INSET_HEIGHT && <AntennaInset camera={camera} model={model} />}
-      <AxisIndicator camera={camera} />
+      <View style={styles.axes}>
+        <AxisIndicator camera={camera} />
+      </View>
       <PointCallout
         {...size}
         projection={projection}
@@ -147,3 +150,8 @@ function SurfacePath({ paths, pathIndex, ...colors }: SurfacePathProps): ReactEl
   const animatedProps = useAnimatedProps(() => ({ d: paths.get()[pathIndex] }));
   return <AnimatedPath {...colors} animatedProps={animatedProps} />;
 }
+
+const styles = StyleSheet.create({
+  // At the top left, because the main lobe starts at the bottom right.
+  axes: { position: 'absolute', width: 80, height: 70 },
+});

@@ -18,7 +18,7 @@ import { joinFormattedValue } from '../../../services/units/quantity';
 import { describeCut } from '../cutDescription';
 import { describeCursor, formatCursorGain } from './cursorGain';
 import type { PatternOverlay } from './OverlayField';
-import type { PatternCursor } from './usePatternCursor';
+import { showsLobeEnvelope, type PatternCursor } from './usePatternCursor';
 
 const SCREEN_READER_STEP_DEG = 5;
 
@@ -96,8 +96,9 @@ function OverlayLegend({
     getCutGains(overlay.analysis, cursor.plane, polarization)[getCutIndex(cursor.angleDeg)] ??
     -Infinity;
   const peakGainDbi = overlay.analysis.gainDbi;
+  const isUpperBound = showsLobeEnvelope(overlay.analysis, cursor.plane);
   const gain = joinFormattedValue(
-    formatCursorGain({ gainDbi, peakGainDbi, isInterpolated: false }, units),
+    formatCursorGain({ gainDbi, peakGainDbi, isInterpolated: false, isUpperBound }, units),
   );
   return <TraceLegend stroke="comparison" label={`Overlay ${position}: ${gain}`} />;
 }

@@ -15,17 +15,17 @@ import type { Analysis, Polarization } from '../../../services/solver/resultType
 import type { Units } from '../../../services/units/quantities';
 import { joinFormattedValue } from '../../../services/units/quantity';
 import { DesignActionBar } from '../DesignActionBar';
-import { LobeResolutionAlert } from '../LobeResolutionAlert';
+import { LobeEnvelopeNote } from '../LobeEnvelopeNote';
 import type { ResultTabProps } from '../resultTabProps';
 import { formatAngle, PLANE_LABELS, POLARIZATION_LABELS } from '../resultText';
 import { CursorControls } from './CursorControls';
 import { describeCursor } from './cursorGain';
 import { CutView } from './CutView';
 import { OverlayField, type PatternOverlay } from './OverlayField';
-import { usePatternCursor } from './usePatternCursor';
+import { showsLobeEnvelope, usePatternCursor } from './usePatternCursor';
 
 /** The controls scroll when they would leave the plot less of the window than this. */
-const MIN_VIEWPORT_WINDOW_FRACTION = 0.4;
+const MIN_VIEWPORT_WINDOW_FRACTION = 0.37;
 
 const VIEW_OPTIONS = [
   { value: 'surface', label: '3D' },
@@ -86,6 +86,7 @@ export function PatternTab({
         )}
         <View style={styles.footer}>
           {view === 'surface' && <GainLegend referenceGainDbi={result.gainDbi} />}
+          {showsLobeEnvelope(result, view) && <LobeEnvelopeNote />}
           <ChipGroup
             label="View"
             options={VIEW_OPTIONS}
@@ -106,7 +107,6 @@ export function PatternTab({
             />
             <OverlayField openProjectId={project.id} overlay={overlay} onChange={changeOverlay} />
           </Columns>
-          <LobeResolutionAlert analysis={result} />
         </ScrollArea>
       </ContentPanel>
       <DesignActionBar />

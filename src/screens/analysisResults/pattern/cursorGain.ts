@@ -4,14 +4,18 @@ import { joinFormattedValue, type FormattedValue } from '../../../services/units
 import { formatAngle } from '../resultText';
 import type { PatternCursor } from './usePatternCursor';
 
-type CursorGain = Pick<PatternCursor, 'gainDbi' | 'peakGainDbi' | 'isInterpolated'>;
+type CursorGain = Pick<
+  PatternCursor,
+  'gainDbi' | 'peakGainDbi' | 'isInterpolated' | 'isUpperBound'
+>;
 
 export function formatCursorGain(
-  { gainDbi, peakGainDbi, isInterpolated }: CursorGain,
+  { gainDbi, peakGainDbi, isInterpolated, isUpperBound }: CursorGain,
   units: Units,
 ): FormattedValue {
   if (isNullGain(gainDbi, peakGainDbi)) return { number: 'None', unit: '' };
   const { number, unit } = units.formatGain(gainDbi);
+  if (isUpperBound) return { number: `≤${number}`, unit };
   return { number: isInterpolated ? `≈${number}` : number, unit };
 }
 

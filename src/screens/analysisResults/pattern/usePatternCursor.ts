@@ -18,6 +18,8 @@ export interface PatternCursor extends Direction {
   gainDbi: number;
   peakGainDbi: number;
   isInterpolated: boolean;
+  /** True on the envelope of the ground lobes. */
+  isUpperBound: boolean;
   /** The plane in which the cursor moves, with its angle in that plane and the angle's limits. */
   plane: CutPlane;
   angleDeg: number;
@@ -29,6 +31,10 @@ export interface PatternCursor extends Direction {
 
 /** It extends below 0°, so that the slider reaches both sides of a beam along +X. */
 const AZIMUTH_RANGE = { minimum: -180, maximum: 360 };
+
+export function showsLobeEnvelope(analysis: Analysis, view: PatternView): boolean {
+  return analysis.hasLobeEnvelope === true && view !== 'azimuth';
+}
 
 function getPeakDirections(analysis: Analysis): Record<PatternView, Direction> {
   const peak = getPeakDirection(analysis);
@@ -64,6 +70,7 @@ export function usePatternCursor(
     ...direction,
     ...sample,
     peakGainDbi: analysis.gainDbi,
+    isUpperBound: showsLobeEnvelope(analysis, view),
     plane,
     angleDeg,
     angleRange:

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/theme/AppText';
 import { useUnits } from '../../../components/theme/units';
 import { formatCount } from '../../../services/units/formatCount';
 import { DesignActionBar } from '../DesignActionBar';
-import { LobeResolutionAlert } from '../LobeResolutionAlert';
+import { LobeEnvelopeNote } from '../LobeEnvelopeNote';
 import type { ResultProps } from '../resultTabProps';
 import { ScrollingTab } from '../ScrollingTab';
 import { CutSection } from './CutSection';
@@ -36,7 +36,7 @@ export function SummaryTab({ project, result }: ResultProps): ReactElement {
           plane="elevation"
           figures={[figures.peakAngle, figures.efficiency]}
         />
-        <LobeResolutionAlert analysis={result} />
+        {result.hasLobeEnvelope && <LobeEnvelopeNote />}
         <Divider />
         <Columns>
           <FigureDisplay figure={figures.frontRear} />

@@ -1,8 +1,4 @@
-import {
-  findPeakPolarization,
-  getPeakElevationDeg,
-  hasUndersampledLobes,
-} from '../../../services/rf/patternSampling';
+import { findPeakPolarization, getPeakElevationDeg } from '../../../services/rf/patternSampling';
 import { convertSwrToReflectionMagnitude } from '../../../services/rf/swr';
 import type { Analysis } from '../../../services/solver/resultTypes';
 import { formatDecimal, formatSignificant } from '../../../services/units/decimal';
@@ -114,10 +110,8 @@ export function createFigures(analysis: Analysis, units: Units): Record<FigureId
         'Like front/back, but against the strongest signal in a wide sector to the rear, high angles included, so one deep notch cannot flatter it. MMANA shows this figure as F/B.',
     },
     elevationBeamwidth: {
-      label: 'Vertical beamwidth',
-      value: hasUndersampledLobes(analysis)
-        ? { number: '<2', unit: '°' }
-        : formatBeamwidth(analysis.elevationBeamwidthDeg),
+      label: analysis.hasLobeEnvelope ? 'Vertical span of lobes' : 'Vertical beamwidth',
+      value: formatBeamwidth(analysis.elevationBeamwidthDeg),
       explanation:
         'The height of the main lobe seen from the side, between the two angles where the power has halved. “Omni” means that it never falls that far.',
     },

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useResultColorNames } from '../../../components/charts/chartStyle';
 import { Divider } from '../../../components/layout/Divider';
-import { InlineAlert } from '../../../components/layout/InlineAlert';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { ValueRow } from '../../../components/layout/ValueRow';
 import { AppText } from '../../../components/theme/AppText';
@@ -64,10 +63,9 @@ export function SweepFindings({
         <FindingDisplay {...describeBandwidth(curve, designFrequencyMHz)} />
       </View>
       {curve && !curve.isResolved ? (
-        <InlineAlert
-          tone="warning"
-          message="The steps are too far apart to find every dip. Use more steps or a narrower range."
-        />
+        <AppText role="status" variant="label" color="warning">
+          Too few steps for this range, so dips may be missing.
+        </AppText>
       ) : (
         <Divider />
       )}

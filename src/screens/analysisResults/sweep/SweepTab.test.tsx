@@ -100,7 +100,7 @@ test('two steps on either side of a dip do not deny that there is one', async ()
   await fillFields({ Start: '13', Stop: '15', Steps: '2' });
   await pressControl('Run sweep');
   expect(screen.getByLabelText('SWR under 2: Not at these steps')).toBeOnTheScreen();
-  expect(screen.getByText(/steps are too far apart/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Too few steps/)).toBeOnTheScreen();
 });
 
 test('the lowest SWR is found between two steps, with only the digits that are resolved', async () => {
