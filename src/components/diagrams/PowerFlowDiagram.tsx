@@ -6,10 +6,11 @@ import { formatPower } from '../../services/units/quantities';
 import { joinFormattedValue } from '../../services/units/quantity';
 import { SizedView } from '../layout/SizedView';
 import type { Size } from '../layout/useLayoutSize';
-import { MAX_CONTENT_WIDTH } from '../theme/metrics';
 import { SvgLabel } from '../theme/SvgLabel';
 import { useColors } from '../theme/theme';
 
+const MIN_HEIGHT = 124;
+const MAX_HEIGHT = 280;
 const FLOW_TOP = 18;
 /** The height below the input bar in which a branch turns down. */
 const BEND_HEIGHT = 20;
@@ -29,7 +30,7 @@ function formatWatts(powerW: number): string {
 
 /** A Sankey diagram: the width of each branch is its share of powerW. It takes spare height. */
 export function PowerFlowDiagram({ powerW, loss }: PowerFlowDiagramProps): ReactElement {
-  const maxHeight = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) / 2;
+  const maxHeight = Math.min(useWindowDimensions().width / 2, MAX_HEIGHT);
   const summary = `Of ${formatWatts(powerW)}, ${formatWatts(loss.antennaPowerW)} reaches the antenna, ${formatWatts(loss.matchedLossW)} is lost in the cable and ${formatWatts(loss.additionalLossW)} is lost to SWR`;
   return (
     <SizedView role="img" accessible aria-label={summary} style={[styles.frame, { maxHeight }]}>
@@ -123,4 +124,4 @@ function LossBranch({
   );
 }
 
-const styles = StyleSheet.create({ frame: { flexGrow: 1, height: 124 } });
+const styles = StyleSheet.create({ frame: { flexGrow: 1, height: MIN_HEIGHT } });

@@ -187,6 +187,22 @@ describe('storage faults', () => {
     expect(navigation.getCurrentRoute().name).toBe('GeometryEditor');
   });
 
+  test('a tap on a second row during a slow read opens only the first', async () => {
+    const stores = await launchStores();
+    await addDipole(stores);
+    await addDipole(stores, { name: 'Second' });
+    await renderApp({ stores });
+    const { storage } = stores.services;
+    storage.getItem = key =>
+      new Promise(resolve => setTimeout(resolve, 100, storage.items.get(key) ?? null));
+
+    await fireEvent.press(getRow());
+    await pressButton(/^Second,/);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(stores.openProjectStore.project.name).toBe('20 m dipole');
+  });
+
   test('a failed launch offers Try again in place of the empty state', async () => {
     const { services } = await renderAfterRestart(storage => (storage.shouldFailRead = () => true));
     expect(screen.queryByText('No antennas yet')).toBeNull();
