@@ -1,7 +1,7 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useLatestRef } from '../components/layout/useLatestRef';
+import { SheetHostContext } from '../components/sheets/SheetHost';
 import type { RouteParams } from '../screens/routes';
 import type { PickedFile } from '../services/appServices';
 import { useStores } from '../services/stores/storesContext';
@@ -10,12 +10,12 @@ import { useStores } from '../services/stores/storesContext';
 export function useOpenedFiles(): void {
   const { services, importStore } = useStores();
   const navigation = useNavigation<NavigationProp<RouteParams>>();
-  const sheets = useBottomSheetModal();
+  const { openSheets } = useContext(SheetHostContext);
 
   // A new subscription would report the file that launched the app again.
   const previewFileRef = useLatestRef((file: PickedFile) => {
     // A sheet is drawn above the navigator, so an open one would cover the Import screen.
-    sheets.dismissAll();
+    for (const sheet of openSheets) sheet.onClose();
     void importStore.previewFile(file);
     navigation.navigate('Import');
   });

@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
@@ -20,8 +20,10 @@ import { ScrollArea } from '../layout/ScrollArea';
 import { TitleBlock } from '../layout/TitleBlock';
 import { useBackHandler } from '../layout/useBackHandler';
 import { useBottomPadding } from '../layout/useBottomPadding';
+import { useLatestRef } from '../layout/useLatestRef';
 import { DURATIONS_MS, MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '../theme/metrics';
 import { IsOnSurfaceContext } from '../theme/surface';
+import { SheetDialog } from './SheetDialog';
 import { SheetHostContext } from './SheetHost';
 import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 
@@ -64,7 +66,11 @@ export function BottomSheet({
   const bottomPadding = useBottomPadding();
 
   useBackHandler(onClose);
-  useEffect(() => registerSheet({ id, isModal }), [id, isModal, registerSheet]);
+  const onCloseRef = useLatestRef(onClose);
+  useEffect(
+    () => registerSheet({ id, isModal, onClose: () => onCloseRef.current() }),
+    [id, isModal, onCloseRef, registerSheet],
+  );
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
@@ -118,16 +124,6 @@ export function BottomSheet({
   );
 }
 
-/** Ignores touches while the sheet closes, so that a double tap cannot run its action twice. */
-function SheetDialog({
-  sheetId,
-  style,
-  ...viewProps
-}: ViewProps & { sheetId: string }): ReactElement {
-  const isOpen = useContext(SheetHostContext).openSheets.some(sheet => sheet.id === sheetId);
-  return <View role="dialog" {...viewProps} style={[style, !isOpen && styles.closing]} />;
-}
-
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
@@ -136,5 +132,4 @@ const styles = StyleSheet.create({
     paddingRight: 8,
   },
   content: { paddingVertical: 4 },
-  closing: { pointerEvents: 'none' },
 });

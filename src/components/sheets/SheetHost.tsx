@@ -14,6 +14,7 @@ interface OpenSheet {
   id: string;
   /** A modal sheet hides the screen from screen readers. */
   isModal: boolean;
+  onClose: () => void;
 }
 
 interface SheetHostState {
