@@ -11,7 +11,7 @@ export const MAX_STEP_DEG = 8;
 const SUCCESSES_PER_DOUBLING = 8;
 /** Ends a slow walk along a narrow, almost level ridge. */
 const MAX_SUCCESS_COUNT = 300;
-/** Steps in elevation and azimuth. The diagonal ones come last, because they rarely succeed. */
+/** The neighbours of a direction: two in azimuth, two in elevation, then the diagonal ones. */
 const ELEVATION_STEPS = [0, 0, 1, -1, 1, 1, -1, -1];
 const AZIMUTH_STEPS = [1, -1, 0, 0, 1, -1, 1, -1];
 /** A step must gain more than rounding error, or it would drift along a ring. */
@@ -29,17 +29,21 @@ interface ClimbOptions {
   isElevationFixed?: boolean;
 }
 
+function countNeighbors(isElevationFixed: boolean, includesDiagonals: boolean): number {
+  if (isElevationFixed) return 2;
+  return includesDiagonals ? 8 : 4;
+}
+
 /** Hill climbing: moves to any higher neighbour, and halves the step when there is none. */
 export function climbLobe(
   farField: FarField,
   start: Lobe,
-  { initialStepDeg, interference, isElevationFixed }: ClimbOptions,
+  { initialStepDeg, interference, isElevationFixed = false }: ClimbOptions,
 ): Lobe {
   const scale = countStepsPerDegree(farField);
   const fullTurn = 360 * scale;
   const maxElevation = 90 * scale;
   const minElevation = farField.hasGround ? 0 : -maxElevation;
-  const neighborCount = isElevationFixed ? 2 : AZIMUTH_STEPS.length;
   // Adding 0 turns −0 into 0.
   let elevation = Math.round(start.elevationDeg * scale) + 0;
   let azimuth = Math.round(start.azimuthDeg * scale) % fullTurn;
@@ -70,8 +74,9 @@ export function climbLobe(
       if (successCount === MAX_SUCCESS_COUNT) break;
       continue;
     }
+    const neighborCount = countNeighbors(isElevationFixed, step === 1 || isAtPole);
     neighbor = (neighbor + 1) % neighborCount;
-    if (++failureCount === neighborCount) {
+    if (++failureCount >= neighborCount) {
       step /= 2;
       failureCount = 0;
     }

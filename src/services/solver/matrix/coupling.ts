@@ -30,9 +30,10 @@ export function computeHalfLengthsM(
   method: SolverMethod,
   wavenumber: number,
 ): number[] {
+  const { min, sin, PI } = Math;
+  if (method === 'pointMatching') return segments.map(({ lengthM }) => lengthM / 2);
   return segments.map(({ lengthM }) => {
-    if (method === 'pointMatching') return lengthM / 2;
-    const phaseRad = Math.min(wavenumber * lengthM, Math.PI) / 2;
-    return ((lengthM / 2) * Math.sin(phaseRad)) / phaseRad;
+    const phaseRad = min(wavenumber * lengthM, PI) / 2;
+    return ((lengthM / 2) * sin(phaseRad)) / phaseRad;
   });
 }

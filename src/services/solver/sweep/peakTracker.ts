@@ -7,8 +7,11 @@ import { findMajorLobes, resolvePeakTies } from '../farField/peakSearch';
 import { computeInnerProduct, type ComplexVector } from '../numerics/complexVector';
 import type { ProgressCallback } from '../progress';
 
-/** A change in the field of this fraction of the peak cannot lift a minor lobe above the peak. */
-const MAX_FIELD_CHANGE = 0.45;
+/**
+ * The bound on the field's change between surveys, as a fraction of the peak. Every point is within half
+ * of that from a survey, which is too little to lift a minor lobe above the peak.
+ */
+const MAX_FIELD_CHANGE = 0.8;
 const MAX_TRACKED_POINT_COUNT = 32;
 
 export interface PatternPoint {
