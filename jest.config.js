@@ -27,7 +27,10 @@ const commonConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also compiles React Native.
+  testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...commonConfig,

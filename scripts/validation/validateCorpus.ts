@@ -34,7 +34,7 @@ function hasExpectedCounts({ file }: MaaImport, row: ExpectedRow): boolean {
   );
 }
 
-function survivesRoundTrip(draft: ProjectDraft, fileName: string): boolean {
+function isEqualAfterRoundTrip(draft: ProjectDraft, fileName: string): boolean {
   return dequal(importMaa(exportMaa(draft).file.bytes, fileName).draft, draft);
 }
 
@@ -53,7 +53,7 @@ function checkFile(directory: string, row: ExpectedRow, report: ValidationReport
   const { errors } = validateModel(imported.draft);
   const checks: Record<string, boolean> = {
     'Imports with the expected counts': hasExpectedCounts(imported, row),
-    'Equal after export and import': survivesRoundTrip(imported.draft, basename(row.file)),
+    'Equal after export and import': isEqualAfterRoundTrip(imported.draft, basename(row.file)),
   };
   if (errors.length === 0)
     checks['Solves with a physical result'] = hasPhysicalResult(imported.draft);

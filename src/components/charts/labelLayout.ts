@@ -3,7 +3,7 @@ const CHARACTER_WIDTH_EM = 0.6;
 const LABEL_GAP = 6;
 
 /** A label that is centred on x. */
-export interface PlacedLabel {
+export interface PositionedLabel {
   x: number;
   text: string;
 }
@@ -20,7 +20,7 @@ export function clampCenter(x: number, width: number, minX: number, maxX: number
 }
 
 /** Keeps each label that clears those kept before it, so the order is the priority. */
-export function removeOverlappingLabels<Label extends PlacedLabel>(labels: Label[]): Label[] {
+export function removeOverlappingLabels<Label extends PositionedLabel>(labels: Label[]): Label[] {
   const keptLabels: Label[] = [];
   for (const label of labels) {
     const overlapsLabel = (other: Label): boolean =>

@@ -30,12 +30,12 @@ function SketchSvg({ sketch, width, height }: Size & { sketch: Sketch }): ReactE
     (width - 2 * padding) / (drawing.width || 1),
     (height - 2 * padding) / (drawing.height || 1),
   );
-  const placePoint = ({ x, y }: ScreenPoint): ScreenPoint => ({
+  const transformPoint = ({ x, y }: ScreenPoint): ScreenPoint => ({
     x: width / 2 + (x - drawing.width / 2) * scale,
     y: height / 2 + (y - drawing.height / 2) * scale,
   });
   const createPath = (polylines: ScreenPoint[][]): string =>
-    polylines.map(points => createPolylinePath(points.map(placePoint))).join('');
+    polylines.map(points => createPolylinePath(points.map(transformPoint))).join('');
 
   return (
     <Svg width={width} height={height} fill="none" strokeLinecap="round" strokeLinejoin="round">
@@ -58,8 +58,8 @@ function SketchSvg({ sketch, width, height }: Size & { sketch: Sketch }): ReactE
       )}
       <Path
         d={
-          createSquaresPath(drawing.loads.map(placePoint), 4.4) +
-          createCirclesPath(drawing.sources.map(placePoint), 2.8)
+          createSquaresPath(drawing.loads.map(transformPoint), 4.4) +
+          createCirclesPath(drawing.sources.map(transformPoint), 2.8)
         }
         fill={colors.surface}
         stroke={colors.text}

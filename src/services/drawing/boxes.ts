@@ -77,7 +77,7 @@ export function doBoxesOverlap(first: Box, second: Box): boolean {
 }
 
 /** The label whose nearest edge or corner is `gap` from `point`, along the unit vector `direction`. */
-export function placeLabel(
+export function positionLabel(
   text: string,
   point: DrawingPoint,
   direction: DrawingPoint,

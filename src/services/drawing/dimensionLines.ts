@@ -6,7 +6,7 @@ import {
   getLabelWidth,
   LABEL_HEIGHT,
   offsetPoint,
-  placeLabel,
+  positionLabel,
   type Box,
   type Label,
 } from './boxes';
@@ -60,7 +60,7 @@ function createAnnotation(
   ends: Polyline,
   outward: DrawingPoint,
   label: Label,
-  linePieces = [ends],
+  lineStrokes = [ends],
 ): Annotation {
   const [outwardX, outwardY] = outward;
   // A tick is at 45° to its line, and leans the same way on all four sides.
@@ -75,7 +75,7 @@ function createAnnotation(
     offsetPoint(point, outward, EXTENSION_GAP),
     offsetPoint(ends[index], outward, EXTENSION_OVERSHOOT),
   ]);
-  return { strokes: [...linePieces, ...ticks], extensionLines, label };
+  return { strokes: [...lineStrokes, ...ticks], extensionLines, label };
 }
 
 export function annotateAlignedLine(line: LabeledLine): Annotation {
@@ -87,7 +87,7 @@ export function annotateAlignedLine(line: LabeledLine): Annotation {
     line,
     ends,
     outward,
-    placeLabel(text, getMidpoint(ends), outward, LABEL_SEPARATION),
+    positionLabel(text, getMidpoint(ends), outward, LABEL_SEPARATION),
   );
 }
 
@@ -123,7 +123,7 @@ function annotateInline({ line, from, to }: Span, y: number, outward: DrawingPoi
     [line.start[0], y],
     [line.end[0], y],
   ];
-  const pieces: Polyline[] = [
+  const strokes: Polyline[] = [
     [
       [from, y],
       [centerX - halfGap, y],
@@ -133,7 +133,7 @@ function annotateInline({ line, from, to }: Span, y: number, outward: DrawingPoi
       [to, y],
     ],
   ];
-  return createAnnotation(line, ends, outward, { text: line.text, center: [centerX, y] }, pieces);
+  return createAnnotation(line, ends, outward, { text: line.text, center: [centerX, y] }, strokes);
 }
 
 /** `position` is the lane's y on a horizontal side, and its x on a vertical one. */
@@ -152,7 +152,7 @@ function annotateLane(lane: Span[], position: number, outward: DrawingPoint): An
     sizes,
   );
   return lane.map(({ line }, index) => {
-    const label = placeLabel(
+    const label = positionLabel(
       line.text,
       projectPoint([centers[index], centers[index]]),
       outward,

@@ -6,7 +6,7 @@ import {
   doBoxesOverlap,
   getCorners,
   getLabelBox,
-  placeLabel,
+  positionLabel,
   type Box,
   type Label,
 } from './boxes';
@@ -113,7 +113,7 @@ function fitOutline(outline: Outline, { width, height }: Size): Transform {
   ];
 }
 
-function placeCaptions(
+function positionCaptions(
   { captions = [] }: Drawing,
   transform: Transform,
   obstacles: Box[],
@@ -121,7 +121,7 @@ function placeCaptions(
 ): Label[] {
   const labels: Label[] = [];
   for (const { text, point, side } of captions) {
-    const label = placeLabel(text, transform(point), OUTWARD_DIRECTIONS[side], CAPTION_GAP);
+    const label = positionLabel(text, transform(point), OUTWARD_DIRECTIONS[side], CAPTION_GAP);
     const box = getLabelBox(label);
     const isInside =
       box.left >= 0 && box.top >= 0 && box.right <= size.width && box.bottom <= size.height;
@@ -161,6 +161,6 @@ export function layoutDrawing(drawing: Drawing, labelTexts: string[], size: Size
     sources: sources.map(transform),
     loads: loads.map(transform),
     labels,
-    captions: placeCaptions(drawing, transform, obstacles, size),
+    captions: positionCaptions(drawing, transform, obstacles, size),
   };
 }

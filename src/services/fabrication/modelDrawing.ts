@@ -21,7 +21,7 @@ interface View {
   up: Axis;
   depth: Axis;
   isFlat: boolean;
-  project(point: Vector3): DrawingPoint;
+  projectVector(point: Vector3): DrawingPoint;
 }
 
 /** Of the model's longest side. A smaller extent is listed but not drawn. */
@@ -43,16 +43,16 @@ function selectView({ size, longestSideM }: Bounds): View {
   const [depthX, depthY] = OBLIQUE_DEPTH_DIRECTION.map(factor =>
     isFlat ? 0 : depthScale * factor,
   );
-  const project = (point: Vector3): DrawingPoint => [
+  const projectVector = (point: Vector3): DrawingPoint => [
     point[across] + depthX * point[depth],
     point[up] + depthY * point[depth],
   ];
-  return { across, up, depth, isFlat, project };
+  return { across, up, depth, isFlat, projectVector };
 }
 
 /** Along the edges of the bounding box that meet at its near, bottom, left corner. */
 function drawExtents({ minimum, maximum, size, longestSideM }: Bounds, view: View): Dimension[] {
-  const { across, up, depth, project } = view;
+  const { across, up, depth, projectVector } = view;
   const [near, far] = depth === 'x' ? [maximum, minimum] : [minimum, maximum];
   const corner = { ...minimum, [depth]: near[depth] };
   const topCorner = { ...corner, [up]: maximum[up] };
@@ -67,14 +67,14 @@ function drawExtents({ minimum, maximum, size, longestSideM }: Bounds, view: Vie
       const label = `Size along ${axis.toUpperCase()}`;
       return size[axis] < MIN_DRAWN_FRACTION * longestSideM
         ? listLength(label, size[axis])
-        : drawLength(label, size[axis], placement, ends.map(project));
+        : drawLength(label, size[axis], placement, ends.map(projectVector));
     });
 }
 
 /** In an oblique view, the box shows what the overall dimensions measure. */
 function drawBoundingBox(
   { minimum, maximum }: Bounds,
-  { across, up, isFlat, project }: View,
+  { across, up, isFlat, projectVector }: View,
 ): Polyline[] {
   if (isFlat) return [];
   const corners = [
@@ -86,7 +86,7 @@ function drawBoundingBox(
   ];
   const faces = [minimum, maximum].map(face =>
     corners.map(([horizontal, vertical]) =>
-      project({ ...face, [across]: horizontal[across], [up]: vertical[up] }),
+      projectVector({ ...face, [across]: horizontal[across], [up]: vertical[up] }),
     ),
   );
   return [...faces, ...zip(...faces).slice(1)];
@@ -101,7 +101,7 @@ function drawSpacings({ axis, planes }: AxisLayout, { maximum }: Bounds, view: V
       `Spacing ${index + 1}`,
       pair[1].positionM - pair[0].positionM,
       axis === view.across ? 'top' : 'right',
-      pair.map(({ positionM }) => view.project({ ...maximum, [axis]: positionM })),
+      pair.map(({ positionM }) => view.projectVector({ ...maximum, [axis]: positionM })),
     ),
   );
 }
@@ -110,11 +110,11 @@ function captionWire(
   text: string,
   wire: Wire,
   positionPct: number,
-  { project }: View,
+  { projectVector }: View,
 ): DrawingCaption {
-  const [[x1, y1], [x2, y2]] = [getEnd1(wire), getEnd2(wire)].map(project);
+  const [[x1, y1], [x2, y2]] = [getEnd1(wire), getEnd2(wire)].map(projectVector);
   const side = Math.abs(x2 - x1) > Math.abs(y2 - y1) ? 'top' : 'right';
-  return { text, point: project(getPointOnWire(wire, positionPct)), side };
+  return { text, point: projectVector(getPointOnWire(wire, positionPct)), side };
 }
 
 /** The names that the cut list uses: wire numbers where wires branch, and otherwise the elements'. */
@@ -140,9 +140,9 @@ export function drawModel(
   const bounds = computeBounds(wires);
   const view = selectView(bounds);
   const projectWire = (wire: Wire): DrawingPoint[] =>
-    [getEnd1(wire), getEnd2(wire)].map(view.project);
+    [getEnd1(wire), getEnd2(wire)].map(view.projectVector);
   const projectPosition = ({ wireIndex, positionPct }: WirePosition): DrawingPoint =>
-    view.project(getPointOnWire(wires[wireIndex], positionPct));
+    view.projectVector(getPointOnWire(wires[wireIndex], positionPct));
   return {
     wires: wires.filter(wire => !isInsulator(wire)).map(projectWire),
     supports: [...wires.filter(isInsulator).map(projectWire), ...drawBoundingBox(bounds, view)],

@@ -14,7 +14,7 @@ export function quoteToken(token: string): string {
     : `“${token}”`;
 }
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -74,7 +74,7 @@ function isWithinLabel(label: ScreenPoint, point: ScreenPoint, scale: number): b
 }
 
 /** Places the ring labels where the traces cross the fewest, and omits any that would overlap. */
-function placeRingLabels(layout: PolarLayout, tracePoints: ScreenPoint[]): RingLabel[] {
+function positionRingLabels(layout: PolarLayout, tracePoints: ScreenPoint[]): RingLabel[] {
   const { center, radius, isHalfCircle } = layout;
   const origin = isHalfCircle ? { x: center.x, y: center.y + 12 } : center;
   const candidates = (isHalfCircle ? [180] : RING_LABEL_ANGLES_DEG).map(angleDeg =>
@@ -108,6 +108,6 @@ export function layoutTraces(
     points,
     tracePath: createTracePath(points),
     comparisonPath: createTracePath(comparisonPoints),
-    ringLabels: placeRingLabels(layout, [...points, ...comparisonPoints]),
+    ringLabels: positionRingLabels(layout, [...points, ...comparisonPoints]),
   };
 }

@@ -9,7 +9,7 @@ import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { useUnits } from '../../theme/units';
 import { useGainRamp } from '../chartStyle';
-import { estimateTextWidth, removeOverlappingLabels, type PlacedLabel } from '../labelLayout';
+import { estimateTextWidth, removeOverlappingLabels, type PositionedLabel } from '../labelLayout';
 
 const HEIGHT = 28;
 /** The scale expands toward the peak, so finer steps apply over a smaller range below it. */
@@ -34,7 +34,7 @@ export const GainLegend = memo(function GainLegend({
     range(Math.floor(peakGain / stepDb) * stepDb, peakGain - rangeDb, -stepDb),
   );
 
-  function placeLabels(width: number): PlacedLabel[] {
+  function positionLabels(width: number): PositionedLabel[] {
     return removeOverlappingLabels([
       { x: width - estimateTextWidth(peakText) / 2, text: peakText },
       ...[...tickGains, Math.round(peakGain - 3)].map(gain => ({
@@ -47,7 +47,7 @@ export const GainLegend = memo(function GainLegend({
   return (
     <SizedView aria-hidden style={{ height: HEIGHT }}>
       {({ width }) => {
-        const ticks = placeLabels(width).slice(1);
+        const ticks = positionLabels(width).slice(1);
         return (
           <Svg width={width} height={HEIGHT}>
             <Defs>

@@ -8,7 +8,7 @@ import {
   clampCenter,
   estimateTextWidth,
   removeOverlappingLabels,
-  type PlacedLabel,
+  type PositionedLabel,
 } from '../labelLayout';
 import { getPlotRight, type LinearScale } from './sweepScales';
 
@@ -21,7 +21,7 @@ interface FrequencyAxisProps {
   frequencyScale: LinearScale;
   y: number;
   /** The cursor's frequency, shown on a badge that replaces the labels under it. */
-  cursorLabel: PlacedLabel | null;
+  cursorLabel: PositionedLabel | null;
 }
 
 export function FrequencyAxis({

@@ -7,7 +7,7 @@ import { createCirclesPath } from '../../geometry/pathData';
 import { SvgLabel } from '../../theme/SvgLabel';
 import { useColors } from '../../theme/theme';
 import { STROKES, useResultColorNames } from '../chartStyle';
-import { estimateTextWidth, removeOverlappingLabels, type PlacedLabel } from '../labelLayout';
+import { estimateTextWidth, removeOverlappingLabels, type PositionedLabel } from '../labelLayout';
 import { getSmithPosition, getSmithRadius, type SmithLayout } from './smithLayout';
 
 /** Resistances and reactances of the grid, relative to the reference impedance. */
@@ -33,7 +33,7 @@ function createGridPath(diameter: number): string {
   return [`M${center - radius},${center}H${right}`, ...circles, ...arcs].join('');
 }
 
-function placeResistanceLabels(layout: SmithLayout): PlacedLabel[] {
+function positionResistanceLabels(layout: SmithLayout): PositionedLabel[] {
   const labels = LABELED_RESISTANCES.map(resistance => {
     const zR = resistance * layout.refImpedanceOhm;
     const text = formatSignificant(zR, LABEL_DIGIT_COUNT);
@@ -58,7 +58,7 @@ export const SmithGrid = memo(function SmithGrid(layout: SmithLayout): ReactElem
       <Circle {...centerProps} r={discRadius} fill={colors[patternFill]} fillOpacity={0.18} />
       <Path d={createGridPath(layout.diameter)} {...STROKES.grid} stroke={colors.grid} />
       <Circle {...centerProps} r={1.6} fill={colors.text} />
-      {placeResistanceLabels(layout).map(({ text, x }) => (
+      {positionResistanceLabels(layout).map(({ text, x }) => (
         <SvgLabel key={text} x={x} y={center - 4}>
           {text}
         </SvgLabel>

@@ -91,7 +91,7 @@ export function SelectionHighlight({ projection, selection }: SelectionProps): R
 }
 
 /** Outside the antenna where there is room. null while the anchor is outside the drawing. */
-function placeCallout(
+function positionCallout(
   projection: Projection,
   { wire, anchor, center }: SceneSelection,
   { width, height }: Size,
@@ -117,7 +117,7 @@ export function useCalloutPosition(
   { width, height }: Size,
 ): DerivedValue<ScreenPoint | null> {
   return useDerivedValue(
-    () => selection && placeCallout(projection.get(), selection, { width, height }),
+    () => selection && positionCallout(projection.get(), selection, { width, height }),
   );
 }
 

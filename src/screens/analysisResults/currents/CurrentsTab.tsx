@@ -52,7 +52,7 @@ export function CurrentsTab({ project, result }: ResultProps): ReactElement {
     }),
   );
 
-  function revealSegment(index: number): void {
+  function scrollToSegment(index: number): void {
     setSelectedIndex(index);
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }
@@ -71,7 +71,7 @@ export function CurrentsTab({ project, result }: ResultProps): ReactElement {
               selectedIndex={selectedIndex}
               calloutText={calloutText}
               label={`Currents along the wires. Selected: ${calloutText}`}
-              onSelect={revealSegment}
+              onSelect={scrollToSegment}
             />
           )}
         </SizedView>
@@ -83,7 +83,7 @@ export function CurrentsTab({ project, result }: ResultProps): ReactElement {
               label="Wire"
               options={wireOptions}
               value={selectedSegment.wireIndex}
-              onChange={wireIndex => revealSegment(findKeyRowIndex(rows, wireIndex))}
+              onChange={wireIndex => scrollToSegment(findKeyRowIndex(rows, wireIndex))}
             />
           </View>
         )}

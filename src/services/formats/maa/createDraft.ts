@@ -14,7 +14,7 @@ import { createProjectName, formatTitleLine } from './maaTitle';
 import type { AttachmentRow } from './parseAttachments';
 import type { MaaDocument } from './parseMaa';
 import { DEFAULT_REF_IMPEDANCE_OHM } from './parseSettings';
-import { placeOnEndPulses } from './placeOnEndPulses';
+import { assignEndPulses } from './assignEndPulses';
 import { PulseTable } from './PulseTable';
 
 /** A parsed file, with what is known about it besides its text. */
@@ -107,7 +107,7 @@ function createGeometry(file: MaaFile, environment: Environment): Geometry {
     sources: locateRows(file.sources.rows, table, true),
     loads: restoreQualityFactors(loads, file.extension, file.frequencyMHz),
   };
-  return placeOnEndPulses(expandStack(geometry, file.stack), environment).geometry;
+  return assignEndPulses(expandStack(geometry, file.stack), environment).geometry;
 }
 
 /**

@@ -3,11 +3,11 @@ import type { ProjectDraft } from '../../model/types';
 import { createFileName, GENERIC_MIME_TYPE, type ModelExport } from '../outputFile';
 import { encodeText } from '../textEncoding';
 import { getExportNotes } from './exportNotes';
-import { placeOnPulses } from './placeOnPulses';
+import { assignPulses } from './assignPulses';
 import { writeMaa } from './writeMaa';
 
 export function exportMaa(draft: ProjectDraft): ModelExport {
-  const placement = placeOnPulses(draft);
+  const placement = assignPulses(draft);
   const text = writeMaa({ ...draft, geometry: placement.geometry });
   const { encoding } = draft.environment.maaSettings ?? DEFAULT_MAA_SETTINGS;
   const file = {

@@ -4,7 +4,7 @@ import type { Geometry, ProjectDraft } from '../../model/types';
 import { formatCount } from '../../units/formatCount';
 import { createExtension } from './createExtension';
 import { findNearestMaaMaterial } from './maaMaterials';
-import type { Placement } from './placeOnPulses';
+import type { Placement } from './assignPulses';
 import { getTaperRows } from './writeMaa';
 
 function describeExtension(draft: ProjectDraft): string[] {

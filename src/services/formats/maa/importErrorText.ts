@@ -1,6 +1,6 @@
 import { MAX_MMANA_RUN_COUNT, MAX_WIRE_COUNT } from '../../model/limits';
 import { formatCount } from '../../units/formatCount';
-import { capitalize, getReadErrorText, quoteToken, type FileErrorText } from '../fileErrorText';
+import { capitalizeText, getReadErrorText, quoteToken, type FileErrorText } from '../fileErrorText';
 import { MaaError, type ForeignFormat, type MaaFault } from './maaError';
 
 const CORRECTION_ADVICE = 'Correct it in the file and try again.';
@@ -40,7 +40,7 @@ function describeFieldCount(fault: Extract<MaaFault, { code: 'fieldCount' }>): s
       ? 'Decimals need a point, not a comma'
       : 'Values need a comma between them';
   return (
-    `${capitalize(rowLabel)} has ${formatCount(fieldCount, 'value')} instead of ${expectedCount}. ` +
+    `${capitalizeText(rowLabel)} has ${formatCount(fieldCount, 'value')} instead of ${expectedCount}. ` +
     `${advice}, and each section needs as many rows as its count says.`
   );
 }
@@ -54,13 +54,13 @@ function describeFault(fault: MaaFault, lineNumber?: number): FileErrorText {
       const problem = fault.token ? `${quoteToken(fault.token)}, which is not a number` : 'missing';
       return {
         title,
-        message: `${capitalize(fault.fieldLabel)} is ${problem}. ${CORRECTION_ADVICE}`,
+        message: `${capitalizeText(fault.fieldLabel)} is ${problem}. ${CORRECTION_ADVICE}`,
       };
     }
     case 'invalidValue':
       return {
         title,
-        message: `${capitalize(fault.fieldLabel)} is ${quoteToken(fault.token)}. It must be ${fault.requirement}. ${CORRECTION_ADVICE}`,
+        message: `${capitalizeText(fault.fieldLabel)} is ${quoteToken(fault.token)}. It must be ${fault.requirement}. ${CORRECTION_ADVICE}`,
       };
     case 'fieldCount':
       return { title, message: describeFieldCount(fault) };
@@ -87,7 +87,7 @@ function describeFault(fault: MaaFault, lineNumber?: number): FileErrorText {
     case 'missingPulse':
       return {
         title,
-        message: `${capitalize(fault.rowLabel)} is at ${quoteToken(fault.token)}, which is not a point on any conducting wire. ${CORRECTION_ADVICE}`,
+        message: `${capitalizeText(fault.rowLabel)} is at ${quoteToken(fault.token)}, which is not a point on any conducting wire. ${CORRECTION_ADVICE}`,
       };
   }
 }

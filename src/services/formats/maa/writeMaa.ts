@@ -123,7 +123,7 @@ function formatComment(draft: ProjectDraft, headers: MaaHeaders): string[] {
   return lines.length === 0 ? [] : [headers.comment, ...lines];
 }
 
-/** Names the nearest pulse for each source and load, so call `placeOnPulses` first. */
+/** Names the nearest pulse for each source and load, so call `assignPulses` first. */
 export function writeMaa(draft: ProjectDraft): string {
   const { geometry, environment } = draft;
   const headers = getHeaders((environment.maaSettings ?? DEFAULT_MAA_SETTINGS).encoding);

@@ -10,7 +10,11 @@ export function roundLength(lengthM: number): number {
 
 /** `origin` + `offset`, rounded. A coordinate whose offset rounds to 0 is kept exactly. */
 export function offsetPoint(origin: Vector3, offset: Vector3): Vector3 {
-  const add = (value: number, delta: number): number =>
+  const addCoordinate = (value: number, delta: number): number =>
     roundLength(delta) === 0 ? value : roundLength(value + delta);
-  return { x: add(origin.x, offset.x), y: add(origin.y, offset.y), z: add(origin.z, offset.z) };
+  return {
+    x: addCoordinate(origin.x, offset.x),
+    y: addCoordinate(origin.y, offset.y),
+    z: addCoordinate(origin.z, offset.z),
+  };
 }

@@ -31,12 +31,12 @@ test('a source at 33% stays at its point when the frequency doubles and the wire
 });
 
 test('sources and loads stay at their points wherever any wire is split', () => {
-  const position = (min, max) => fc.tuple(fc.nat(3), fc.integer({ min, max }));
+  const createPositionArbitrary = (min, max) => fc.tuple(fc.nat(3), fc.integer({ min, max }));
   fc.assert(
     fc.property(
-      position(0, 100),
-      position(0, 100),
-      position(1, 99),
+      createPositionArbitrary(0, 100),
+      createPositionArbitrary(0, 100),
+      createPositionArbitrary(1, 99),
       (source, load, [wireIndex, positionPct]) => {
         const model = buildModel(LOOP_ROWS, {
           sources: [buildSource(...source)],

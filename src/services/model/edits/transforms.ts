@@ -33,9 +33,15 @@ export function findGroundedPoints({ geometry, environment }: Model): Vector3[] 
 /** The first grounded point. Otherwise, on each axis, 0 if the antenna spans it, or its centre. */
 function findPivot(model: Model): Vector3 {
   const { minimum, maximum, center } = computeBounds(model.geometry.wires);
-  const select = (axis: Axis): number =>
+  const getCoordinate = (axis: Axis): number =>
     minimum[axis] <= 0 && maximum[axis] >= 0 ? 0 : center[axis];
-  return findGroundedPoints(model)[0] ?? { x: select('x'), y: select('y'), z: select('z') };
+  return (
+    findGroundedPoints(model)[0] ?? {
+      x: getCoordinate('x'),
+      y: getCoordinate('y'),
+      z: getCoordinate('z'),
+    }
+  );
 }
 
 /**

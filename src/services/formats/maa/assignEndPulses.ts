@@ -69,7 +69,7 @@ export interface EndPlacement {
 }
 
 /** Gives every source and load at a wire's end a pulse that MMANA can name. */
-export function placeOnEndPulses(original: Geometry, environment: Environment): EndPlacement {
+export function assignEndPulses(original: Geometry, environment: Environment): EndPlacement {
   const reordered = reorderWires(original, new PulseTable(original.wires, environment));
   const table = new PulseTable(reordered.wires, environment);
   const isInset = [...reordered.sources, ...reordered.loads].some(position => {

@@ -4,7 +4,7 @@ import type { Model, WirePosition } from '../../model/types';
 import { getWavelengthM } from '../../model/wavelength';
 import { getWireLengthM } from '../../model/wireGeometry';
 import { POSITION_TOLERANCE } from '../../solver/mesh/wirePositions';
-import { placeOnEndPulses, type EndPlacement } from './placeOnEndPulses';
+import { assignEndPulses, type EndPlacement } from './assignEndPulses';
 import { PulseTable } from './PulseTable';
 
 /** 2.6 mm on a quarter-wave wire at 14 MHz. It changes an impedance by about 0.1%. */
@@ -41,7 +41,7 @@ function isBetweenPulses(table: PulseTable, position: WirePosition): boolean {
 }
 
 /** Moves the first source or load that is between pulses to a wire end; null when none is. */
-function placeNextPosition(model: Model): Model | null {
+function assignNextPosition(model: Model): Model | null {
   const { wires, sources, loads } = model.geometry;
   const table = new PulseTable(wires, model.environment);
   // Loads come first: splitting at a symmetric pair of them leaves a centre source on a pulse.
@@ -61,10 +61,10 @@ function placeNextPosition(model: Model): Model | null {
  * The same antenna with every source and load on a pulse that its wire owns in MMANA's mesh.
  * A model that already meets this, such as any unedited import, keeps its wires.
  */
-export function placeOnPulses(original: Model): Placement {
+export function assignPulses(original: Model): Placement {
   let model = original;
   // A split moves the other pulses of its wire, so every position is checked again after it.
-  for (let next = placeNextPosition(model); next; next = placeNextPosition(model)) model = next;
+  for (let next = assignNextPosition(model); next; next = assignNextPosition(model)) model = next;
   const splitCount = model.geometry.wires.length - original.geometry.wires.length;
-  return { ...placeOnEndPulses(model.geometry, model.environment), splitCount };
+  return { ...assignEndPulses(model.geometry, model.environment), splitCount };
 }

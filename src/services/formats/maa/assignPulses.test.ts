@@ -8,7 +8,7 @@ import { computeDistance } from '../../model/vector';
 import { getPointOnWire } from '../../model/wireGeometry';
 import { exportMaa } from './exportMaa';
 import { importMaa } from './importMaa';
-import { placeOnPulses } from './placeOnPulses';
+import { assignPulses } from './assignPulses';
 
 const DIPOLE = '0, -5, 0, 0, 5, 0, 0.001, -1';
 const [RADIATOR, FIRST_RADIAL, SECOND_RADIAL] = ['0, 0, 5', '5, 0, 0', '-5, 0, 0'].map(
@@ -23,17 +23,17 @@ function createLoad(wireIndex, positionPct) {
   return { wireIndex, positionPct, type: 'RX', r: 10, x: 100 };
 }
 
-function placeOnWires(wires, sources, loads = []) {
+function assignPulsesOnWires(wires, sources, loads = []) {
   const { geometry, environment } = importSections({ wires, sources: [] });
-  return placeOnPulses({ geometry: { ...geometry, sources, loads }, environment });
+  return assignPulses({ geometry: { ...geometry, sources, loads }, environment });
 }
 
 test('a centre source needs no split', () => {
-  expect(placeOnWires([DIPOLE], [createSource(0, 50)]).splitCount).toBe(0);
+  expect(assignPulsesOnWires([DIPOLE], [createSource(0, 50)]).splitCount).toBe(0);
 });
 
 test('a source between two pulses splits its wire there', () => {
-  expect(placeOnWires([DIPOLE], [createSource(0, 37.5)]).geometry).toMatchObject({
+  expect(assignPulsesOnWires([DIPOLE], [createSource(0, 37.5)]).geometry).toMatchObject({
     wires: [
       { y1: -5, y2: -1.25 },
       { y1: -1.25, y2: 5 },
@@ -44,19 +44,19 @@ test('a source between two pulses splits its wire there', () => {
 
 test('a symmetric pair of loads leaves the centre section whole', () => {
   const loads = [createLoad(0, 21), createLoad(0, 79)];
-  expect(placeOnWires([DIPOLE], [createSource(0, 50)], loads).splitCount).toBe(2);
+  expect(assignPulsesOnWires([DIPOLE], [createSource(0, 50)], loads).splitCount).toBe(2);
 });
 
 test('two positions a rounding error apart share one split', () => {
   expect(
-    placeOnWires([DIPOLE], [createSource(0, 37.5 - 1e-9)], [createLoad(0, 37.5)]).splitCount,
+    assignPulsesOnWires([DIPOLE], [createSource(0, 37.5 - 1e-9)], [createLoad(0, 37.5)]).splitCount,
   ).toBe(1);
 });
 
 describe('a source one segment inside a wire, after a 3% change of frequency,', () => {
   function countSplits(wires) {
     const { geometry, environment } = importSections({ wires, sources: ['w1b, 0, 1'] });
-    return placeOnPulses({ geometry, environment: { ...environment, frequencyMHz: 14.626 } })
+    return assignPulses({ geometry, environment: { ...environment, frequencyMHz: 14.626 } })
       .splitCount;
   }
 
@@ -71,7 +71,7 @@ describe('a source one segment inside a wire, after a 3% change of frequency,', 
 
 describe('a source on the earliest wire of a junction', () => {
   test('moves to the other wire of two', () => {
-    const { geometry } = placeOnWires(
+    const { geometry } = assignPulsesOnWires(
       ['0, 0, 5, 0, 0, 0, 0.001, -1', FIRST_RADIAL],
       [createSource(0, 100)],
     );
@@ -79,12 +79,12 @@ describe('a source on the earliest wire of a junction', () => {
   });
 
   test('is reversed when the other wire points the opposite way', () => {
-    const { geometry } = placeOnWires([RADIATOR, FIRST_RADIAL], [createSource(0, 0)]);
+    const { geometry } = assignPulsesOnWires([RADIATOR, FIRST_RADIAL], [createSource(0, 0)]);
     expect(geometry.sources).toEqual([{ ...createSource(1, 0), phaseDeg: 180 }]);
   });
 
   test('stays on its wire, which moves last, when three wires meet', () => {
-    const { geometry } = placeOnWires(
+    const { geometry } = assignPulsesOnWires(
       [RADIATOR, FIRST_RADIAL, SECOND_RADIAL],
       [createSource(0, 0)],
     );
@@ -95,7 +95,7 @@ describe('a source on the earliest wire of a junction', () => {
   });
 
   test('does not displace a load at the same junction', () => {
-    const placement = placeOnWires(
+    const placement = assignPulsesOnWires(
       [RADIATOR, FIRST_RADIAL, SECOND_RADIAL],
       [createSource(0, 0)],
       [createLoad(1, 0)],
@@ -106,7 +106,7 @@ describe('a source on the earliest wire of a junction', () => {
   test('keeps its pulse when every other wire there has a load', () => {
     const loads = [createLoad(1, 0), createLoad(2, 0)];
     expect(
-      placeOnWires([RADIATOR, FIRST_RADIAL, SECOND_RADIAL], [createSource(0, 0)], loads),
+      assignPulsesOnWires([RADIATOR, FIRST_RADIAL, SECOND_RADIAL], [createSource(0, 0)], loads),
     ).toMatchObject({
       geometry: { sources: [{ positionPct: 0 }] },
       isInset: true,
