@@ -72,19 +72,19 @@ export function solveIteratively(
   const krylovBasis = [copyComplexVector(voltages)];
   const voltageNorm = orthonormalizeVector(krylovBasis[0], [])[0].re;
   const problem = new HessenbergProblem(voltageNorm);
-  const directions: ComplexVector[] = [];
   for (let iteration = 0; iteration < maxIterationCount; iteration++) {
     // The residual falls roughly geometrically, so its logarithm measures progress.
     const digits = Math.log(problem.residualNorm / voltageNorm) / Math.log(RESIDUAL_TOLERANCE / 10);
     const reportIteration = (): void => onIterationProgress(Math.min(digits, 1));
-    directions.push(applyPreconditioner(preconditioner, krylovBasis[iteration], reportIteration));
-    const product = multiplyMatrix(matrix, directions[iteration], reportIteration);
+    const direction = applyPreconditioner(preconditioner, krylovBasis[iteration], reportIteration);
+    const product = multiplyMatrix(matrix, direction, reportIteration);
     problem.addColumn(orthonormalizeVector(product, krylovBasis));
     krylovBasis.push(product);
     if (problem.residualNorm > RESIDUAL_TOLERANCE * voltageNorm) continue;
 
     // By reciprocity the error in V·I is I·r, which is at most ‖I‖·‖r‖. This matters at high Q.
-    const currents = problem.combineDirections(directions);
+    const combination = problem.combineDirections(krylovBasis);
+    const currents = applyPreconditioner(preconditioner, combination, reportIteration);
     const powerError = computeEuclideanNorm(currents) * problem.residualNorm;
     if (powerError <= POWER_TOLERANCE * Math.abs(computeInnerProduct(voltages, currents).re))
       return currents;
