@@ -1,4 +1,4 @@
-import { fillNumberFields, getButton, tapButton } from './pageActions';
+import { fillNumberFields, getButton, tapButton, tapElement } from './pageActions';
 
 /** From the Project List, empty or not. */
 export async function openTemplatePicker(page) {
@@ -15,7 +15,7 @@ export async function openTemplateForm(page, templateName) {
 /** Sets a SelectField, such as Insulation. */
 export async function selectFieldOption(page, label, optionLabel) {
   await page.getByRole('button', { name: `${label}: ` }).tap();
-  await page.getByRole('radio', { name: new RegExp(`^${optionLabel}`) }).tap();
+  await tapElement(page.getByRole('radio', { name: new RegExp(`^${optionLabel}`) }));
 }
 
 /** Taps Generate and waits for the Geometry Editor. */

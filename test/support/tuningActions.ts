@@ -1,5 +1,6 @@
+import { expect } from '@playwright/test';
 import { dragFingers } from './editorActions';
-import { fillNumberFields, getButton, selectTab, tapButton } from './pageActions';
+import { fillNumberFields, getButton, getField, selectTab, tapButton } from './pageActions';
 import { generateProject, openTemplateForm, selectFieldOption } from './templateActions';
 
 /** Drags a TickSlider's scale. A negative distance increases the value. */
@@ -19,6 +20,8 @@ export function getVariableButton(page, label) {
 
 export async function typeVariableValue(page, label, text) {
   await getVariableButton(page, label).tap();
+  // The field focuses itself once the sheet has opened, which would reopen a keypad closed earlier.
+  await expect(getField(page, label)).toBeFocused();
   await fillNumberFields(page, { [label]: text });
   await tapButton(page, 'Set');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
