@@ -9,7 +9,11 @@ import {
 import type { SolverMethod } from '../../src/services/model/types';
 import type { SweepRange } from '../../src/services/rf/sweepRange';
 import { TEMPLATES } from '../../src/services/templates/templateRegistry';
-import { FREQUENCY_RANGE, isInRange } from '../../src/services/units/valueRange';
+import {
+  FREQUENCY_RANGE,
+  isInRange,
+  SWEEP_POINT_COUNT_RANGE,
+} from '../../src/services/units/valueRange';
 
 export const USAGE = `Usage: npm run analyze -- [OPTIONS] FILE...
        npm run analyze -- [OPTIONS] --template ID
@@ -39,12 +43,6 @@ export interface AnalyzeOptions {
   outputDirectory?: string;
 }
 
-const POINT_COUNT_RANGE = {
-  minimum: MIN_SWEEP_POINT_COUNT,
-  maximum: MAX_SWEEP_POINT_COUNT,
-  isInteger: true,
-};
-
 function parseMethod(text: string): SolverMethod {
   if (text === 'galerkin' || text === 'pointMatching') return text;
   throw new Error(`--method must be galerkin or pointMatching: received "${text}"`);
@@ -65,7 +63,7 @@ function parseSweepRange(text: string): SweepRange {
   const stopMHz = parseFrequencyMHz('--sweep STOP', parts[1]);
   const pointCount = parseFileNumber(parts[2]);
   if (stopMHz <= startMHz) throw new Error(`--sweep STOP must exceed START: received "${text}"`);
-  if (!isInRange(pointCount, POINT_COUNT_RANGE)) {
+  if (!isInRange(pointCount, SWEEP_POINT_COUNT_RANGE)) {
     throw new Error(
       `--sweep COUNT must be an integer from ${MIN_SWEEP_POINT_COUNT} to ${MAX_SWEEP_POINT_COUNT}: received "${parts[2]}"`,
     );

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { clampValue } from '../../services/model/scalars';
 import { SCREEN_GUTTER } from '../theme/metrics';
 
 type ViewElement = ComponentRef<typeof View>;
@@ -36,7 +37,7 @@ export function ScrollArea({ contentStyle, children }: ScrollAreaProps): ReactEl
     targetRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minOffset = top + height + VISIBLE_MARGIN - visibleRange.current.height;
       const maxOffset = top - VISIBLE_MARGIN;
-      const offset = Math.min(Math.max(visibleRange.current.top, minOffset), maxOffset);
+      const offset = clampValue(visibleRange.current.top, minOffset, maxOffset);
       scrollViewRef.current?.scrollTo({ y: Math.max(offset, 0), animated: false });
     });
   }, []);

@@ -1,3 +1,4 @@
+import { roundToDigits } from '../../services/model/scalars';
 import type { VariableChange } from '../../services/optimization/designSpace';
 import {
   MAX_FREQUENCY_OFFSET,
@@ -28,7 +29,7 @@ function formatAmount(
 ): string {
   const amount = Math.abs(value - variable.value) / partCount;
   const quantity = getVariableQuantity(variable, units, frequencyMHz);
-  if (variable.kind !== 'length') return formatQuantity(quantity, Number(amount.toPrecision(2)));
+  if (variable.kind !== 'length') return formatQuantity(quantity, roundToDigits(amount, 2));
   if (units.lengthUnit === 'metric') {
     return formatQuantity(amount < MIN_CENTIMETER_AMOUNT_M ? MILLIMETERS : CENTIMETERS, amount);
   }

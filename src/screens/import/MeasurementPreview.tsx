@@ -13,6 +13,7 @@ import { SizedView } from '../../components/layout/SizedView';
 import { ValueRow } from '../../components/layout/ValueRow';
 import { Viewport } from '../../components/layout/Viewport';
 import type { SweepMeasurement } from '../../services/formats/touchstone/readMeasurement';
+import { ANALYZER_IMPEDANCE_OHM } from '../../services/optimization/measuredDip';
 import { findLowestSwrIndex, getFrequencyRange } from '../../services/rf/sweepAnalysis';
 import { findBandsInRange } from '../../services/rf/sweepRange';
 import { computeSwr } from '../../services/rf/swr';
@@ -20,9 +21,6 @@ import { useStores } from '../../services/stores/storesContext';
 import { formatSwr, QUANTITIES } from '../../services/units/quantities';
 import { formatQuantity } from '../../services/units/quantity';
 import { ProjectPickerSheet } from '../common/ProjectPickerSheet';
-
-/** The preview shows the SWR as the analyser did. */
-const ANALYZER_IMPEDANCE_OHM = 50;
 
 interface MeasurementPreviewProps {
   measurement: SweepMeasurement;

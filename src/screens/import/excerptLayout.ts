@@ -1,4 +1,5 @@
 import type { FileExcerpt, TextLine } from '../../services/formats/textLines';
+import { clampValue } from '../../services/model/scalars';
 
 /** Enough for any row of a real file. A damaged file can have a line of 1 MB. */
 const MAX_DISPLAY_LENGTH = 100;
@@ -36,9 +37,9 @@ export function selectNearestLines(
   { lines, lineNumber }: FileExcerpt,
   contextCount: number,
 ): TextLine[] {
-  const lineCount = Math.min(Math.max(contextCount, 0) + 1, lines.length);
+  const lineCount = clampValue(contextCount + 1, 1, lines.length);
   const faultyIndex = lineNumber - lines[0].lineNumber;
   const preferredIndex = faultyIndex - Math.round(((lineCount - 1) * 2) / 3);
-  const startIndex = Math.min(Math.max(preferredIndex, 0), lines.length - lineCount);
+  const startIndex = clampValue(preferredIndex, 0, lines.length - lineCount);
   return lines.slice(startIndex, startIndex + lineCount);
 }

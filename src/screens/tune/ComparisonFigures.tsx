@@ -4,9 +4,8 @@ import { MetricDisplay } from '../../components/layout/MetricDisplay';
 import { useUnits } from '../../components/theme/units';
 import type { CutAnalysis } from '../../services/solver/resultTypes';
 import { formatSwr, QUANTITIES } from '../../services/units/quantities';
+import { NO_VALUE } from '../../services/units/quantity';
 import { DeltaLabel } from './DeltaLabel';
-
-export const NO_VALUE = { number: '–', unit: '' };
 
 export interface AnalysisComparison {
   /** null until the first solve has finished. */

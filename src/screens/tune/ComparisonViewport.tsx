@@ -7,8 +7,8 @@ import { SCREEN_GUTTER } from '../../components/theme/metrics';
 import { ValueText } from '../../components/theme/ValueText';
 import { clampValue } from '../../services/model/scalars';
 import { formatImpedance } from '../../services/units/quantities';
-import { joinFormattedValue } from '../../services/units/quantity';
-import { ComparisonFigures, NO_VALUE, type AnalysisComparison } from './ComparisonFigures';
+import { joinFormattedValue, NO_VALUE } from '../../services/units/quantity';
+import { ComparisonFigures, type AnalysisComparison } from './ComparisonFigures';
 import { ComparisonPlot } from './ComparisonPlot';
 
 /** Of the window's height. */

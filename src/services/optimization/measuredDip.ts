@@ -4,7 +4,7 @@ import { findSwrDipMHz } from './swrDip';
 
 export type MeasuredDip = { status: 'found'; frequencyMHz: number } | { status: 'noMinimum' };
 
-const ANALYZER_IMPEDANCE_OHM = 50;
+export const ANALYZER_IMPEDANCE_OHM = 50;
 
 /**
  * A sweep is taken either at the feed point or through the antenna's transformer or balun, where

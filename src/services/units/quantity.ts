@@ -7,6 +7,9 @@ export interface FormattedValue {
   unit: string;
 }
 
+/** Shown for a figure that does not exist yet. */
+export const NO_VALUE: FormattedValue = { number: '–', unit: '' };
+
 /** A key that the keypad adds for one quantity, and the text that it inserts. */
 export interface UnitKey {
   label: string;

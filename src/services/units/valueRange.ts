@@ -1,4 +1,9 @@
-import { MAX_FREQUENCY_MHZ, MIN_FREQUENCY_MHZ } from '../model/limits';
+import {
+  MAX_FREQUENCY_MHZ,
+  MAX_SWEEP_POINT_COUNT,
+  MIN_FREQUENCY_MHZ,
+  MIN_SWEEP_POINT_COUNT,
+} from '../model/limits';
 import { formatSignificant, getDecimalCount } from './decimal';
 import { joinFormattedValue, type Quantity } from './quantity';
 
@@ -14,6 +19,11 @@ export const POSITIVE_RANGE: ValueRange = { minimum: 0, excludesMinimum: true };
 export const FREQUENCY_RANGE: ValueRange = {
   minimum: MIN_FREQUENCY_MHZ,
   maximum: MAX_FREQUENCY_MHZ,
+};
+export const SWEEP_POINT_COUNT_RANGE: ValueRange = {
+  minimum: MIN_SWEEP_POINT_COUNT,
+  maximum: MAX_SWEEP_POINT_COUNT,
+  isInteger: true,
 };
 
 /** A limit with a longer text is rounded. */

@@ -11,9 +11,8 @@ import type { ScreenPoint } from '../../../services/model/projection';
 import type { SwrImpedancePoint } from '../../../services/rf/sweepCurve';
 import type { SweepPoint } from '../../../services/solver/resultTypes';
 import { formatImpedance, formatSwr } from '../../../services/units/quantities';
-import { joinFormattedValue } from '../../../services/units/quantity';
+import { joinFormattedValue, NO_VALUE } from '../../../services/units/quantity';
 import type { MeasurementOverlay } from './measurementOverlay';
-import { NO_VALUE } from './sweepViews';
 import type { SweepCursor } from './useSweepCursor';
 
 /** With the chart's own margin, this aligns the circle with the screen gutter. */

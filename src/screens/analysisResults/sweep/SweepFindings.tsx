@@ -11,9 +11,12 @@ import { ValueText } from '../../../components/theme/ValueText';
 import { clampValue } from '../../../services/model/scalars';
 import { findSwrBandwidths } from '../../../services/rf/sweepAnalysis';
 import type { SweepCurve } from '../../../services/rf/sweepCurve';
-import { joinFormattedValue, type FormattedValue } from '../../../services/units/quantity';
+import {
+  joinFormattedValue,
+  NO_VALUE,
+  type FormattedValue,
+} from '../../../services/units/quantity';
 import { formatBandwidth, formatLowestSwr } from './findingText';
-import { NO_VALUE } from './sweepViews';
 
 const BANDWIDTH_LABEL = 'SWR under 2';
 

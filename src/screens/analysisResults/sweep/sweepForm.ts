@@ -1,15 +1,11 @@
-import {
-  MAX_SEGMENT_COUNT,
-  MAX_SWEEP_POINT_COUNT,
-  MIN_SWEEP_POINT_COUNT,
-} from '../../../services/model/limits';
+import { MAX_SEGMENT_COUNT } from '../../../services/model/limits';
 import type { SweepRange } from '../../../services/rf/sweepRange';
 import { QUANTITIES } from '../../../services/units/quantities';
 import {
   FREQUENCY_RANGE,
   getRangeErrorText,
   isInRange,
-  type ValueRange,
+  SWEEP_POINT_COUNT_RANGE,
 } from '../../../services/units/valueRange';
 
 /** As NumberField reports them: null when empty, and NaN when unparsable. */
@@ -20,12 +16,6 @@ export interface SweepFormValidation {
   range: SweepRange | null;
   errorTexts: Record<keyof SweepRange, string | null>;
 }
-
-const POINT_COUNT_RANGE: ValueRange = {
-  minimum: MIN_SWEEP_POINT_COUNT,
-  maximum: MAX_SWEEP_POINT_COUNT,
-  isInteger: true,
-};
 
 /** A fraction of the start frequency. In a narrower sweep, rounding would make steps equal. */
 const MIN_RELATIVE_SPAN = 1e-6;
@@ -46,13 +36,13 @@ export function validateSweepForm(
   const errorTexts = {
     startMHz: getRangeErrorText(startMHz, FREQUENCY_RANGE, QUANTITIES.frequency),
     stopMHz: getRangeErrorText(stopMHz, FREQUENCY_RANGE, QUANTITIES.frequency),
-    pointCount: getRangeErrorText(pointCount, POINT_COUNT_RANGE, QUANTITIES.dimensionless),
+    pointCount: getRangeErrorText(pointCount, SWEEP_POINT_COUNT_RANGE, QUANTITIES.dimensionless),
   };
   if (!isInRange(startMHz, FREQUENCY_RANGE) || !isInRange(stopMHz, FREQUENCY_RANGE)) {
     return { range: null, errorTexts };
   }
   const stopErrorText = getStopErrorText(startMHz, stopMHz, segmentCount);
-  const isValid = stopErrorText === null && isInRange(pointCount, POINT_COUNT_RANGE);
+  const isValid = stopErrorText === null && isInRange(pointCount, SWEEP_POINT_COUNT_RANGE);
   return {
     range: isValid ? { startMHz, stopMHz, pointCount } : null,
     errorTexts: { ...errorTexts, stopMHz: stopErrorText },

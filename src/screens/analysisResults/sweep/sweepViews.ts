@@ -19,8 +19,6 @@ export const SWEEP_VIEW_OPTIONS = [
   { value: 'frontBack', label: 'Front/back' },
 ] as const;
 
-export const NO_VALUE: FormattedValue = { number: '–', unit: '' };
-
 /** Three decimals, or as many as resolve a hundredth of a narrow sweep. */
 export function getFrequencyDecimalCount({ startMHz, stopMHz }: FrequencyRange): number {
   return Math.max(getDecimalCount(stopMHz - startMHz, 3), 3);
